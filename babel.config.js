@@ -1,0 +1,8 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // FormatJS ships static class blocks, which the preset leaves alone.
+    '@babel/plugin-transform-class-static-block',
+    'react-native-worklets/plugin',
+  ],
+};
