@@ -1,0 +1,39 @@
+import {addDays} from 'date-fns/addDays';
+import {addMonths} from 'date-fns/addMonths';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {formatISO} from 'date-fns/formatISO';
+import {parseISO} from 'date-fns/parseISO';
+
+/**
+ * A calendar day as `yyyy-MM-dd`. It is never an instant, so it is the same in
+ * every time zone, and days compare and sort as strings.
+ */
+export type Day = string;
+
+/** The day that it is on this device at the given moment. */
+export const dayOf = (moment: Date): Day =>
+  formatISO(moment, {representation: 'date'});
+
+/** The moment when this device's clock shows the hour on that day. */
+export const localTimeOn = (day: Day, hour: number): Date => {
+  const moment = parseISO(day);
+  moment.setHours(hour);
+  return moment;
+};
+
+/** For checking and printing a day in UTC, where no day was ever skipped. */
+export const utcNoonOn = (day: Day): Date => new Date(`${day}T12:00:00Z`);
+
+export const isDay = (text: string): boolean =>
+  /^[1-9]\d{3}-\d\d-\d\d$/.test(text) &&
+  utcNoonOn(text).getUTCDate() === Number(text.slice(8));
+
+export const daysBetween = (from: Day, to: Day): number =>
+  differenceInCalendarDays(parseISO(to), parseISO(from));
+
+export const plusDays = (day: Day, days: number): Day =>
+  dayOf(addDays(parseISO(day), days));
+
+/** Ends on the last day of a month that is too short. */
+export const plusMonths = (day: Day, months: number): Day =>
+  dayOf(addMonths(parseISO(day), months));

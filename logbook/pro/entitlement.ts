@@ -1,0 +1,34 @@
+import {differenceInDays} from 'date-fns/differenceInDays';
+import * as v from 'valibot';
+import {instant} from '../records/fields';
+
+export const PRO_PRODUCT_ID = 'dittybox_pro_yearly';
+
+// A contract can run for eleven months with no network.
+const STALE_AFTER_DAYS = 365;
+
+export const entitlementSchema = v.object({
+  productId: v.string(),
+  state: v.picklist(['none', 'trial', 'active', 'expired']),
+  expiresAt: v.optional(instant),
+  lastCheckedAt: instant,
+});
+
+export type Entitlement = v.InferOutput<typeof entitlementSchema>;
+export type ProState = Entitlement['state'];
+
+/** `expiresAt` plays no part: a subscription renews while its owner is at sea. */
+export const proStateAt = (
+  entitlement: Entitlement | undefined,
+  now: Date,
+): ProState => {
+  if (!entitlement || entitlement.state === 'none') {
+    return 'none';
+  }
+  const isStale =
+    differenceInDays(now, entitlement.lastCheckedAt) > STALE_AFTER_DAYS;
+  return isStale ? 'expired' : entitlement.state;
+};
+
+export const grantsPro = (state: ProState): boolean =>
+  state === 'trial' || state === 'active';

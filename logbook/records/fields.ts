@@ -1,0 +1,35 @@
+import * as v from 'valibot';
+import {isDay} from '../days';
+
+/** A moment in UTC as `toISOString` writes it, so instants compare as strings. */
+export type Instant = string;
+
+export const MAX_LINE_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 2000;
+
+const ISO_INSTANT =
+  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+
+export const id = v.pipe(v.string(), v.nonEmpty(), v.maxLength(100));
+
+export const day = v.pipe(v.string(), v.trim(), v.check(isDay));
+
+export const instant = v.pipe(
+  v.string(),
+  v.trim(),
+  v.check(text => ISO_INSTANT.test(text) && !isNaN(Date.parse(text))),
+  v.transform(text => new Date(text).toISOString()),
+);
+
+/** Text that is empty when absent. */
+export const text = (
+  maxLength: number = MAX_LINE_LENGTH,
+): v.OptionalSchema<v.GenericSchema<string>, ''> =>
+  v.optional(v.pipe(v.string(), v.trim(), v.maxLength(maxLength)), '');
+
+/** What every record carries so that two copies of it can be merged. */
+export const stamp = {
+  id,
+  updatedAt: instant,
+  deleted: v.optional(v.boolean(), false),
+};

@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+import {id, instant, stamp} from './fields';
+
+export const SCANS_FOLDER = 'scans';
+
+const pixels = v.pipe(v.number(), v.integer(), v.minValue(1));
+
+export const scanSchema = v.object({
+  ...stamp,
+  documentId: id,
+  /**
+   * Relative to the app's folder, which iOS moves at each update. The app makes
+   * the name itself, so nothing in a backup or in iCloud can steer a path.
+   */
+  filePath: v.pipe(v.string(), v.regex(/^scans\/[0-9a-f-]{36}\.(jpg|png)$/)),
+  width: v.optional(pixels),
+  height: v.optional(pixels),
+  /** Also the order of a document's pages. */
+  createdAt: instant,
+});
+
+export type Scan = v.InferOutput<typeof scanSchema>;
+
+/** The recognised text, if there is any, lives in a file beside the image. */
+export const textPathOf = (imagePath: string): string => `${imagePath}.txt`;
+
+export const mimeOf = (imagePath: string): string =>
+  imagePath.endsWith('.png') ? 'image/png' : 'image/jpeg';

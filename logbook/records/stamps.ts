@@ -1,0 +1,38 @@
+import * as v from 'valibot';
+import {id, instant, type Instant} from './fields';
+
+export interface Stamped {
+  id: string;
+  updatedAt: Instant;
+  deleted: boolean;
+}
+
+export const tombstoneSchema = v.object({
+  id,
+  updatedAt: instant,
+  deleted: v.literal(true),
+  purged: v.literal(true),
+});
+
+/** What remains of a deleted record once its content has been purged. */
+export type Tombstone = v.InferOutput<typeof tombstoneSchema>;
+
+export const isTombstone = (record: object): record is Tombstone =>
+  'purged' in record;
+
+export const live = <T extends Stamped>(
+  records: readonly T[],
+): Exclude<T, Tombstone>[] =>
+  records.filter((record): record is Exclude<T, Tombstone> => !record.deleted);
+
+/** Ship's clocks get set back, yet an edit must outrank what it edits. */
+export const stampAfter = (previous: Instant | undefined, now: Date): Instant =>
+  new Date(
+    Math.max(now.getTime(), previous ? Date.parse(previous) + 1 : 0),
+  ).toISOString();
+
+export const edited = <T extends {updatedAt: Instant}>(
+  record: T,
+  changes: Partial<T>,
+  now: Date,
+): T => ({...record, ...changes, updatedAt: stampAfter(record.updatedAt, now)});

@@ -1,0 +1,7 @@
+/** The system's picker, for files outside the app. False means cancelled. */
+export interface FilePicker {
+  /** Lets the user choose any file, and leaves a copy of it at `path`. */
+  pickInto(path: string): Promise<boolean>;
+  /** Saves a copy under the same name where the user chooses. */
+  saveCopy(path: string, mime: string): Promise<boolean>;
+}

@@ -1,0 +1,5 @@
+import type {RecognisedLine} from '../logbook/scan/recognisedLine';
+
+export interface TextRecogniser {
+  recognise(imagePath: string): Promise<RecognisedLine[]>;
+}

@@ -1,0 +1,71 @@
+import type {DocumentStatus} from '../logbook/documents/status';
+
+export interface Tone {
+  text: string;
+  background: string;
+}
+
+export interface Colors {
+  background: string;
+  card: string;
+  text: string;
+  muted: string;
+  /** Between rows. */
+  divider: string;
+  /** Around a field: at least 3:1 against the card. */
+  outline: string;
+  action: string;
+  onAction: string;
+  actionTint: string;
+  error: string;
+  status: Record<DocumentStatus, Tone>;
+}
+
+/** The same by day and by night. Brass is legible only on navy. */
+export const brand = {
+  navy: '#0B2545',
+  brass: '#D9A441',
+  onNavy: '#FFFFFF',
+  mutedOnNavy: '#B9C7D9',
+  dividerOnNavy: '#2A4466',
+  /** Behind the camera and a full-screen scan. */
+  viewer: '#000000',
+};
+
+export const lightColors: Colors = {
+  background: '#F3F5F8',
+  card: '#FFFFFF',
+  text: '#14212E',
+  muted: '#55657A',
+  divider: '#E1E6ED',
+  outline: '#8492A5',
+  action: '#0B5CAD',
+  onAction: '#FFFFFF',
+  actionTint: '#E3EEFA',
+  error: '#A4161A',
+  status: {
+    expired: {text: '#A4161A', background: '#FDE7E7'},
+    expiring: {text: '#7A4A00', background: '#FFEFC7'},
+    valid: {text: '#11643A', background: '#DFF4E7'},
+    noExpiry: {text: '#4A5666', background: '#E8ECF1'},
+  },
+};
+
+export const darkColors: Colors = {
+  background: '#0C141D',
+  card: '#16212E',
+  text: '#E8EEF5',
+  muted: '#9DACBE',
+  divider: '#263444',
+  outline: '#62748A',
+  action: '#7DB8F5',
+  onAction: '#0B2545',
+  actionTint: '#17324F',
+  error: '#FFB3AE',
+  status: {
+    expired: {text: '#FFB3AE', background: '#4A1517'},
+    expiring: {text: '#FFD27A', background: '#43300A'},
+    valid: {text: '#8FE0B0', background: '#103523'},
+    noExpiry: {text: '#C2CCD8', background: '#2A3645'},
+  },
+};
