@@ -1,0 +1,96 @@
+import type {Category} from '../records/document';
+
+/**
+ * The common documents, most common first, each with the phrases by which a
+ * scanned page shows it (in the notation of the scan reader's tables).
+ */
+export const USUAL_TITLES: Record<Category, Record<string, string>> = {
+  stcw: {
+    'Basic Safety Training VI/1': `basic safety|training, sicherheitsgrundausbildung, basisveiligheid,
+      formation de base à la sécurité, formación básica en seguridad, начальная подготовка по безопасности`,
+    'Certificate of Competency': `certificate of competency|competence, befähigungszeugnis,
+      vaarbevoegdheidsbewijs, brevet d'aptitude, título de competencia`,
+    'Security Awareness VI/6': 'security awareness',
+    'Survival Craft and Rescue Boats VI/2': `survival craft,
+      survival craft and rescue boats other than fast rescue boats`,
+    'Advanced Fire Fighting VI/3': 'advanced fire|firefighting',
+    'Medical First Aid VI/4': 'medical first aid',
+    'Designated Security Duties VI/6': 'designated security duties',
+    'GMDSS IV/2': 'gmdss, general|restricted operator certificate',
+    'Flag State Endorsement I/10': `attesting the recognition, endorsement of recognition,
+      flag state endorsement, certificate of equivalent competency`,
+    'Medical Care VI/4': 'medical care',
+    'Personal Survival Techniques VI/1': 'personal survival techniques',
+    'Fire Prevention and Fire Fighting VI/1': 'fire prevention',
+    'Elementary First Aid VI/1': 'elementary first aid',
+    'Personal Safety and Social Responsibilities VI/1':
+      'personal safety and social',
+    'Ship Security Officer VI/5': 'ship security officer',
+    'Navigational Watch Rating II/4':
+      'part of a navigational watch, navigational watch rating',
+    'Engine Room Watch Rating III/4':
+      'part of an engineering|engine, engine room watch rating',
+    'Able Seafarer Deck II/5': 'able seafarer deck',
+    'Able Seafarer Engine III/5': 'able seafarer engine',
+    'ECDIS II/1': 'ecdis, electronic chart display',
+    'Bridge Resource Management II/1': 'bridge resource management',
+    'Engine Room Resource Management III/1': 'engine room resource management',
+    'Basic Oil and Chemical Tanker Training V/1-1':
+      'basic training for oil, basic oil and chemical',
+    'Advanced Oil Tanker Training V/1-1':
+      'advanced training for oil, advanced oil tanker',
+    'Advanced Chemical Tanker Training V/1-1':
+      'advanced training for chemical, advanced chemical tanker',
+    'Basic Liquefied Gas Tanker Training V/1-2':
+      'basic training for liquefied, basic liquefied gas',
+    'Advanced Liquefied Gas Tanker Training V/1-2':
+      'advanced training for liquefied, advanced liquefied gas',
+    'Crowd Management V/2': 'crowd management',
+    'Crisis Management and Human Behaviour V/2': 'crisis management',
+    'Basic IGF Code Training V/3':
+      'basic training for service on ships subject, basic igf',
+    'Basic Polar Waters Training V/4':
+      'basic training for ships operating in polar, basic polar',
+  },
+  medical: {
+    'Seafarer Medical Certificate I/9': `medical certificate, medical fitness|examination certificate, eng1, eng 1,
+      certificate of medical fitness, świadectwo zdrowia, seediensttauglichkeitszeugnis, geneeskundige verklaring,
+      certificat médical, certificado médico, медицинское свидетельство|заключение`,
+    'International Certificate of Vaccination':
+      'certificate of vaccination, international de vaccination',
+    'Drug and Alcohol Test': 'drug and alcohol, drug alcohol',
+  },
+  passport: {
+    Passport:
+      'passport|paszport|reisepass|paspoort|passeport|pasaporte|паспорт',
+  },
+  visa: {
+    'US C1/D Visa': 'c1 d, c 1 d',
+    'Schengen Visa': 'schengen|schengenstaten',
+    'Australian Maritime Crew Visa': 'maritime crew visa, subclass 988',
+    'US B1/B2 Visa': 'b1 b2',
+  },
+  seamansBook: {
+    "Seaman's Book": `seaman|seamans|seafarer book, książeczka żeglarska, seefahrtbuch, monsterboekje,
+      livret professionnel maritime, libreta marítima, мореходная книжка`,
+    'Discharge Book': 'discharge book',
+    "Seafarer's Identity Document":
+      'seafarer|seafarers identity document, удостоверение личности моряка',
+    "Seafarer's Record Book":
+      'seafarer|seafarers|seaman record book, identification and record book',
+    'Continuous Discharge Certificate': 'continuous discharge certificate',
+  },
+  other: {
+    "Ship's Cook Certificate":
+      'ship cook certificate, certificate of competency as ship cook',
+    'Seafarer Employment Agreement': 'employment agreement',
+    'BOSIET Offshore Safety Training': 'bosiet, basic offshore safety',
+    'Helicopter Underwater Escape Training':
+      'huet, helicopter underwater escape',
+    'Transportation Worker Identification Credential':
+      'twic, transportation worker identification',
+  },
+};
+
+export const usualTitles = (category: Category): string[] =>
+  Object.keys(USUAL_TITLES[category]);

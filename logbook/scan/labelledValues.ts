@@ -1,0 +1,88 @@
+import {
+  type Cell,
+  cellBeside,
+  cellUnder,
+  hasOnlyLabels,
+  openLabels,
+  openValues,
+  repeatsAbove,
+} from './cells';
+import {isLabel, type Label, type Piece} from './pieces';
+
+export interface LabelledValue {
+  label: Piece['kind'];
+  value: string;
+  cell: Cell;
+  /** Whether other words lead up to the label, as in "Tel No." */
+  followsWords: boolean;
+}
+
+/** How to read one sort of value. */
+export interface ValueReader {
+  labels: Partial<Record<Label, string>>;
+  /** The value that the text starts with, if any. */
+  read: (text: string) => string | undefined;
+  /** The part of a row of values that belongs to one of a row of labels. */
+  share: (label: Piece, labels: Piece[], values: Piece[]) => string;
+}
+
+const MOST_LABELS_IN_ROW = 10;
+
+const leadingText = (cell?: Cell): string =>
+  cell?.pieces[0]?.kind === 'text' ? cell.pieces[0].text : '';
+
+const textUnder = (label: Piece, cell: Cell, reader: ValueReader): string => {
+  const under = cellUnder(cell);
+  const labels = openLabels(cell);
+  if (!under || labels.length === 1) {
+    return leadingText(under);
+  }
+  // Labels that were read as one line may have values that were read apart.
+  const values = openValues(under);
+  const rest = under.right && !cell.right ? openValues(under.right) : [];
+  return reader.share(label, labels, [...values, ...rest]);
+};
+
+/** The text that a label is the caption of, on forms that print labels below. */
+const textOver = (cell: Cell): string => {
+  const {above} = cell;
+  const isTaken =
+    above?.pieces.some(isLabel) || (above?.above && hasOnlyLabels(above.above));
+  return hasOnlyLabels(cell) && !cell.text.endsWith(':') && !isTaken
+    ? leadingText(above)
+    : '';
+};
+
+const valueFor = (
+  cell: Cell,
+  at: number,
+  reader: ValueReader,
+): string | undefined => {
+  const [label, ...after] = cell.pieces.slice(at, at + MOST_LABELS_IN_ROW + 1);
+  if (after[0]?.kind === 'text') {
+    return reader.read(after[0].text);
+  }
+  if (after.length === MOST_LABELS_IN_ROW || !after.every(isLabel)) {
+    return undefined;
+  }
+  const beside = reader.read(leadingText(cellBeside(cell)));
+  if (beside || repeatsAbove(cell)) {
+    return after.length === 0 ? beside : undefined;
+  }
+  return (
+    reader.read(textUnder(label, cell, reader)) ?? reader.read(textOver(cell))
+  );
+};
+
+/** Each label's value: on its own line, else beside it, below it or above it. */
+export const labelledValues = (
+  cells: Cell[],
+  reader: ValueReader,
+): LabelledValue[] =>
+  cells.flatMap(cell =>
+    cell.pieces.flatMap(({kind}, at) => {
+      const value = kind in reader.labels && valueFor(cell, at, reader);
+      const followsWords = ['text', 'law'].includes(cell.pieces[at - 1]?.kind);
+      return value ? {label: kind, value, cell, followsWords} : [];
+    }),
+  );

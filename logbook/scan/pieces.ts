@@ -1,0 +1,123 @@
+import type {Day} from '../days';
+import type {FoundDate} from './findDates';
+import {phraseFinder} from './phrases';
+import {DATE_LABELS, type DateLabel, NO_EXPIRY} from './vocabulary/dateLabels';
+import {
+  NAME_LABELS,
+  type NameLabel,
+  OTHER_LABELS,
+} from './vocabulary/nameLabels';
+import {NUMBER_LABELS, type NumberLabel} from './vocabulary/numberLabels';
+import {type Span, tokensOf} from './words';
+
+export type Label = DateLabel | NumberLabel | NameLabel | 'other';
+
+/** A label, a date, words that stand for "no expiry", or the text between them. */
+export interface Piece {
+  kind: Label | 'date' | 'never' | 'text';
+  text: string;
+  day?: Day;
+}
+
+const findLabels = phraseFinder<Label | 'never'>({
+  ...DATE_LABELS,
+  ...NUMBER_LABELS,
+  ...NAME_LABELS,
+  other: OTHER_LABELS,
+  never: NO_EXPIRY,
+});
+
+/** Labels that say less than the translation printed beside them may. */
+const VAGUE_LABELS: Piece['kind'][] = ['name', 'number', 'dated', 'validity'];
+
+const HINT_IN_BRACKETS = /\([^()]{0,40}\)/g;
+const DOTTED_LINE = /[._…]{2,}|[_…]/g;
+const FIELD_NUMBER = /(?:^| )\d{1,2}[a-z]?[.)] ?$/;
+const LEADING_MARKS = /^[\s.,:;#*|()/–—-]+/;
+const JOINED_TO_DIGITS = /^[/-]\d/;
+
+export const isLabel = ({kind}: Piece): boolean =>
+  kind !== 'text' && kind !== 'date' && kind !== 'never';
+
+const hasNoSmallLetters = (token: string): boolean =>
+  token === token.toUpperCase();
+
+/** Drops "/ Cognome" from what follows the label in "Surname / Cognome ROSSI". */
+const afterTranslation = (text: string): string => {
+  if (text.includes(':')) {
+    return text.slice(text.indexOf(':'));
+  }
+  const tokens = tokensOf(text.replace(LEADING_MARKS, '')).slice(1);
+  const value = tokens.findIndex(
+    token => token !== '/' && hasNoSmallLetters(token),
+  );
+  return value < 0 ? '' : tokens.slice(value).join(' ');
+};
+
+/** Drops "Nome /" from what precedes the label in "ROSSI Nome / Given name". */
+const beforeTranslation = (text: string): string => {
+  const tokens = tokensOf(text.slice(0, -1)).slice(0, -1);
+  const translation = tokens.findIndex(token => !hasNoSmallLetters(token));
+  return (translation < 0 ? tokens : tokens.slice(0, translation)).join(' ');
+};
+
+const textBetween = (
+  printed: string,
+  before?: Piece,
+  after?: Piece,
+): Piece[] => {
+  let text = printed
+    .replace(HINT_IN_BRACKETS, ' ')
+    .replace(DOTTED_LINE, ' ')
+    .trim();
+  if (before && isLabel(before) && /^\.? ?\//.test(text)) {
+    text = afterTranslation(text);
+  }
+  if (after && isLabel(after)) {
+    text = text.endsWith('/') ? beforeTranslation(text) : text;
+    text = text.replace(FIELD_NUMBER, '');
+  }
+  text = text.replace(LEADING_MARKS, '');
+  return text ? [{kind: 'text', text}] : [];
+};
+
+const translates = (label: Piece, earlier: Piece, gap: string): boolean => {
+  if (label.kind === earlier.kind) {
+    return label.kind !== 'other' || gap.includes('/');
+  }
+  return (
+    gap.includes('/') &&
+    [label, earlier].some(({kind}) => VAGUE_LABELS.includes(kind))
+  );
+};
+
+/** Cuts text at its labels and dates. A label and its translations become one. */
+export const piecesOf = (text: string, dates: FoundDate[]): Piece[] => {
+  const marks: (Span & Omit<Piece, 'text'>)[] = [
+    ...dates.map(date => ({...date, kind: 'date' as const})),
+    ...findLabels(text).filter(
+      ({end}) => !JOINED_TO_DIGITS.test(text.slice(end, end + 2)),
+    ),
+  ].sort((a, b) => a.start - b.start);
+
+  const pieces: Piece[] = [];
+  let position = 0;
+  for (const {start, end, kind, day} of marks) {
+    const piece = {kind, day, text: text.slice(start, end)};
+    const gap = text.slice(position, start);
+    pieces.push(...textBetween(gap, pieces.at(-1), piece));
+    const last = pieces.at(-1);
+    if (
+      last &&
+      isLabel(last) &&
+      isLabel(piece) &&
+      translates(piece, last, gap)
+    ) {
+      last.kind = VAGUE_LABELS.includes(kind) ? last.kind : kind;
+    } else {
+      pieces.push(piece);
+    }
+    position = end;
+  }
+  return pieces.concat(textBetween(text.slice(position), pieces.at(-1)));
+};

@@ -1,0 +1,47 @@
+const NO = 'no|number|nr|num|numer|nummer|numéro|nro|номер';
+
+/** What a page calls itself when it is not a passport, visa or book. */
+export const CERTIFICATE = [
+  'certificate|cert|document|doc|licence|license|diploma|card|permit|credential|coc|cop|goc',
+  'świadectwo|świadectwa|dyplom|dyplomu|zaświadczenie|zaświadczenia|certyfikat|certyfikatu|dokumentu',
+  'zeugnis|zeugnisses|befähigungszeugnis|befähigungsnachweis|bescheinigung|zertifikat|dokument|urkunde',
+  'certificaat|verklaring|vaarbevoegdheidsbewijs|bewijs',
+  'certificat|brevet|titre|attestation',
+  'certificado|título|documento|tarjeta|licencia',
+  'свидетельство|свидетельства|диплом|диплома|сертификат|сертификата|документа',
+].join('|');
+
+const ENDORSEMENT =
+  'endorsement|potwierdzenie|potwierdzenia|vermerk|anerkennungsvermerk|refrendo|подтверждение';
+const PASSPORT =
+  'passport|paszport|paszportu|pass|reisepass|paspoort|passeport|pasaporte|паспорт|паспорта';
+const VISA = 'visa|grant|foil|wiza|wizy|visum|visado|виза|визы';
+const BOOK =
+  'book|booklet|cdc|sirb|srb|sid|książeczka|książeczki|żeglarska|seefahrtbuch|monsterboekje|livret|libreta|книжка|книжки';
+const NOT_THE_DOCUMENT = [
+  'approval|accreditation|provider|personal|record|control|application|receipt|form|batch|lot|imo|official',
+  'tel|phone|fax|indos|id|course|convention|entries|entrées|entradas|previous|former|replaces|national',
+  'physician|doctor|practitioner|examiner|iso|9001|travel',
+].join('|');
+
+const numberOf = (subject: string): string =>
+  `${subject} ${NO}, ${NO} ${subject}`;
+
+export const NUMBER_LABELS = {
+  endorsementNumber: numberOf(ENDORSEMENT),
+  certificateNumber: `${numberOf(CERTIFICATE)},
+    certificate id|ref|reference, certificate id|serial|ref|reference|registration ${NO},
+    zeugnisnummer|zertifikatsnummer|bescheinigungsnummer|dokumentennummer|dokumentnummer|urkundennummer,
+    certificaatnummer|documentnummer|diplomanummer`,
+  passportNumber: `${numberOf(PASSPORT)}, passnummer|paspoortnummer`,
+  visaNumber: `${numberOf(VISA)}, visumnummer`,
+  bookNumber: `${numberOf(BOOK)}, ${NO} ${BOOK} żeglarskiej|marítima`,
+  serialNumber: `${numberOf('serial|série|seryjny')}, seriennummer|serienummer`,
+  referenceNumber: `${numberOf('reference|ref|registration|reg|registro')},
+    reference|ref|kenmerk|registratienummer|registriernummer`,
+  number: NO,
+  otherNumber: `${numberOf(NOT_THE_DOCUMENT)},
+    ${NOT_THE_DOCUMENT} ${CERTIFICATE}|${BOOK}|${PASSPORT} ${NO}`,
+};
+
+export type NumberLabel = keyof typeof NUMBER_LABELS;
