@@ -1,0 +1,6 @@
+import {localTimeOn, type Day} from '../logbook/days';
+
+const NOON = 12;
+
+/** For a library that wants an instant: no clock change moves it to another day. */
+export const localNoonOn = (day: Day): Date => localTimeOn(day, NOON);
