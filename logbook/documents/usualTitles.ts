@@ -16,8 +16,9 @@ export const USUAL_TITLES: Record<Category, Record<string, string>> = {
     'Advanced Fire Fighting VI/3': 'advanced fire|firefighting',
     'Medical First Aid VI/4': 'medical first aid',
     'Designated Security Duties VI/6': 'designated security duties',
-    'GMDSS IV/2': 'gmdss, general|restricted operator certificate',
-    'Flag State Endorsement I/10': `attesting the recognition, endorsement of recognition,
+    'GMDSS IV/2':
+      'gmdss, certificate of competency as|for gmdss, general|restricted operator certificate',
+    'Flag State Endorsement I/10': `endorsement attesting the recognition, endorsement of recognition,
       flag state endorsement, certificate of equivalent competency`,
     'Medical Care VI/4': 'medical care',
     'Personal Survival Techniques VI/1': 'personal survival techniques',

@@ -1,7 +1,7 @@
 import type {Day} from '../days';
-import {tidy} from '../text';
 import {dateFinder} from './findDates';
 import {isLabel, type Piece, piecesOf} from './pieces';
+import {textRows} from './textRows';
 
 /** A line, or its part in one column, with its neighbours on the page. */
 export interface Cell {
@@ -40,9 +40,11 @@ export const repeatsAbove = (cell: Cell): boolean => {
   return hasOnlyLabels(cell) && cell.pieces.every(({kind}) => kinds.has(kind));
 };
 
-/** The cell below, past a translation of this one. */
+/** The cell below, past a translation of this one or a hint in brackets. */
 export const cellUnder = ({below}: Cell): Cell | undefined =>
-  below && repeatsAbove(below) ? below.below : below;
+  below && (repeatsAbove(below) || below.pieces.length === 0)
+    ? below.below
+    : below;
 
 const isLoneLabel = (cell: Cell): boolean =>
   cell.text.endsWith(':') || (cell.pieces.length === 1 && hasOnlyLabels(cell));
@@ -80,28 +82,24 @@ export const cellsOf = (lines: string[], today: Day): Cell[] => {
   const findDates = dateFinder(lines, today);
   const lastInColumn: Cell[] = [];
   const cells: Cell[] = [];
-  lines.filter(tidy).forEach((line, row) => {
-    line
-      .normalize()
-      .split('\t')
-      .map(tidy)
-      .forEach((text, column) => {
-        if (!text) {
-          return;
-        }
-        const cell: Cell = {row, text, pieces: piecesOf(text, findDates(text))};
-        const above = lastInColumn[column];
-        if (above && row - above.row <= MOST_ROWS_APART) {
-          cell.above = above;
-          above.below = cell;
-        }
-        const left = cells.at(-1);
-        if (left?.row === row) {
-          left.right = cell;
-        }
-        lastInColumn[column] = cell;
-        cells.push(cell);
-      });
+  textRows(lines, findDates).forEach((texts, row) => {
+    texts.forEach((text, column) => {
+      if (!text) {
+        return;
+      }
+      const cell: Cell = {row, text, pieces: piecesOf(text, findDates(text))};
+      const above = lastInColumn[column];
+      if (above && row - above.row <= MOST_ROWS_APART) {
+        cell.above = above;
+        above.below = cell;
+      }
+      const left = cells.at(-1);
+      if (left?.row === row) {
+        left.right = cell;
+      }
+      lastInColumn[column] = cell;
+      cells.push(cell);
+    });
   });
   if (lastInColumn.length === 1) {
     unstack(cells);

@@ -1,5 +1,6 @@
 import {type Day, plusMonths} from '../days';
 import {compareText} from '../text';
+import {couldBeValidity} from './dateRanges';
 import type {LabelledDate} from './labelledDates';
 import type {Zone} from './machineZone';
 import type {DateLabel} from './vocabulary/dateLabels';
@@ -17,8 +18,8 @@ const EXPIRY_LABELS: DateLabel[] = ['expires', 'validity'];
 
 /** Nobody holds a seafarer's paper younger, and no paper lasts longer. */
 const YOUNGEST_HOLDER_MONTHS = 15 * 12;
-/** Past dates closer than this are more likely a course than a validity. */
-const SHORTEST_VALIDITY_MONTHS = 11;
+/** A paper may be dated a little ahead of the day that it is handed over. */
+const POSTDATED_MONTHS = 1;
 
 const withLabel = (dates: Dated[], label?: DateLabel): Dated[] =>
   dates.filter(date => date.label === label);
@@ -28,68 +29,84 @@ const withBestLabel = (dates: Dated[], labels: DateLabel[]): Dated[] =>
     .map(label => withLabel(dates, label))
     .find(found => found.length > 0) ?? [];
 
-/** The dates that could be the document's own, earliest first. */
-const candidates = (all: LabelledDate[], zone: Zone, today: Day): Dated[] => {
-  const dates = all
-    .filter((date): date is Dated => date.day !== undefined)
-    .sort((a, b) => compareText(a.day, b.day));
+/** Takes out what is called a birth date, and what is old enough to be one. */
+const withoutBirthDates = (dates: Dated[], zone: Zone, today: Day): Dated[] => {
   const births = new Set(withLabel(dates, 'born').map(({day}) => day));
-  const latest =
-    zone.expiryDate ?? (dates.length > 1 ? dates[dates.length - 1].day : today);
+  const latest = dates.slice(1).at(-1)?.day ?? today;
   const longAgo = plusMonths(
     latest < today ? latest : today,
     -YOUNGEST_HOLDER_MONTHS,
   );
-  return dates.filter(
-    ({day, label}) =>
-      day !== zone.birthDate &&
-      !births.has(day) &&
-      (day > longAgo ||
-        (label !== undefined && label !== 'dated') ||
-        (label === 'dated' && births.size > 0)),
+  const saysWhatItIs = ({label}: Dated): boolean =>
+    label !== undefined && label !== 'dated';
+  return dates
+    .filter(({day}) => day !== zone.birthDate && !births.has(day))
+    .filter(date => date.day > longAgo || saysWhatItIs(date));
+};
+
+const withoutQuotedDates = (dates: Dated[]): Dated[] => {
+  const own = dates.filter(({isQuoted}) => !isQuoted);
+  return own.length > 0 ? own : dates;
+};
+
+const chooseIssue = (dates: Dated[], today: Day): Dated | undefined => {
+  const latest = plusMonths(today, POSTDATED_MONTHS);
+  const possible = dates.filter(({day}) => day <= latest);
+  return (
+    withBestLabel(possible, ISSUE_LABELS).at(-1) ??
+    possible.find(
+      ({day, label}) => day <= today && (!label || label === 'from'),
+    )
   );
 };
 
 /** Where a page quotes another document's expiry too, its own is by its issue date. */
-const nearest = (dates: Dated[], issue?: Dated): Dated | undefined => {
-  const distance = ({row}: Dated): number =>
-    issue ? Math.abs(row - issue.row - 0.25) : 0;
-  return [...dates].sort((a, b) => distance(b) - distance(a)).at(-1);
+const nearestTo = (
+  issue: Dated | undefined,
+  dates: Dated[],
+): Dated | undefined => {
+  if (!issue) {
+    return dates.at(-1);
+  }
+  const downThePage = [...dates].sort((a, b) => a.row - b.row);
+  return downThePage.find(({row}) => row >= issue.row) ?? downThePage.at(-1);
 };
 
-const saysNoExpiry = (all: LabelledDate[]): boolean =>
-  all.some(({day, label}) => !day && label && EXPIRY_LABELS.includes(label));
+const labelledExpiry = (later: Dated[], issue?: Dated): Dated | undefined =>
+  withLabel(later, 'extended').at(-1) ??
+  nearestTo(issue, withBestLabel(later, EXPIRY_LABELS));
+
+const likelyExpiry = (
+  later: Dated[],
+  issue: Dated | undefined,
+  today: Day,
+): Dated | undefined =>
+  [withLabel(later, 'until'), withLabel(later), withLabel(later, 'dated')]
+    .flatMap(dates => dates.slice(-1))
+    .find(({day}) => day > today || (issue && couldBeValidity(issue.day, day)));
+
+const saysNoExpiry = ({day, label}: LabelledDate): boolean =>
+  !day && (label === 'until' || EXPIRY_LABELS.some(each => each === label));
 
 /** The zone first, then labels, then the earliest and latest of the dates left. */
 export const chooseDates = (
-  all: LabelledDate[],
+  found: LabelledDate[],
   zone: Zone,
   today: Day,
 ): Validity => {
-  const dates = candidates(all, zone, today);
-  const lastIssueDay =
-    zone.expiryDate && zone.expiryDate < today
-      ? zone.expiryDate
-      : plusMonths(today, 1);
-  const past = dates.filter(({day}) => day < lastIssueDay);
-  const issue =
-    withBestLabel(past, ISSUE_LABELS).at(-1) ??
-    withLabel(past).find(({day}) => day <= today);
-
+  const inOrder = found
+    .filter((date): date is Dated => date.day !== undefined)
+    .sort((a, b) => compareText(a.day, b.day));
+  const dates = withoutQuotedDates(withoutBirthDates(inOrder, zone, today));
+  const {expiryDate} = zone;
+  if (expiryDate) {
+    const earlier = dates.filter(({day}) => day < expiryDate);
+    return {issueDate: chooseIssue(earlier, today)?.day, expiryDate};
+  }
+  const issue = chooseIssue(dates, today);
   const later = dates.filter(({day}) => !issue || day > issue.day);
-  const soonest = issue
-    ? plusMonths(issue.day, SHORTEST_VALIDITY_MONTHS)
-    : today;
-  const likely = saysNoExpiry(all)
-    ? []
-    : later.filter(({day}) => day > today || day >= soonest);
   const expiry =
-    withLabel(later, 'extended').at(-1) ??
-    nearest(withBestLabel(later, EXPIRY_LABELS), issue) ??
-    withLabel(issue?.label || !issue ? later : likely, 'until').at(-1) ??
-    withLabel(likely).at(-1);
-
-  const expiryDate = zone.expiryDate ?? expiry?.day;
-  const inOrder = issue && (!expiryDate || issue.day < expiryDate);
-  return {issueDate: inOrder ? issue.day : undefined, expiryDate};
+    labelledExpiry(later, issue) ??
+    (found.some(saysNoExpiry) ? undefined : likelyExpiry(later, issue, today));
+  return {issueDate: issue?.day, expiryDate: expiry?.day};
 };

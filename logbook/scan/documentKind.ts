@@ -2,6 +2,7 @@ import {USUAL_TITLES} from '../documents/usualTitles';
 import {CATEGORIES, type Category} from '../records/document';
 import type {Cell} from './cells';
 import {phraseFinder, type PhraseTable} from './phrases';
+import {CERTIFICATE} from './vocabulary/numberLabels';
 
 interface Kind {
   category?: Category;
@@ -23,9 +24,9 @@ const HEADINGS = {
   visa: 'visa|evisa|wiza|visum|visado|виза',
   seamansBook: 'seaman|seafarer passport, паспорт моряка',
   // Medicals and seaman's books cite the convention too, so it decides last.
-  convention: 'stcw|пднв',
-  unknown:
-    'certificate|certify|certifies|letter|permit|card|licence|license|report',
+  convention: 'stcw|пднв, certification and watchkeeping',
+  statement: 'certify|certifies that',
+  unknown: `${CERTIFICATE}|letter|licence|license|report`,
 };
 
 const IDENTITY_PAPERS: (Category | undefined)[] = [
@@ -33,6 +34,7 @@ const IDENTITY_PAPERS: (Category | undefined)[] = [
   'visa',
   'seamansBook',
 ];
+const COURSES: (Category | undefined)[] = ['stcw', 'other'];
 const QUOTING_LABELS = ['passportNumber', 'visaNumber', 'bookNumber'];
 const VALUE_AFTER = /^ ?:|^ [A-Z]{0,3}\d{4}/;
 
@@ -58,7 +60,14 @@ const signsIn = ({text, pieces}: Cell): Sign[] => {
 };
 
 const categoryFrom = (signs: Sign[]): Category | undefined => {
-  const heading = signs.find(({category, isQuoted}) => category && !isQuoted);
+  // After "certifies that" comes the course, but also talk of other papers.
+  const statement = signs.findIndex(({name}) => name === 'statement');
+  const heading = signs.find(
+    ({category, isQuoted}, at) =>
+      category &&
+      !isQuoted &&
+      (statement < 0 || at < statement || COURSES.includes(category)),
+  );
   if (heading) {
     return heading.category;
   }

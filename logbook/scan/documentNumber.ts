@@ -8,7 +8,6 @@ import {
   NUMBER_LABELS,
   type NumberLabel,
 } from './vocabulary/numberLabels';
-import {tokensOf} from './words';
 
 const ANY_DOCUMENT: NumberLabel[] = [
   'certificateNumber',
@@ -20,12 +19,12 @@ const ANY_DOCUMENT: NumberLabel[] = [
 /** Most trusted first. A passport's number on a medical is not the medical's. */
 const LABELS_BY_CATEGORY: Record<Category, NumberLabel[]> = {
   // France calls an endorsement a visa.
-  stcw: ['endorsementNumber', 'visaNumber', ...ANY_DOCUMENT],
+  stcw: ['endorsementNumber', 'visaNumber', ...ANY_DOCUMENT, 'licenceNumber'],
   medical: ANY_DOCUMENT,
   passport: ['passportNumber', ...ANY_DOCUMENT],
   visa: ['visaNumber', ...ANY_DOCUMENT],
   seamansBook: ['bookNumber', ...ANY_DOCUMENT],
-  other: ['endorsementNumber', ...ANY_DOCUMENT],
+  other: ['endorsementNumber', ...ANY_DOCUMENT, 'licenceNumber'],
 };
 
 const SHORTEST_NUMBER = 3;
@@ -35,7 +34,8 @@ const NEXT_GROUP =
   ' (?:[/-] ?[A-Z\\d]|[A-Z/-]{0,6}\\d)[A-Z\\d/-]{0,30}(?![^\\s,;.])';
 const NUMBER = new RegExp(`^${SERIES}${FIRST_GROUP}(?:${NEXT_GROUP}){0,4}`);
 const CLOSING_MARK = /[.)]$/;
-const NUMBER_IN_ROW = /\d{3}/;
+const VALUE_IN_ROW = /[A-Z]{2} \d{5,9}\b|\S+/g;
+const THREE_DIGITS = /\d{3}/;
 const STICKER_NUMBER = /^(?:[A-Z/]{1,12} ){0,4}([A-Z]{0,3}\d{7,9})$/;
 
 const findCertificate = phraseFinder({certificate: CERTIFICATE});
@@ -58,8 +58,10 @@ const shareOfRow = (label: Piece, labels: Piece[], values: Piece[]): string => {
     return values[0].text;
   }
   const numbers = values
-    .flatMap(({kind, text}) => (kind === 'text' ? tokensOf(text) : []))
-    .filter(token => NUMBER_IN_ROW.test(token));
+    .flatMap(
+      ({kind, text}) => (kind === 'text' && text.match(VALUE_IN_ROW)) || [],
+    )
+    .filter(value => THREE_DIGITS.test(value));
   return numbers.length === numberLabels.length
     ? numbers[numberLabels.indexOf(label)]
     : '';
@@ -69,7 +71,8 @@ const shareOfRow = (label: Piece, labels: Piece[], values: Piece[]): string => {
 const isOwn = ({label, followsWords, cell}: LabelledValue): boolean =>
   !followsWords ||
   (label !== 'number' && label !== 'referenceNumber') ||
-  findCertificate(cell.text)[0]?.start === 0;
+  findCertificate(cell.text)[0]?.start === 0 ||
+  (cell.row === 0 && label === 'number' && !cell.pieces[0].text.includes(' '));
 
 /** A visa sticker prints its number in a corner, with no label. */
 const stickerNumbers = (cells: Cell[]): string[] =>

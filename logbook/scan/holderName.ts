@@ -2,57 +2,23 @@ import {MAX_LINE_LENGTH} from '../records/fields';
 import {fold} from '../text';
 import type {Cell} from './cells';
 import {type LabelledValue, labelledValues} from './labelledValues';
-import type {Piece} from './pieces';
+import {isLabel, type Piece} from './pieces';
+import {readName} from './readName';
 import {NAME_LABELS, type NameLabel} from './vocabulary/nameLabels';
-import {
-  FORMS_OF_ADDRESS,
-  HEADING_WORDS,
-  PARTICLES,
-  SENTENCE_WORDS,
-} from './vocabulary/nameWords';
-import {LETTERS, tokensOf} from './words';
+import {tokensOf} from './words';
 
-const MOST_WORDS = 8;
 /** A zone's name of this length may have been cut to fit. */
 const FULL_ZONE_NAME = 29;
+/** Below this share of the page, a "Mr" is more likely the one who signs. */
+const SIGNATURES_FROM = 2 / 3;
 
-const NAME_WORD = new RegExp(`^[${LETTERS}][${LETTERS}'’.-]*,?$`);
-const ZERO_AMONG_CAPITALS = /(?<=[A-Z])0(?![\d/-])|\b0(?=[A-Z]{2})/g;
-const MONSIEUR_OR_DON = /^[MD]\.ª? (?=\S{3,} \S)/;
-const LOOSE_END = /,$|(?<=\S{3})\.$|,? \S$/;
+const SAID_OF_HOLDER =
+  /^(?:has|born|for having|who has|ukończyła?|urodzon[ya]|hat|geboren|heeft|a suivi|née? le|ha|nacid[oa])[ (]/i;
+const AFTER_FORM_OF_ADDRESS =
+  /\b(?:Mrs?|Ms|Pani?|Herrn?|Frau|Dhr|Mme|Monsieur|Madame|Sra?|Do?ña)\.? (.+)/i;
+const BEFORE_SENTENCE_RESUMES = /^[^\s,]+(?: [^\s,]+)??(?=,? (?:who|has|by) )/;
 // A zone writes Ü as UE or U and Å as AA or A, so only consonants compare.
 const NOT_A_CONSONANT = /[^b-df-hj-np-tv-z]/g;
-
-const oneOf = (list: string): ((token: string) => boolean) => {
-  const words = new Set(tokensOf(list));
-  return token => words.has(fold(token).replace(/[.,:]/g, ''));
-};
-const isFormOfAddress = oneOf(FORMS_OF_ADDRESS);
-const isParticle = oneOf(PARTICLES);
-const isSentenceWord = oneOf(SENTENCE_WORDS);
-const isHeadingWord = oneOf(HEADING_WORDS);
-
-const hasCapital = (token: string): boolean => token !== token.toLowerCase();
-
-const isNameWord = (token: string): boolean =>
-  NAME_WORD.test(token) &&
-  !isSentenceWord(token) &&
-  (hasCapital(token) || isParticle(token));
-
-const readName = (text: string): string | undefined => {
-  const untitled = tokensOf(text.replace(MONSIEUR_OR_DON, ''))
-    .slice(0, 2 * MOST_WORDS)
-    .filter(token => !token.split('/').some(isFormOfAddress))
-    .join(' ');
-  const tokens = tokensOf(untitled.replace(ZERO_AMONG_CAPITALS, 'O'));
-  const end = tokens.findIndex(token => !isNameWord(token));
-  const run = end < 0 ? tokens : tokens.slice(0, end);
-  const words = run.slice(0, run.map(hasCapital).lastIndexOf(true) + 1);
-  const name = words.join(' ').replace(LOOSE_END, '');
-  const isName =
-    name.length > 1 && words.length <= MOST_WORDS && !words.some(isHeadingWord);
-  return isName ? name : undefined;
-};
 
 /** Every other value in the row is taken for one word, and the name is the rest. */
 const shareOfRow = (_: Piece, labels: Piece[], values: Piece[]): string => {
@@ -72,6 +38,7 @@ const joinedParts = (found: LabelledValue[]): LabelledValue[] => {
     found.find(value => value.label === label);
   const parts = [
     first('surname') ?? first('name'),
+    first('secondSurname'),
     first('givenNames') ?? first('name'),
     first('middleName'),
   ].flatMap(part => part ?? []);
@@ -83,6 +50,30 @@ const joinedParts = (found: LabelledValue[]): LabelledValue[] => {
   const value = distinct.map(part => part.value).join(' ');
   return parts.slice(0, 1).map(part => ({...part, value}));
 };
+
+/** A name in a sentence may run on into the next line. */
+const withWrappedEnd = ({label, value, cell}: LabelledValue): string => {
+  const endsLine = label === 'certifies' && cell.text.endsWith(value);
+  const rest = endsLine && cell.below?.text.match(BEFORE_SENTENCE_RESUMES)?.[0];
+  return rest && readName(rest) === rest ? `${value} ${rest}` : value;
+};
+
+/** A course certificate may print the name alone, over "has completed". */
+const namesOverSentences = (cells: Cell[]): string[] =>
+  cells
+    .filter(
+      ({pieces, below}) =>
+        below && SAID_OF_HOLDER.test(below.text) && !pieces.some(isLabel),
+    )
+    .map(({text}) => text)
+    .filter(text => readName(text) === text);
+
+const addressedNames = (cells: Cell[]): string[] =>
+  cells
+    .slice(0, Math.ceil(cells.length * SIGNATURES_FROM))
+    .flatMap(({pieces}) => pieces)
+    .flatMap(({text}) => text.match(AFTER_FORM_OF_ADDRESS)?.[1] ?? [])
+    .flatMap(text => readName(text) ?? []);
 
 const printedName = (cells: Cell[]): string | undefined => {
   const found = labelledValues(cells, {
@@ -97,9 +88,13 @@ const printedName = (cells: Cell[]): string | undefined => {
       (label === 'holder' && cell.pieces[0].kind === label),
   );
   // The holder is named before the doctor or the official who signs.
-  return [...joinedParts(found), ...whole]
-    .filter(({value}) => value.includes(' ') && value.length <= MAX_LINE_LENGTH)
-    .sort((a, b) => a.cell.row - b.cell.row)[0]?.value;
+  const labelled = [...joinedParts(found), ...whole].sort(
+    (a, b) => a.cell.row - b.cell.row,
+  );
+  return labelled
+    .map(withWrappedEnd)
+    .concat(namesOverSentences(cells), addressedNames(cells))
+    .find(name => name.includes(' ') && name.length <= MAX_LINE_LENGTH);
 };
 
 const isSameName = (printed: string, inZone: string): boolean => {

@@ -1,6 +1,7 @@
 import type {Day} from '../days';
 import {type Cell, cellBeside, cellUnder, repeatsAbove} from './cells';
-import type {Piece} from './pieces';
+import {type Labelling, labelRanges} from './dateRanges';
+import {isWording, type Piece} from './pieces';
 import {DATE_LABELS, type DateLabel} from './vocabulary/dateLabels';
 import {tokensOf} from './words';
 
@@ -9,9 +10,9 @@ export interface LabelledDate {
   day?: Day;
   label?: DateLabel;
   row: number;
+  /** Whether it follows the number of another paper, whose date it may be. */
+  isQuoted: boolean;
 }
-
-type Labelling = Map<Piece, DateLabel>;
 
 /** The labels of a cell that have no date after them. */
 interface Waiting {
@@ -20,49 +21,46 @@ interface Waiting {
 }
 
 const MOST_WORDS_TO_DATE = 7;
-const RANGE_WORD =
-  /^(?:r\. )?(?:to|through|until|till|do|bis|tot|tot en met|t\/m|au|al|hasta|по|до)?$/i;
-const STARTS_VALIDITY: (DateLabel | undefined)[] = ['validFrom', 'validity'];
-const VAGUE: DateLabel[] = ['dated', 'validity', 'until'];
+/** Labels that are also common words in a sentence. */
+const EVERYDAY_WORDS: DateLabel[] = ['dated', 'from', 'validity', 'until'];
+/** As in "Flensburg, den 6. März 2026", over a signature. */
+const PLACE_OF_SIGNING = /^[^\s\da-z][^\d,]{2,25},(?: (?:den|le|a|dn\.))?$/;
+
+const OTHER_PAPERS: Piece['kind'][] = ['passportNumber', 'approvalNumber'];
 
 const isDate = ({kind}: Piece): boolean => kind === 'date' || kind === 'never';
 
 const isDateLabel = (kind: string): kind is DateLabel => kind in DATE_LABELS;
 
+/** In "the Act dated" and "held from", the first word says what the date is. */
+const carriesOn = (label: DateLabel, earlier?: DateLabel): boolean =>
+  (label === 'dated' && earlier === 'law') ||
+  (label === 'from' && (earlier === 'otherDate' || earlier === 'validity'));
+
 /** Gives each date the label that comes before it in its cell. */
 const labelWithin = (cell: Cell, labelling: Labelling): Waiting => {
-  let labels: DateLabel[] = [];
+  const [first, second] = cell.pieces;
+  const isSigned = second?.day && PLACE_OF_SIGNING.test(first.text);
+  let labels: DateLabel[] = isSigned ? ['dated'] : [];
   let wordsSince = 0;
   for (const piece of cell.pieces) {
     const last = labels.at(-1);
-    if (isDate(piece)) {
-      if (last) {
-        labelling.set(piece, last);
-      }
+    if (last && isDate(piece)) {
+      labelling.set(piece, last);
       labels = [];
-    } else if (!isDateLabel(piece.kind)) {
-      wordsSince += piece.kind === 'text' ? tokensOf(piece.text).length : 0;
+    } else if (piece.kind === 'text') {
+      wordsSince += tokensOf(piece.text).length;
       labels = wordsSince > MOST_WORDS_TO_DATE ? [] : labels;
-    } else {
-      // In "the Act dated 3 May" and "born on the date 3 May" the first label holds.
-      const continues =
-        piece.kind === 'dated' &&
-        (last === 'law' || (last && /^d/.test(piece.text)));
-      if (!continues) {
-        labels.push(piece.kind);
-      }
+    } else if (isDateLabel(piece.kind) && !carriesOn(piece.kind, last)) {
+      labels.push(piece.kind);
       wordsSince = 0;
     }
   }
-  const endsInWords = cell.pieces.at(-1)?.kind === 'text';
-  return {
-    cell,
-    labels: labels.filter(
-      label =>
-        label !== 'law' &&
-        !(endsInWords && labels.length === 1 && VAGUE.includes(label)),
-    ),
-  };
+  const open = labels.filter(label => label !== 'law');
+  const inSentence =
+    open.every(label => EVERYDAY_WORDS.includes(label)) &&
+    isWording(cell.pieces.at(-1));
+  return {cell, labels: inSentence ? [] : open};
 };
 
 /** Hands waiting labels, in order, the free dates beside them or in a next row. */
@@ -73,7 +71,7 @@ const labelAcross = (
 ): Labelling => {
   const labelling = new Map(within);
   for (const {cell, labels} of waiting) {
-    [cellBeside(cell), ...nextCells(cell)]
+    [cellBeside(cell), ...(repeatsAbove(cell) ? [] : nextCells(cell))]
       .flatMap(next => next?.pieces ?? [])
       .filter(piece => isDate(piece) && !labelling.has(piece))
       .slice(0, labels.length)
@@ -87,48 +85,24 @@ const cellsUnder = (cell: Cell): (Cell | undefined)[] => {
   return under?.pieces.every(isDate) ? [under, under.below] : [under];
 };
 
-/** "From 3 May to 7 May" is a validity if it says so, and else a course or a voyage. */
-const labelRanges = ({pieces, text}: Cell, labelling: Labelling): void => {
-  const hasDash = /\d ?[–-] ?\d|\s[–-]\s/.test(text);
-  pieces.forEach((first, at) => {
-    const [next, afterNext] = pieces.slice(at + 1, at + 3);
-    const last = next && RANGE_WORD.test(next.text) ? afterNext : next;
-    if (!first.day || !last?.day) {
-      return;
-    }
-    const label = labelling.get(first);
-    if (
-      STARTS_VALIDITY.includes(label) ||
-      (label === 'expires' && hasDash && !labelling.has(last))
-    ) {
-      labelling.set(first, 'validFrom').set(last, 'expires');
-    } else if (label === 'otherDate') {
-      labelling.set(last, label);
-    }
-  });
-};
-
 /** Every date on the page, with what the page says that it is. */
 export const labelledDates = (cells: Cell[]): LabelledDate[] => {
   const within: Labelling = new Map();
   const waiting = cells
     .map(cell => labelWithin(cell, within))
-    .filter(
-      ({cell, labels}) =>
-        labels.length > 0 && (cell.right || !repeatsAbove(cell)),
-    );
+    .filter(({labels}) => labels.length > 0);
   // Some forms print each label under its value. The way that pairs more wins.
   const downwards = labelAcross(waiting, within, cellsUnder);
   const upwards = labelAcross(waiting, within, cell => [cell.above]);
   const labelling = upwards.size > downwards.size ? upwards : downwards;
-  return cells.flatMap(cell => {
-    labelRanges(cell, labelling);
-    return cell.pieces
-      .filter(isDate)
-      .map(piece => ({
-        day: piece.day,
-        label: labelling.get(piece),
-        row: cell.row,
-      }));
+  return cells.flatMap(({pieces, row}) => {
+    labelRanges(pieces, labelling);
+    const quote = pieces.findIndex(({kind}) => OTHER_PAPERS.includes(kind));
+    return pieces.flatMap((piece, at) => {
+      const label = labelling.get(piece);
+      const isQuoted =
+        quote >= 0 && quote < at && label !== 'born' && label !== 'examined';
+      return isDate(piece) ? {day: piece.day, label, row, isQuoted} : [];
+    });
   });
 };

@@ -7,7 +7,7 @@ import {
   openValues,
   repeatsAbove,
 } from './cells';
-import {isLabel, type Label, type Piece} from './pieces';
+import {isLabel, isWording, type Label, type Piece} from './pieces';
 
 export interface LabelledValue {
   label: Piece['kind'];
@@ -18,7 +18,7 @@ export interface LabelledValue {
 }
 
 /** How to read one sort of value. */
-export interface ValueReader {
+interface ValueReader {
   labels: Partial<Record<Label, string>>;
   /** The value that the text starts with, if any. */
   read: (text: string) => string | undefined;
@@ -46,11 +46,17 @@ const textUnder = (label: Piece, cell: Cell, reader: ValueReader): string => {
 /** The text that a label is the caption of, on forms that print labels below. */
 const textOver = (cell: Cell): string => {
   const {above} = cell;
-  const isTaken =
-    above?.pieces.some(isLabel) || (above?.above && hasOnlyLabels(above.above));
-  return hasOnlyLabels(cell) && !cell.text.endsWith(':') && !isTaken
-    ? leadingText(above)
-    : '';
+  if (
+    !above ||
+    above.pieces.some(isLabel) ||
+    !hasOnlyLabels(cell) ||
+    cell.text.endsWith(':')
+  ) {
+    return '';
+  }
+  const [text, afterForeignLabel] = leadingText(above).split(/: ?/);
+  const isTaken = above.above && hasOnlyLabels(above.above);
+  return afterForeignLabel ?? (isTaken ? '' : text);
 };
 
 const valueFor = (
@@ -69,9 +75,11 @@ const valueFor = (
   if (beside || repeatsAbove(cell)) {
     return after.length === 0 ? beside : undefined;
   }
-  return (
-    reader.read(textUnder(label, cell, reader)) ?? reader.read(textOver(cell))
-  );
+  const under = reader.read(textUnder(label, cell, reader));
+  // "Certifies that" is no caption: what stands over it is the heading.
+  return label.kind === 'certifies'
+    ? under
+    : under ?? reader.read(textOver(cell));
 };
 
 /** Each label's value: on its own line, else beside it, below it or above it. */
@@ -82,7 +90,7 @@ export const labelledValues = (
   cells.flatMap(cell =>
     cell.pieces.flatMap(({kind}, at) => {
       const value = kind in reader.labels && valueFor(cell, at, reader);
-      const followsWords = ['text', 'law'].includes(cell.pieces[at - 1]?.kind);
+      const followsWords = isWording(cell.pieces[at - 1]);
       return value ? {label: kind, value, cell, followsWords} : [];
     }),
   );

@@ -1,7 +1,7 @@
 import {parse} from 'mrz';
 import type {Day} from '../days';
 import type {Category} from '../records/document';
-import {dayFrom} from './findDates';
+import {dayFrom} from './dateParts';
 
 /** What a machine-readable zone says. A value that fails its check is left out. */
 export interface Zone {

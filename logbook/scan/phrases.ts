@@ -6,7 +6,7 @@ import {keyOf, type Span, type Word, wordsOf} from './words';
  */
 export type PhraseTable<Kind extends string> = Record<Kind, string>;
 
-export interface FoundPhrase<Kind> extends Span {
+interface FoundPhrase<Kind> extends Span {
   kind: Kind;
 }
 

@@ -30,14 +30,22 @@ const findLabels = phraseFinder<Label | 'never'>({
 /** Labels that say less than the translation printed beside them may. */
 const VAGUE_LABELS: Piece['kind'][] = ['name', 'number', 'dated', 'validity'];
 
-const HINT_IN_BRACKETS = /\([^()]{0,40}\)/g;
+const HINT_IN_BRACKETS = /[([][^()[\]]{0,40}[)\]]/g;
 const DOTTED_LINE = /[._…]{2,}|[_…]/g;
 const FIELD_NUMBER = /(?:^| )\d{1,2}[a-z]?[.)] ?$/;
-const LEADING_MARKS = /^[\s.,:;#*|()/–—-]+/;
-const JOINED_TO_DIGITS = /^[/-]\d/;
+// As after "Datum" in "Datum izdavanja / Date of issue".
+const REST_OF_LABEL = /^[^A-Z/]{0,30}\/ ?$/;
+const STARTS_WITH_SLASH = /^\.? ?\//;
+const LEADING_MARKS = /^[\s.,:;#*|()[\]/–—-]+/;
+// "NO" in "NO-D2-551" is part of a number and no label.
+const REST_OF_CODE = /^[/-][A-Z/-]{0,10}\d/;
 
 export const isLabel = ({kind}: Piece): boolean =>
   kind !== 'text' && kind !== 'date' && kind !== 'never';
+
+/** Whether a piece is part of a sentence rather than of a form. */
+export const isWording = (piece?: Piece): boolean =>
+  piece?.kind === 'text' || piece?.kind === 'law';
 
 const hasNoSmallLetters = (token: string): boolean =>
   token === token.toUpperCase();
@@ -70,7 +78,7 @@ const textBetween = (
     .replace(HINT_IN_BRACKETS, ' ')
     .replace(DOTTED_LINE, ' ')
     .trim();
-  if (before && isLabel(before) && /^\.? ?\//.test(text)) {
+  if (before && isLabel(before) && STARTS_WITH_SLASH.test(text)) {
     text = afterTranslation(text);
   }
   if (after && isLabel(after)) {
@@ -86,7 +94,7 @@ const translates = (label: Piece, earlier: Piece, gap: string): boolean => {
     return label.kind !== 'other' || gap.includes('/');
   }
   return (
-    gap.includes('/') &&
+    REST_OF_LABEL.test(gap) &&
     [label, earlier].some(({kind}) => VAGUE_LABELS.includes(kind))
   );
 };
@@ -96,7 +104,7 @@ export const piecesOf = (text: string, dates: FoundDate[]): Piece[] => {
   const marks: (Span & Omit<Piece, 'text'>)[] = [
     ...dates.map(date => ({...date, kind: 'date' as const})),
     ...findLabels(text).filter(
-      ({end}) => !JOINED_TO_DIGITS.test(text.slice(end, end + 2)),
+      ({end}) => !REST_OF_CODE.test(text.slice(end, end + 12)),
     ),
   ].sort((a, b) => a.start - b.start);
 

@@ -75,6 +75,10 @@ const rowsOf = (lines: Placed[]): Placed[][] => {
   return rows.map(row => row.sort((a, b) => a.left - b.left));
 };
 
+/** A line across the whole page stands under the left column only. */
+const standsUnder = (line: Frame, other: Frame): boolean =>
+  overlap(line, other) > 0 && line.left > other.left - other.width;
+
 /** A line keeps the column of the line that it stands under. */
 const withColumns = (rows: Placed[][]): InColumn[][] => {
   const done: InColumn[][] = [];
@@ -83,7 +87,7 @@ const withColumns = (rows: Placed[][]): InColumn[][] => {
     let column = -1;
     done.push(
       row.map(line => {
-        const over = above.find(other => overlap(other, line) > 0);
+        const over = above.find(other => standsUnder(line, other));
         column = Math.max(column + 1, over?.column ?? 0);
         return {...line, column};
       }),

@@ -25,10 +25,11 @@ export const suggestFields = (lines: string[], today: Day): Suggestions => {
   const zone = readZone(lines, today);
   const cells = cellsOf(lines, today);
   const kind = documentKind(cells, zone.category);
-  return {
+  const found: Suggestions = {
     ...kind,
     holderName: holderName(cells, zone.holderName),
     number: documentNumber(cells, kind.category, zone.number),
     ...chooseDates(labelledDates(cells), zone, today),
   };
+  return Object.fromEntries(Object.entries(found).filter(([, value]) => value));
 };

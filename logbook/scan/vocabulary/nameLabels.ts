@@ -15,7 +15,8 @@ export const NAME_LABELS = {
     nombre completo|titular, фио, ф и о`,
   surname: `
     surname|surnames, family|last name, nazwisko, nachname|familienname, achternaam, nom de famille,
-    apellido|apellidos, фамилия`,
+    apellido|apellidos, primer apellido, фамилия`,
+  secondSurname: 'segundo apellido',
   givenNames: `
     given|first|other|christian name|names, forename|forenames, imię|imiona, vorname|vornamen, voornaam|voornamen,
     prénom|prénoms, nombres, имя`,
@@ -23,11 +24,11 @@ export const NAME_LABELS = {
   name: 'name, names, naam, nom, nombre',
   certifies: `
     certify|certifies|certified|confirm|confirms|confirmed|declare|attest that,
-    issued|awarded|presented|granted to, zaświadcza się że, zaświadczam|zaświadczamy że,
+    issued|awarded|presented|granted to, zaświadcza się że, zaświadcza|zaświadczam|zaświadczamy że,
     bescheinigt|bestätigt dass, ausgestellt für, verklaard|verklaart dat, afgegeven|uitgereikt aan,
     certifie|certifions|atteste|attestons que, délivré|délivrée|décerné à,
     certifica|certifico|constar que, expedido|otorgado a, a favor, удостоверяется|подтверждает что`,
-  holder: 'holder, posiadacz, inhaber, houder, titulaire, titular, владелец',
+  holder: `${HOLDER}, posiadacz, inhaber|teilnehmer, houder|deelnemer|cursist, titulaire|stagiaire, titular|alumno, владелец`,
 };
 
 export type NameLabel = keyof typeof NAME_LABELS;

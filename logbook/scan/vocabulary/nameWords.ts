@@ -10,7 +10,7 @@ export const PARTICLES = `
 
 /** Words of a sentence in capitals that come straight after a name. */
 export const SENTENCE_WORDS = `
-  has have is was who of the for by with and in on at from this that hat heeft ha`;
+  has have is was who of the for by with and in on at from this that hat heeft`;
 
 /** Words that show a heading or an institution, and so no person. */
 export const HEADING_WORDS = `

@@ -1,0 +1,67 @@
+import {cellsOf} from './cells';
+import {holderName} from './holderName';
+
+const read = (lines, inZone?) =>
+  holderName(cellsOf(lines, '2027-01-07'), inZone);
+
+it.each([
+  ['after its label', ['Full name: Ines Marlowe Nationality: Irish']],
+  ['beside its label', ['Name\tInes Marlowe']],
+  ['over its caption', ['Ines Marlowe', '(name and surname)']],
+  ['in a sentence', ['We certify that Capt. Ines Marlowe has passed']],
+  [
+    'across a line break',
+    ['has been issued to Ines', 'Marlowe who has been found fit'],
+  ],
+  [
+    'in a row of values',
+    ['Sex Name Date of birth Nationality', 'F Ines Marlowe 04.06.1991 Irish'],
+  ],
+  ['after a form of address', ['Frau Ines Marlowe', 'Lehrgang', 'Emden']],
+  ['alone over what she did', ['Ines Marlowe', 'has completed the course']],
+])('finds a name %s', (_, lines) => {
+  expect(read(lines)).toBe('Ines Marlowe');
+});
+
+it('joins a surname and given names', () => {
+  expect(
+    read([
+      'Naam / Surname',
+      'van der Meulen',
+      'Voornamen / Given names',
+      'Ines',
+    ]),
+  ).toBe('van der Meulen Ines');
+});
+
+it('passes over labels in a language that it does not know', () => {
+  expect(read(['Sukunimi / Surname KOSKELA Etunimet / Given names AINO'])).toBe(
+    'KOSKELA AINO',
+  );
+});
+
+it('takes the Latin spelling of a name printed twice', () => {
+  expect(
+    read(['Surname', 'ШЕВЧУК/SHEVCHUK', 'Given names', 'ОЛЕНА/OLENA']),
+  ).toBe('SHEVCHUK OLENA');
+});
+
+it.each([
+  'Name of doctor: Paul Renner',
+  "Ship's name: Polar Dawn",
+  'Issued to Harbour Training Centre',
+])('finds no holder in "%s"', line => {
+  expect(read([line])).toBeUndefined();
+});
+
+it('keeps the printed accents of a name that the zone confirms', () => {
+  expect(read(['Surname KRÜGER', 'Given names JÖRN'], 'KRUEGER JOERN')).toBe(
+    'KRÜGER JÖRN',
+  );
+});
+
+it('prefers the zone to a printed name that differs', () => {
+  expect(read(['Surname KRUCFR', 'Given names JORN'], 'KRUEGER JOERN')).toBe(
+    'KRUEGER JOERN',
+  );
+});
