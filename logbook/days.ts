@@ -37,3 +37,16 @@ export const plusDays = (day: Day, days: number): Day =>
 /** Ends on the last day of a month that is too short. */
 export const plusMonths = (day: Day, months: number): Day =>
   dayOf(addMonths(parseISO(day), months));
+
+/**
+ * The last day of so many whole months that begin on `from`: the eve of the same
+ * date, or the end of a month that has no such date.
+ */
+export const lastDayOfMonths = (from: Day, months: number): Day => {
+  const later = plusMonths(from, months);
+  return later.slice(8) === from.slice(8) ? plusDays(later, -1) : later;
+};
+
+/** True also when either day is missing. */
+export const inOrder = (first?: Day, second?: Day): boolean =>
+  !first || !second || first <= second;

@@ -6,7 +6,6 @@ export interface Files {
   cacheFolder: string;
   /** The address by which an Image shows the file. */
   uriOf(path: string): string;
-  exists(path: string): Promise<boolean>;
   sizeOf(path: string): Promise<number>;
   /** The names of what the folder holds. Rejects when there is no folder. */
   list(folder: string): Promise<string[]>;

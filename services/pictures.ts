@@ -2,6 +2,9 @@ export const MAX_PAGE_PIXELS = 2400;
 
 export type CameraAccess = 'granted' | 'denied' | 'absent';
 
+/** The user has refused access to the photo library. */
+export class LibraryDeniedError extends Error {}
+
 export interface Picture {
   path: string;
   width: number;

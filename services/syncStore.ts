@@ -25,7 +25,7 @@ export interface Pulled {
 export interface SyncStore {
   pull(since: string | undefined): Promise<Pulled>;
   push(records: SyncRecord[]): Promise<void>;
-  /** Leaves only a tombstone of what this device pushed under these keys. */
+  /** Removes what this device pushed under these keys, images included. */
   delete(ids: string[]): Promise<void>;
   /** An image never changes once it has been written. */
   pushImage(name: string, fromPath: string): Promise<void>;

@@ -27,7 +27,6 @@ export const brand = {
   brass: '#D9A441',
   onNavy: '#FFFFFF',
   mutedOnNavy: '#B9C7D9',
-  dividerOnNavy: '#2A4466',
   /** Behind the camera and a full-screen scan. */
   viewer: '#000000',
 };
@@ -68,4 +67,17 @@ export const darkColors: Colors = {
     valid: {text: '#8FE0B0', background: '#103523'},
     noExpiry: {text: '#C2CCD8', background: '#2A3645'},
   },
+};
+
+/** For whatever stands on the brand's navy, by day and by night. */
+export const navyColors: Colors = {
+  ...darkColors,
+  background: brand.navy,
+  card: brand.navy,
+  text: brand.onNavy,
+  muted: brand.mutedOnNavy,
+  divider: '#2A4466',
+  action: brand.brass,
+  onAction: brand.navy,
+  actionTint: '#1B3A61',
 };

@@ -1,5 +1,5 @@
-import {differenceInDays} from 'date-fns/differenceInDays';
 import * as v from 'valibot';
+import {type Day, dayOf, daysBetween} from '../days';
 import {instant} from '../records/fields';
 
 export const PRO_PRODUCT_ID = 'dittybox_pro_yearly';
@@ -18,15 +18,15 @@ export type Entitlement = v.InferOutput<typeof entitlementSchema>;
 export type ProState = Entitlement['state'];
 
 /** `expiresAt` plays no part: a subscription renews while its owner is at sea. */
-export const proStateAt = (
+export const proStateOn = (
   entitlement: Entitlement | undefined,
-  now: Date,
+  today: Day,
 ): ProState => {
   if (!entitlement || entitlement.state === 'none') {
     return 'none';
   }
-  const isStale =
-    differenceInDays(now, entitlement.lastCheckedAt) > STALE_AFTER_DAYS;
+  const checkedOn = dayOf(new Date(entitlement.lastCheckedAt));
+  const isStale = daysBetween(checkedOn, today) > STALE_AFTER_DAYS;
   return isStale ? 'expired' : entitlement.state;
 };
 

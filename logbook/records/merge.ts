@@ -30,6 +30,10 @@ export const newerOf = <T extends Version>(ours: T, theirs: T): T => {
   if (isTombstone(ours) !== isTombstone(theirs)) {
     return isTombstone(ours) ? ours : theirs;
   }
+  // Nearly every tie is between equal copies, and this test is far quicker.
+  if (JSON.stringify(ours) === JSON.stringify(theirs)) {
+    return ours;
+  }
   return contentOf(ours) >= contentOf(theirs) ? ours : theirs;
 };
 

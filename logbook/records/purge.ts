@@ -1,6 +1,6 @@
 import {subDays} from 'date-fns/subDays';
 import type {Logbook} from './logbook';
-import {isTombstone, type Stamped, type Tombstone} from './stamps';
+import {isTombstone, type Stamped, type Tombstone, tombstoneOf} from './stamps';
 
 const PURGE_AFTER_DAYS = 30;
 
@@ -10,7 +10,7 @@ const tombstonesFor = <T extends Stamped>(
 ): Tombstone[] =>
   records
     .filter(record => !isTombstone(record) && isDue(record))
-    .map(({id, updatedAt}) => ({id, updatedAt, deleted: true, purged: true}));
+    .map(tombstoneOf);
 
 /**
  * The tombstones that replace what was deleted over 30 days ago. Ids and times

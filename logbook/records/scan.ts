@@ -26,3 +26,9 @@ export const textPathOf = (imagePath: string): string => `${imagePath}.txt`;
 
 export const mimeOf = (imagePath: string): string =>
   imagePath.endsWith('.png') ? 'image/png' : 'image/jpeg';
+
+export const scanPath = (uuid: string, mime: string): string =>
+  `${SCANS_FOLDER}/${uuid}.${mime === 'image/png' ? 'png' : 'jpg'}`;
+
+export const imageNameOf = (scan: Scan): string =>
+  scan.filePath.slice(SCANS_FOLDER.length + 1);

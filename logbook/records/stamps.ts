@@ -17,6 +17,13 @@ export const tombstoneSchema = v.object({
 /** What remains of a deleted record once its content has been purged. */
 export type Tombstone = v.InferOutput<typeof tombstoneSchema>;
 
+export const tombstoneOf = (record: Omit<Stamped, 'deleted'>): Tombstone => ({
+  id: record.id,
+  updatedAt: record.updatedAt,
+  deleted: true,
+  purged: true,
+});
+
 export const isTombstone = (record: object): record is Tombstone =>
   'purged' in record;
 
@@ -36,3 +43,19 @@ export const edited = <T extends {updatedAt: Instant}>(
   changes: Partial<T>,
   now: Date,
 ): T => ({...record, ...changes, updatedAt: stampAfter(record.updatedAt, now)});
+
+/**
+ * What an edit of the shown record starts from. Sync may have changed or even
+ * deleted it while its form was open, and the edit must outrank that too.
+ */
+export const latestCopy = <T extends Stamped>(
+  shown: T,
+  records: (T | Tombstone)[],
+): T => {
+  const stored = records.find(record => record.id === shown.id) ?? shown;
+  return {
+    ...(isTombstone(stored) ? shown : stored),
+    updatedAt: stored.updatedAt,
+    deleted: false,
+  };
+};

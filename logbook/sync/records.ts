@@ -4,6 +4,7 @@ import {
   type Logbook,
   storedRecordSchemas,
 } from '../records/logbook';
+import {newerProfile} from '../records/merge';
 import {profileSchema} from '../records/profile';
 
 const {documents, reminderRules, contracts, scans} = storedRecordSchemas;
@@ -36,3 +37,25 @@ export const validSyncRecords = (candidates: unknown[]): SyncRecord[] =>
     const result = v.safeParse(syncRecordSchema, candidate);
     return result.success ? [result.output] : [];
   });
+
+/** The arrivals sorted into their places, with the best of their profiles. */
+export const fromSyncRecords = (records: SyncRecord[]): Partial<Logbook> => {
+  const profiles = records.flatMap(({kind, record}) =>
+    kind === 'profile' ? [record] : [],
+  );
+  return {
+    profile: profiles.length > 0 ? profiles.reduce(newerProfile) : undefined,
+    documents: records.flatMap(({kind, record}) =>
+      kind === 'documents' ? [record] : [],
+    ),
+    reminderRules: records.flatMap(({kind, record}) =>
+      kind === 'reminderRules' ? [record] : [],
+    ),
+    contracts: records.flatMap(({kind, record}) =>
+      kind === 'contracts' ? [record] : [],
+    ),
+    scans: records.flatMap(({kind, record}) =>
+      kind === 'scans' ? [record] : [],
+    ),
+  };
+};
