@@ -1,9 +1,11 @@
 import {createIntl, createIntlCache} from 'react-intl';
 import {type Day, utcNoonOn} from '../logbook/days';
 import type {Language} from '../logbook/records/profile';
-import {minorUnitDigits} from '../logbook/sea-time/currencies';
+import {minorUnitDigits, toMajorUnits} from '../logbook/sea-time/currencies';
+import type {MonthsAndDays} from '../logbook/sea-time/monthsAndDays';
 import {countryName} from './countries';
 import {languages} from './languages';
+import {terms} from './messages';
 
 export interface Message {
   id: string;
@@ -16,11 +18,15 @@ export type MessageValues = Record<string, string | number>;
 export interface Locale {
   language: Language;
   tag: string;
+  decimalMark: string;
   t(message: Message, values?: MessageValues): string;
   /** Day first and with the month's name: 3/12 means two things on one ship. */
   date(day: Day, parts?: Intl.DateTimeFormatOptions): string;
+  /** A span of days, which may be open at its end. */
+  dates(from: Day, to?: Day): string;
   number(value: number): string;
   money(minorUnits: number, currency: string): string;
+  duration(length: MonthsAndDays): string;
   country(code: string): string;
 }
 
@@ -36,21 +42,34 @@ const createLocale = (language: Language): Locale => {
     {locale: tag, defaultLocale: languages.en.tag, messages, timeZone: 'UTC'},
     createIntlCache(),
   );
+  const t: Locale['t'] = (message, values) =>
+    intl.formatMessage(message, values);
+  const date: Locale['date'] = (day, parts = WHOLE_DATE) =>
+    intl.formatDate(utcNoonOn(day), parts);
   return {
     language,
     tag,
-    t: (message, values) => intl.formatMessage(message, values),
-    date: (day, parts = WHOLE_DATE) => intl.formatDate(utcNoonOn(day), parts),
+    decimalMark: intl.formatNumber(0.5).charAt(1),
+    t,
+    date,
+    dates: (from, to) => `${date(from)} – ${to ? date(to) : '…'}`,
     number: value => intl.formatNumber(value),
     money: (minorUnits, currency) => {
       const digits = minorUnitDigits(currency);
-      return intl.formatNumber(minorUnits / 10 ** digits, {
+      return intl.formatNumber(toMajorUnits(minorUnits, currency), {
         style: 'currency',
         currency,
         currencyDisplay: 'code',
         minimumFractionDigits: digits,
         maximumFractionDigits: digits,
       });
+    },
+    duration: ({months, days}) => {
+      const parts = months > 0 ? [t(terms.months, {months})] : [];
+      if (days > 0 || months === 0) {
+        parts.push(t(terms.days, {days}));
+      }
+      return parts.join(' ');
     },
     country: code => countryName(code, language),
   };

@@ -1,0 +1,31 @@
+/** Markup that is safe to insert. Only the `html` tag makes it from user text. */
+export class Html {
+  constructor(readonly markup: string) {}
+}
+
+export type Content = Html | string | number | false | undefined | Content[];
+
+const ENTITIES: Record<string, string> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+  '"': '&quot;',
+  "'": '&#39;',
+};
+
+const markupOf = (content: Content): string => {
+  if (content instanceof Html) {
+    return content.markup;
+  }
+  if (Array.isArray(content)) {
+    return content.map(markupOf).join('');
+  }
+  if (content === false || content === undefined) {
+    return '';
+  }
+  return String(content).replace(/[&<>"']/g, character => ENTITIES[character]);
+};
+
+/** The one place where text is escaped: every inserted value, unless it is Html. */
+export const html = (parts: TemplateStringsArray, ...values: Content[]): Html =>
+  new Html(parts.map((part, index) => part + markupOf(values[index])).join(''));
