@@ -1,0 +1,65 @@
+import {
+  BACKUP_CLOSING,
+  backupOpening,
+  scanEntry,
+} from '../../logbook/backup/write';
+import {dayOf} from '../../logbook/days';
+import {textPathOf} from '../../logbook/records/scan';
+import {deviceChanged} from '../device';
+import {inAppFolder, storedScanPaths, withWorkFolder} from '../folders';
+import {selectLogbook, selectScans} from '../logbook';
+import type {Thunk} from '../types';
+
+/** Called with the share of the work that is done, from 0 to 1. */
+export type OnProgress = (share: number) => void;
+
+interface Exported {
+  /** Scans left out because their image is not on this device. */
+  missingScans: number;
+}
+
+/** Holds one scan in memory at a time. */
+const writeBackup =
+  (path: string, onProgress: OnProgress): Thunk<Promise<Exported>> =>
+  async (_dispatch, getState, {clock, files}) => {
+    const state = getState();
+    const here = await storedScanPaths(files);
+    const scans = selectScans(state).filter(scan => here.has(scan.filePath));
+
+    await files.writeBase64(
+      path,
+      btoa(backupOpening(selectLogbook(state), clock.now())),
+    );
+    for (const [index, scan] of scans.entries()) {
+      const textPath = textPathOf(scan.filePath);
+      const ocrText = here.has(textPath)
+        ? await files.readText(inAppFolder(files, textPath))
+        : '';
+      const image = await files.readBase64(inAppFolder(files, scan.filePath));
+      const separator = index > 0 ? ',' : '';
+      await files.appendBase64(
+        path,
+        btoa(separator + scanEntry(scan, ocrText, image)),
+      );
+      onProgress((index + 1) / scans.length);
+    }
+    await files.appendBase64(path, btoa(BACKUP_CLOSING));
+    return {missingScans: selectScans(state).length - scans.length};
+  };
+
+/** Resolves with nothing when the user cancels. */
+export const exportBackup =
+  (onProgress: OnProgress): Thunk<Promise<Exported | undefined>> =>
+  (dispatch, _getState, {clock, filePicker, files, inTurn}) =>
+    withWorkFolder(files, async folder => {
+      const today = dayOf(clock.now());
+      const path = `${folder}/dittybox-backup-${today}.json`;
+      const exported = await inTurn(() =>
+        dispatch(writeBackup(path, onProgress)),
+      );
+      if (!(await filePicker.saveCopy(path, 'application/json'))) {
+        return undefined;
+      }
+      dispatch(deviceChanged({lastBackupDay: today}));
+      return exported;
+    });

@@ -1,0 +1,67 @@
+import {bestLanguage} from '../i18n/languages';
+import {dayOf} from '../logbook/days';
+import {locksOnReturn} from '../logbook/lock';
+import {deviceSlice} from './device';
+import {selectLock, userLeft, userReturned} from './lock';
+import {languagePreviewed} from './logbook';
+import {checkOwner, promptIfLocked} from './owner/checkOwner';
+import {selectIsOnboarded} from './selectors';
+import {appOpened, sessionChanged} from './session';
+import type {Thunk} from './types';
+
+export const refreshToday =
+  (): Thunk<void> =>
+  (dispatch, _getState, {clock}) => {
+    dispatch(sessionChanged({today: dayOf(clock.now())}));
+  };
+
+/** Safe to repeat: it is also the Retry after a failure. */
+export const loadStoredState =
+  (): Thunk =>
+  async (dispatch, getState, {persistence, system}) => {
+    dispatch(refreshToday());
+    const loadFailure = await persistence.load();
+    dispatch(sessionChanged({loaded: !loadFailure, loadFailure}));
+    if (!selectIsOnboarded(getState())) {
+      dispatch(languagePreviewed(bestLanguage(system.preferredLanguages())));
+    }
+    dispatch(appOpened());
+  };
+
+/** The way out when the logbook is whole but this device's settings are not. */
+export const resetDeviceSettings =
+  (): Thunk =>
+  async (dispatch, _getState, {persistence}) => {
+    // The lost settings may have had the lock on.
+    const check = await dispatch(checkOwner());
+    if (check === 'passed' || check === 'noPasscode') {
+      await persistence.overwrite('device', deviceSlice.getInitialState());
+      await dispatch(loadStoredState());
+    }
+  };
+
+export const enterBackground =
+  (): Thunk =>
+  async (dispatch, _getState, {clock, persistence}) => {
+    dispatch(userLeft(clock.now().getTime()));
+    await persistence.save();
+  };
+
+export const enterForeground =
+  (): Thunk =>
+  async (dispatch, getState, {clock}) => {
+    const {leftAt} = selectLock(getState());
+    const locks =
+      leftAt !== undefined && locksOnReturn(leftAt, clock.now().getTime());
+    dispatch(userReturned({locks}));
+    dispatch(refreshToday());
+    dispatch(appOpened());
+    if (locks) {
+      await dispatch(promptIfLocked());
+    }
+  };
+
+export const retrySave =
+  (): Thunk<Promise<boolean>> =>
+  (_dispatch, _getState, {persistence}) =>
+    persistence.save();

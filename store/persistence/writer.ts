@@ -1,0 +1,38 @@
+import type {KeyValueStore} from '../../services/keyValueStore';
+import {oneAtATime} from '../../logbook/turns';
+
+/** Both calls resolve with whether everything is now really stored. */
+interface Writer {
+  write(key: string, state: unknown): Promise<boolean>;
+  writeWaiting(): Promise<boolean>;
+}
+
+/** redux-persist forgets a write that failed. This keeps it for another try. */
+export const createWriter = (
+  keyValueStore: KeyValueStore,
+  onOutcome: (saved: boolean) => void,
+): Writer => {
+  const waiting = new Map<string, string>();
+
+  const writeWaiting = oneAtATime(async () => {
+    const results = await Promise.allSettled(
+      [...waiting].map(async ([key, text]) => {
+        await keyValueStore.write(key, text);
+        if (waiting.get(key) === text) {
+          waiting.delete(key);
+        }
+      }),
+    );
+    const saved = results.every(result => result.status === 'fulfilled');
+    onOutcome(saved);
+    return saved;
+  });
+
+  return {
+    write: (key, state) => {
+      waiting.set(key, JSON.stringify(state));
+      return writeWaiting();
+    },
+    writeWaiting,
+  };
+};

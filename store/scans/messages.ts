@@ -1,0 +1,7 @@
+import {defineMessages} from 'react-intl';
+
+export const messages = defineMessages({
+  cropTitle: {id: 'crop.cropTitle', defaultMessage: 'Crop the page'},
+  cropConfirm: {id: 'crop.cropConfirm', defaultMessage: 'Use'},
+  cropCancel: {id: 'crop.cropCancel', defaultMessage: 'Cancel'},
+});

@@ -1,0 +1,97 @@
+import {LogbookFullError} from '../../logbook/records/size';
+import {isTombstone} from '../../logbook/records/stamps';
+import {
+  afterPushing,
+  type SyncProgress,
+  waitingRecords,
+} from '../../logbook/sync/queue';
+import {
+  fromSyncRecords,
+  keyOf,
+  type SyncRecord,
+  validSyncRecords,
+} from '../../logbook/sync/records';
+import {SyncError, type SyncStore} from '../../services/syncStore';
+import {deviceChanged, selectDevice} from '../device';
+import {mergeChecked} from '../edits';
+import {selectLogbook} from '../logbook';
+import type {SyncHoldUp} from '../syncStatus';
+import type {Thunk} from '../types';
+import {pullImages, pushImages} from './images';
+
+interface PassOutcome {
+  holdUp?: SyncHoldUp;
+  /** What was written has not reached iCloud until a later pass sees it there. */
+  wrote: boolean;
+}
+
+const pushRecords = async (
+  syncStore: SyncStore,
+  waiting: SyncRecord[],
+): Promise<void> => {
+  const purged = waiting.filter(({record}) => isTombstone(record));
+  if (purged.length > 0) {
+    await syncStore.delete(purged.map(keyOf));
+  }
+  if (waiting.length > 0) {
+    await syncStore.push(waiting);
+  }
+};
+
+const noteProgress =
+  (before: SyncProgress, after: SyncProgress): Thunk<void> =>
+  (dispatch, getState) => {
+    // A restore during the pass has reset the progress, and that must stand.
+    const wasReset = selectDevice(getState()).syncProgress !== before;
+    const hasMoved =
+      after.marker !== before.marker || after.pushed !== before.pushed;
+    if (hasMoved && !wasReset) {
+      dispatch(deviceChanged({syncProgress: after}));
+    }
+  };
+
+const exchange =
+  (syncStore: SyncStore): Thunk<Promise<PassOutcome>> =>
+  async (dispatch, getState, {inTurn, persistence}) => {
+    const progress = selectDevice(getState()).syncProgress;
+    const pulled = await syncStore.pull(progress.marker);
+    const arrivals = fromSyncRecords(validSyncRecords(pulled.records));
+    await inTurn(async () => dispatch(mergeChecked(arrivals)));
+    // The marker may move only once what it stands for is stored.
+    if (!(await persistence.save())) {
+      return {holdUp: 'deviceFull', wrote: false};
+    }
+    const heldImages = new Set(pulled.images);
+    const allArrived = await dispatch(pullImages(syncStore, heldImages));
+
+    const pushed = pulled.holdsOurs ? progress.pushed : {};
+    const waiting = waitingRecords(selectLogbook(getState()), pushed);
+    await pushRecords(syncStore, waiting);
+    dispatch(
+      noteProgress(progress, {
+        marker: pulled.marker,
+        pushed: afterPushing(pushed, waiting),
+      }),
+    );
+    await dispatch(pushImages(syncStore, heldImages));
+
+    return {
+      holdUp: pulled.trouble ?? (allArrived ? undefined : 'unreachable'),
+      wrote: waiting.length > 0,
+    };
+  };
+
+const holdUpFor = (error: unknown): SyncHoldUp => {
+  if (error instanceof SyncError) {
+    return error.trouble;
+  }
+  return error instanceof LogbookFullError ? 'deviceFull' : 'unreachable';
+};
+
+export const syncPass =
+  (syncStore: SyncStore): Thunk<Promise<PassOutcome>> =>
+  dispatch =>
+    dispatch(exchange(syncStore)).catch(error => ({
+      holdUp: holdUpFor(error),
+      wrote: false,
+    }));

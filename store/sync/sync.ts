@@ -1,0 +1,46 @@
+import {nothingSynced} from '../../logbook/sync/queue';
+import {deviceChanged} from '../device';
+import {selectIsSyncing} from '../selectors';
+import {
+  passEnded,
+  recheckDue,
+  recheckPlanned,
+  selectSyncStatus,
+} from '../syncStatus';
+import type {Follower, Thunk} from '../types';
+import {syncPass} from './pass';
+
+const RECHECK_AFTER_MS = 15_000;
+
+/** iCloud moves files in its own time, and tells nobody when it is done. */
+const planRecheck: Thunk<void> = (dispatch, getState, {clock}) => {
+  if (!selectSyncStatus(getState()).recheckPlanned) {
+    dispatch(recheckPlanned());
+    clock.after(RECHECK_AFTER_MS, () => dispatch(recheckDue()));
+  }
+};
+
+export const syncFollower: Follower = {
+  watches: state => [
+    selectIsSyncing(state),
+    state.logbook,
+    state.syncStatus.rechecks,
+  ],
+  pass: async (dispatch, getState, {clock, syncStore}) => {
+    if (!syncStore || !selectIsSyncing(getState())) {
+      return;
+    }
+    const {holdUp, wrote} = await dispatch(syncPass(syncStore));
+    dispatch(passEnded({holdUp, at: clock.now().toISOString()}));
+    if (holdUp || wrote) {
+      dispatch(planRecheck);
+    }
+  },
+};
+
+/** Starts afresh, since iCloud may have changed hands meanwhile. Deletes nothing. */
+export const setSyncEnabled =
+  (syncEnabled: boolean): Thunk<void> =>
+  dispatch => {
+    dispatch(deviceChanged({syncEnabled, syncProgress: nothingSynced()}));
+  };
