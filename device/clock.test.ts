@@ -1,7 +1,7 @@
-import timeZone from '../modules/time-zone/src/NativeTimeZone';
+import timeZone from 'dittybox-time-zone';
 import {clock} from './clock';
 
-jest.mock('../modules/time-zone/src/NativeTimeZone', () => ({
+jest.mock('dittybox-time-zone', () => ({
   refresh: jest.fn(),
 }));
 

@@ -13,7 +13,6 @@ export const files: Files = {
   appFolder: fs.DocumentDirectoryPath,
   cacheFolder: fs.CachesDirectoryPath,
   uriOf: toFileUri,
-  exists: (path: string): Promise<boolean> => fs.exists(path),
   sizeOf: async (path: string): Promise<number> => (await fs.stat(path)).size,
   list: (folder: string): Promise<string[]> => fs.readdir(folder),
   makeFolder: (folder: string): Promise<void> => fs.mkdir(folder),

@@ -1,5 +1,6 @@
 import {Platform} from 'react-native';
 import {generatePDF, type PDFOptions} from 'react-native-html-to-pdf';
+import {createQueue} from '../logbook/turns';
 import {PAGE_MARGIN_POINTS, type PdfMaker} from '../services/pdfMaker';
 import {files} from './files';
 
@@ -36,13 +37,8 @@ const printToCache = async (html: string): Promise<string> => {
 };
 
 // A second job is refused on Android and strands the first on iOS.
-let lastJob: Promise<unknown> = Promise.resolve();
+const inTurn = createQueue();
 
 export const pdfMaker: PdfMaker = {
-  print: (html: string): Promise<string> => {
-    const start = (): Promise<string> => printToCache(html);
-    const job = lastJob.then(start, start);
-    lastJob = job;
-    return job;
-  },
+  print: (html: string): Promise<string> => inTurn(() => printToCache(html)),
 };

@@ -2,6 +2,7 @@ import {Platform} from 'react-native';
 import fs from 'react-native-fs';
 import ImagePicker from 'react-native-image-crop-picker';
 import {getDefaultCameraDevice, VisionCamera} from 'react-native-vision-camera';
+import {LibraryDeniedError} from '../services/pictures';
 import {pictures} from './pictures';
 
 jest.mock('react-native-fs', () => ({
@@ -67,6 +68,14 @@ describe('picking', () => {
     ImagePicker.openPicker.mockRejectedValue(cancelled);
 
     expect(await pictures.pickFromLibrary()).toBeUndefined();
+  });
+
+  it('tells a refused permission from other failures', async () => {
+    ImagePicker.openPicker.mockRejectedValue({code: 'E_NO_LIBRARY_PERMISSION'});
+
+    await expect(pictures.pickFromLibrary()).rejects.toThrow(
+      LibraryDeniedError,
+    );
   });
 });
 

@@ -3,6 +3,7 @@ import fs from 'react-native-fs';
 import ImagePicker from 'react-native-image-crop-picker';
 import {getDefaultCameraDevice, VisionCamera} from 'react-native-vision-camera';
 import {
+  LibraryDeniedError,
   MAX_PAGE_PIXELS,
   type CameraAccess,
   type CropLabels,
@@ -34,7 +35,9 @@ const unlessCancelled = async (
     if (codeOf(error) === 'E_PICKER_CANCELLED') {
       return undefined;
     }
-    throw error;
+    throw codeOf(error) === 'E_NO_LIBRARY_PERMISSION'
+      ? new LibraryDeniedError('No access to the photo library')
+      : error;
   }
 };
 

@@ -1,0 +1,55 @@
+import {AntDesign} from '@react-native-vector-icons/ant-design/static';
+import {
+  type Options,
+  type OptionsBottomTab,
+  OptionsModalPresentationStyle,
+} from 'react-native-navigation';
+import type {BarColors, Tab} from '../../services/navigator';
+
+const TAB_ICON_SIZE = 24;
+
+export const defaultOptions = (colors: BarColors): Options => ({
+  statusBar: {style: 'light', backgroundColor: colors.topBar},
+  navigationBar: {backgroundColor: colors.tabBar},
+  layout: {componentBackgroundColor: colors.background},
+  topBar: {
+    background: {color: colors.topBar},
+    title: {color: colors.onTopBar},
+    backButton: {color: colors.onTopBar, showTitle: false},
+    leftButtonColor: colors.onTopBar,
+    rightButtonColor: colors.onTopBar,
+    noBorder: true,
+    elevation: 0,
+  },
+  bottomTabs: {
+    backgroundColor: colors.tabBar,
+    titleDisplayMode: 'alwaysShow',
+    // The other modes preload in a window of their own, which has no iOS scene.
+    tabsAttachMode: 'onSwitchToTab',
+  },
+  bottomTab: {
+    iconColor: colors.tab,
+    textColor: colors.tab,
+    selectedIconColor: colors.selectedTab,
+    selectedTextColor: colors.selectedTab,
+  },
+  // A screen titles its own top bar as it renders.
+  animations: {setRoot: {waitForRender: true}, push: {waitForRender: true}},
+});
+
+export const modalOptions = (): Options => ({
+  modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
+  modal: {swipeToDismiss: false},
+  hardwareBackButton: {dismissModalOnPress: false},
+});
+
+export const lockOptions = (): Options => ({
+  ...modalOptions(),
+  animations: {showModal: {enabled: false}, dismissModal: {enabled: false}},
+});
+
+export const tabOptions = ({screen, title, icon}: Tab): OptionsBottomTab => ({
+  text: title,
+  icon: AntDesign.getImageSourceSync(icon, TAB_ICON_SIZE),
+  testID: `tab.${screen}`,
+});

@@ -1,0 +1,43 @@
+import iCloud from 'dittybox-icloud';
+import type {Outside} from '../services/outside';
+import {authenticator} from './authenticator';
+import {billing} from './billing';
+import {calendar} from './calendar';
+import {Camera} from './Camera';
+import {clock} from './clock';
+import {DatePicker} from './DatePicker';
+import {dialogs} from './dialogs';
+import {filePicker} from './filePicker';
+import {files} from './files';
+import {keyValueStore} from './keyValueStore';
+import {createNavigator} from './navigation/navigator';
+import {notifier} from './notifier';
+import {pdfMaker} from './pdfMaker';
+import {PdfView} from './PdfView';
+import {pictures} from './pictures';
+import {sharer} from './sharer';
+import {createICloudSyncStore} from './sync/iCloudSyncStore';
+import {system} from './system';
+import {textRecogniser} from './textRecogniser';
+
+export const phone: Outside = {
+  services: {
+    authenticator,
+    billing,
+    calendar,
+    clock,
+    dialogs,
+    filePicker,
+    files,
+    keyValueStore,
+    notifier,
+    pdfMaker,
+    pictures,
+    sharer,
+    syncStore: iCloud ? createICloudSyncStore(iCloud) : undefined,
+    system,
+    textRecogniser,
+  },
+  nativeViews: {Camera, DatePicker, PdfView},
+  navigator: createNavigator(),
+};
