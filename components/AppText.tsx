@@ -1,0 +1,41 @@
+import type {FC} from 'react';
+import {StyleSheet, Text, type TextProps} from 'react-native';
+import {useColors} from '../helpers/theme';
+import {fontSize} from '../theme/sizes';
+
+interface Props extends TextProps {
+  size?: keyof typeof fontSize;
+  color?: 'text' | 'muted' | 'action' | 'onAction' | 'error';
+  bold?: boolean;
+  centred?: boolean;
+}
+
+export const AppText: FC<Props> = ({
+  size = 'body',
+  color = 'text',
+  bold,
+  centred,
+  style,
+  ...textProps
+}) => {
+  const colors = useColors();
+  return (
+    <Text
+      android_hyphenationFrequency="normal"
+      style={[
+        styles.text,
+        {fontSize: fontSize[size], color: colors[color]},
+        bold && styles.bold,
+        centred && styles.centred,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  text: {flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums']},
+  bold: {fontWeight: '600'},
+  centred: {textAlign: 'center'},
+});

@@ -1,0 +1,84 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useColors} from '../helpers/theme';
+import {useAnnouncement} from '../helpers/useAnnouncement';
+import {spoken} from '../logbook/text';
+import {radius, space} from '../theme/sizes';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {Tappable} from './Tappable';
+
+const KINDS = {
+  error: {tone: 'expired', icon: 'close-circle'},
+  warning: {tone: 'expiring', icon: 'warning'},
+  success: {tone: 'valid', icon: 'check-circle'},
+  info: {tone: 'noExpiry', icon: 'info-circle'},
+} as const;
+
+export interface BannerProps {
+  kind: keyof typeof KINDS;
+  title?: string;
+  text?: string;
+  /** For the outcome of something that the user just did. Errors always are. */
+  announced?: boolean;
+  actions?: {label: string; onPress(): unknown}[];
+}
+
+export const Banner: FC<BannerProps> = ({
+  kind,
+  title,
+  text,
+  announced = kind === 'error',
+  actions,
+}) => {
+  const {tone, icon} = KINDS[kind];
+  const {text: color, background} = useColors().status[tone];
+  useAnnouncement(announced ? spoken(title, text) : undefined);
+  return (
+    <View style={[styles.banner, {backgroundColor: background}]}>
+      <Icon name={icon} color={color} />
+      <View style={styles.words}>
+        {title ? (
+          <AppText size="detail" bold style={{color}}>
+            {title}
+          </AppText>
+        ) : null}
+        {text ? (
+          <AppText size="detail" style={{color}}>
+            {text}
+          </AppText>
+        ) : null}
+        {actions && (
+          <View style={styles.actions}>
+            {actions.map(action => (
+              <Tappable key={action.label} {...action} style={styles.action}>
+                <AppText size="detail" bold style={[styles.link, {color}]}>
+                  {action.label}
+                </AppText>
+              </Tappable>
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    borderRadius: radius.card,
+  },
+  words: {flex: 1, gap: 2},
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.xl,
+    marginBottom: -space.m,
+  },
+  action: {justifyContent: 'center', maxWidth: '100%'},
+  link: {textDecorationLine: 'underline'},
+});

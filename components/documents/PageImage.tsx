@@ -1,0 +1,64 @@
+import {type FC, useState} from 'react';
+import {Image, type ImageStyle, View} from 'react-native';
+import {useLocale} from '../../helpers/locale';
+import {useServices} from '../../helpers/screen';
+import {useSelect} from '../../helpers/store';
+import {themedSheet} from '../../helpers/theme';
+import {selectIsSyncing} from '../../store/selectors';
+import {selectSession} from '../../store/session';
+import {space} from '../../theme/sizes';
+import {AppText} from '../AppText';
+import {Icon} from '../Icon';
+import {messages} from './messages';
+
+interface Props {
+  path: string;
+  /** Whole and at full resolution, for zooming. Otherwise cropped and scaled down. */
+  full?: boolean;
+  size: Pick<ImageStyle, 'width' | 'height'>;
+}
+
+export const PageImage: FC<Props> = ({path, full, size}) => {
+  const {t} = useLocale();
+  const {files} = useServices();
+  const styles = useSheet();
+  const isSyncing = useSelect(selectIsSyncing);
+  const arrivals = useSelect(state => selectSession(state).imageArrivals);
+  const attempt = `${path} ${arrivals}`;
+  const [failedAttempt, setFailedAttempt] = useState<string>();
+
+  if (failedAttempt === attempt) {
+    return (
+      <View
+        style={[
+          styles.placeholder,
+          {width: size.width, minHeight: size.height},
+        ]}>
+        <Icon name={isSyncing ? 'cloud-download' : 'file-unknown'} size={24} />
+        <AppText size="caption" color="muted" centred>
+          {t(isSyncing ? messages.imageOnItsWay : messages.imageMissing)}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <Image
+      testID="page-image"
+      source={{uri: files.uriOf(path)}}
+      resizeMode={full ? 'contain' : 'cover'}
+      resizeMethod={full ? 'none' : 'resize'}
+      onError={() => setFailedAttempt(attempt)}
+      style={size}
+    />
+  );
+};
+
+const useSheet = themedSheet(colors => ({
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.xs,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,53 @@
+import {type FC, type PropsWithChildren, useState} from 'react';
+import {useLocale} from '../../helpers/locale';
+import {useNativeViews} from '../../helpers/screen';
+import {useSelect} from '../../helpers/store';
+import type {Day} from '../../logbook/days';
+import {selectIsCovered} from '../../store/selectors';
+import {selectToday} from '../../store/session';
+import {FieldButton} from './FieldButton';
+import {FieldFrame} from './FieldFrame';
+import {messages} from './messages';
+import {type FieldProps, useBoundField} from './useBoundField';
+
+interface Props extends PropsWithChildren<FieldProps> {
+  /** Where the picker starts while the field is empty, if not today. */
+  near?: Day;
+}
+
+export const DateField: FC<Props> = ({near, children, ...props}) => {
+  const {t, date, tag} = useLocale();
+  const {DatePicker} = useNativeViews();
+  const field = useBoundField(props);
+  const today = useSelect(selectToday);
+  const isCovered = useSelect(selectIsCovered);
+  const [open, setOpen] = useState(false);
+
+  // Android's dialog has a window of its own, above the lock.
+  if (open && isCovered) {
+    setOpen(false);
+  }
+
+  return (
+    <FieldFrame field={field}>
+      <FieldButton
+        field={field}
+        text={field.value ? date(field.value) : t(messages.chooseDate)}
+        icon="calendar"
+        active={open}
+        onPress={() => setOpen(!open)}
+      />
+      {open && (
+        <DatePicker
+          day={field.value || near || today}
+          label={field.label}
+          doneLabel={t(messages.done)}
+          localeTag={tag}
+          onPick={field.pick}
+          onClose={() => setOpen(false)}
+        />
+      )}
+      {children}
+    </FieldFrame>
+  );
+};

@@ -1,0 +1,86 @@
+import {type FC, useState} from 'react';
+import {TextInput, type TextInputProps} from 'react-native';
+import {themedSheet} from '../../helpers/theme';
+import {fontSize, space, TOUCH_TARGET} from '../../theme/sizes';
+import {FieldBox} from './FieldBox';
+import {FieldFrame} from './FieldFrame';
+import {type FieldProps, useBoundField} from './useBoundField';
+import {UsualValues} from './UsualValues';
+
+const KEYBOARDS = {
+  name: {autoCapitalize: 'words', autoCorrect: false},
+  code: {autoCapitalize: 'characters', autoCorrect: false},
+  whole: {inputMode: 'numeric'},
+  decimal: {inputMode: 'decimal'},
+  email: {
+    inputMode: 'email',
+    autoCapitalize: 'none',
+    autoComplete: 'email',
+    autoCorrect: false,
+  },
+  phone: {inputMode: 'tel', autoComplete: 'tel'},
+  notes: {multiline: true, scrollEnabled: false},
+} satisfies Record<string, TextInputProps>;
+
+interface Props extends FieldProps {
+  kind?: keyof typeof KEYBOARDS;
+  /** Offered below the field. Any other value is accepted too. */
+  usual?: string[];
+  onUsualPicked?(value: string): void;
+  autoFocus?: boolean;
+}
+
+export const TextField: FC<Props> = ({
+  kind = 'name',
+  usual,
+  onUsualPicked,
+  autoFocus,
+  ...props
+}) => {
+  const field = useBoundField(props);
+  const styles = useSheet();
+  const [focused, setFocused] = useState(false);
+
+  const leave = (): void => {
+    setFocused(false);
+    field.touch();
+  };
+
+  return (
+    <FieldFrame field={field}>
+      <FieldBox field={field} active={focused}>
+        <TextInput
+          {...KEYBOARDS[kind]}
+          aria-label={field.spokenLabel}
+          value={field.value}
+          autoFocus={autoFocus}
+          onChangeText={field.set}
+          onFocus={() => setFocused(true)}
+          onBlur={leave}
+          style={[styles.input, kind === 'notes' && styles.notes]}
+        />
+      </FieldBox>
+      {usual && (
+        <UsualValues
+          label={field.label}
+          typed={field.value}
+          usual={usual}
+          onPick={onUsualPicked ?? field.set}
+        />
+      )}
+    </FieldFrame>
+  );
+};
+
+const useSheet = themedSheet(colors => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    color: colors.text,
+    fontSize: fontSize.body,
+  },
+  notes: {minHeight: 2 * TOUCH_TARGET, verticalAlign: 'top'},
+}));

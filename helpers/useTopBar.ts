@@ -1,0 +1,34 @@
+import {useEffectEvent, useLayoutEffect} from 'react';
+import type {TopBar} from '../services/navigator';
+import {selectIsCovered} from '../store/selectors';
+import {useSurroundings} from './screen';
+import {useAppStore} from './store';
+import {useAction} from './useAction';
+
+export const useTopBar = (topBar: TopBar): void => {
+  const {navigator, screenId} = useSurroundings();
+  const store = useAppStore();
+  const {run} = useAction();
+
+  const press = useEffectEvent((side: 'left' | 'right') => {
+    // The lock's gate cannot cover native buttons.
+    if (!selectIsCovered(store.getState())) {
+      run(() => topBar[side]?.onPress());
+    }
+  });
+
+  const {title} = topBar;
+  const left = topBar.left?.label;
+  const right = topBar.right?.label;
+  useLayoutEffect(
+    () =>
+      navigator.setTopBar(screenId, {
+        title,
+        left: left ? {label: left, onPress: () => press('left')} : undefined,
+        right: right
+          ? {label: right, onPress: () => press('right')}
+          : undefined,
+      }),
+    [navigator, screenId, title, left, right],
+  );
+};
