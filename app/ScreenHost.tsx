@@ -1,0 +1,51 @@
+import {type FC, useMemo} from 'react';
+import {StyleSheet, useColorScheme} from 'react-native';
+import {type Metrics, SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {ErrorBoundary} from '../components/wrapper/ErrorBoundary';
+import {LockGate} from '../components/wrapper/LockGate';
+import {SaveFailure} from '../components/wrapper/SaveFailure';
+import {SurroundingsContext} from '../helpers/screen';
+import {ColorsContext} from '../helpers/theme';
+import type {Route, ScreenHostProps} from '../services/navigator';
+import type {Outside} from '../services/outside';
+import type {AppStore} from '../store/types';
+import {darkColors, lightColors} from '../theme/colors';
+import {rootScreens, screens} from './screens';
+
+// Without metrics to start from, the provider draws nothing in its first frame.
+const UNMEASURED: Metrics = {
+  frame: {x: 0, y: 0, width: 0, height: 0},
+  insets: {top: 0, right: 0, bottom: 0, left: 0},
+};
+
+/** The one wrapper that goes around every screen. */
+export const createScreenHost = (
+  store: AppStore,
+  outside: Outside,
+): FC<ScreenHostProps> =>
+  function ScreenHost({screenId, route}) {
+    const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
+    const surroundings = useMemo(() => ({...outside, screenId}), [screenId]);
+    const Screen = screens[route.screen] as FC<Route>;
+    return (
+      <Provider store={store}>
+        <SurroundingsContext value={surroundings}>
+          <ColorsContext value={colors}>
+            <SafeAreaProvider
+              initialMetrics={UNMEASURED}
+              style={[styles.fill, {backgroundColor: colors.background}]}>
+              <LockGate>
+                <SaveFailure />
+                <ErrorBoundary canGoBack={!rootScreens.includes(route.screen)}>
+                  <Screen {...route} />
+                </ErrorBoundary>
+              </LockGate>
+            </SafeAreaProvider>
+          </ColorsContext>
+        </SurroundingsContext>
+      </Provider>
+    );
+  };
+
+const styles = StyleSheet.create({fill: {flex: 1}});

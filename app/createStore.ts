@@ -1,0 +1,35 @@
+import {configureStore} from '@reduxjs/toolkit';
+import type {Services} from '../services/services';
+import {
+  enterBackground,
+  enterForeground,
+  refreshToday,
+} from '../store/lifecycle';
+import {createListeners} from '../store/listeners';
+import {createPersistence} from '../store/persistence/persistence';
+import {refreshEntitlement} from '../store/pro';
+import {createRootReducer} from '../store/rootReducer';
+import {createQueue} from '../logbook/turns';
+import type {AppStore, ThunkTools} from '../store/types';
+
+export const createStore = (services: Services): AppStore => {
+  const persistence = createPersistence(services.keyValueStore, () => store);
+  const tools: ThunkTools = {...services, persistence, inTurn: createQueue()};
+
+  const store: AppStore = configureStore({
+    reducer: createRootReducer(persistence),
+    middleware: defaults =>
+      // Both checks would walk a whole career at every action of a debug build.
+      defaults({
+        thunk: {extraArgument: tools},
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(createListeners(() => store.dispatch)),
+  });
+
+  services.system.onBackground(() => store.dispatch(enterBackground()));
+  services.system.onForeground(() => store.dispatch(enterForeground()));
+  services.clock.onMidnight(() => store.dispatch(refreshToday()));
+  services.billing.onChange(() => store.dispatch(refreshEntitlement()));
+  return store;
+};

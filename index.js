@@ -1,0 +1,9 @@
+// Hermes lacks these, and the modules below need them as they load.
+import './device/polyfills';
+
+import {startApp} from './app/startApp';
+import {handleBackgroundNotifications} from './device/notifier';
+import {phone} from './device/phone';
+
+handleBackgroundNotifications();
+startApp(phone);

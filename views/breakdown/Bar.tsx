@@ -1,0 +1,43 @@
+import type {FC, PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Spread} from '../../components/Spread';
+import {spoken} from '../../logbook/text';
+import {space} from '../../theme/sizes';
+
+interface Props extends PropsWithChildren {
+  name: string;
+  /** What the children say. */
+  spokenValue: string;
+  percent: number;
+  note?: string;
+}
+
+export const Bar: FC<Props> = ({
+  name,
+  spokenValue,
+  percent,
+  note,
+  children,
+}) => (
+  <View
+    accessible
+    aria-label={spoken(name, spokenValue, note)}
+    style={styles.bar}>
+    <Spread>
+      <AppText size="detail">{name}</AppText>
+      {children}
+    </Spread>
+    <View aria-hidden>
+      <ProgressBar label={name} percent={percent} />
+    </View>
+    {note ? (
+      <AppText size="caption" color="muted">
+        {note}
+      </AppText>
+    ) : null}
+  </View>
+);
+
+const styles = StyleSheet.create({bar: {gap: space.xs}});

@@ -1,0 +1,27 @@
+import type {FC} from 'react';
+import {Card} from '../../components/Card';
+import {fieldNames} from '../../components/documents/messages';
+import {Thumbnails} from '../../components/documents/Thumbnails';
+import {Section} from '../../components/Section';
+import {useLocale} from '../../helpers/locale';
+import {useServices} from '../../helpers/screen';
+import {useSelect} from '../../helpers/store';
+import type {Document} from '../../logbook/records/document';
+import {inAppFolder} from '../../store/folders';
+import {selectScansOf} from '../../store/logbook';
+
+export const Pages: FC<{document: Document}> = ({document}) => {
+  const {t} = useLocale();
+  const {files} = useServices();
+  const scans = useSelect(state => selectScansOf(state, document.id));
+  return scans.length > 0 ? (
+    <Section title={t(fieldNames.scans)}>
+      <Card>
+        <Thumbnails
+          paths={scans.map(scan => inAppFolder(files, scan.filePath))}
+          title={document.title}
+        />
+      </Card>
+    </Section>
+  ) : null;
+};

@@ -1,0 +1,5 @@
+import {defineMessages} from 'react-intl';
+
+export const messages = defineMessages({
+  search: {id: 'picker.search', defaultMessage: 'Search'},
+});

@@ -1,0 +1,105 @@
+import {type FC, useState} from 'react';
+import {AppText} from '../../components/AppText';
+import {Banner} from '../../components/Banner';
+import {Busy} from '../../components/Busy';
+import {Button} from '../../components/Button';
+import {common} from '../../components/messages';
+import {useLocale} from '../../helpers/locale';
+import {useServices} from '../../helpers/screen';
+import {useStoreDispatch} from '../../helpers/store';
+import {useLoaded} from '../../helpers/useLoaded';
+import type {Locale, Message} from '../../i18n/locale';
+import type {Product} from '../../services/billing';
+import {purchasePro, restorePurchases} from '../../store/pro';
+import {messages} from './messages';
+
+const PER_PERIOD = {
+  day: messages.perDay,
+  week: messages.perWeek,
+  month: messages.perMonth,
+  year: messages.perYear,
+};
+
+const priceText = (
+  {price, period, trialDays}: Product,
+  {t}: Locale,
+): string => {
+  const regular = t(PER_PERIOD[period.unit], {price, count: period.count});
+  return trialDays
+    ? t(messages.trialThen, {days: trialDays, price: regular})
+    : regular;
+};
+
+/** Resolves with what the user should be told, if anything. */
+type Request = () => Promise<Message | undefined>;
+
+export const Offer: FC = () => {
+  const locale = useLocale();
+  const {t} = locale;
+  const dispatch = useStoreDispatch();
+  const product = useLoaded(useServices().billing.getProduct);
+  const [{notice, failed}, setOutcome] = useState<{
+    notice?: Message;
+    failed?: Request;
+  }>({});
+
+  const buy: Request = async () =>
+    (await dispatch(purchasePro())) === 'pending'
+      ? messages.pending
+      : undefined;
+  const restore: Request = async () =>
+    (await dispatch(restorePurchases()))
+      ? undefined
+      : messages.nothingToRestore;
+
+  const attempt = async (request: Request): Promise<void> => {
+    setOutcome({});
+    try {
+      setOutcome({notice: await request()});
+    } catch {
+      setOutcome({failed: request});
+    }
+  };
+
+  const retry =
+    product.status === 'failed'
+      ? product.retry
+      : failed && (() => attempt(failed));
+
+  return (
+    <>
+      {product.status === 'loading' && <Busy label={t(messages.contacting)} />}
+      {product.status === 'ready' && (
+        <>
+          <AppText bold centred>
+            {priceText(product.value, locale)}
+          </AppText>
+          <Button
+            icon="crown"
+            label={t(
+              product.value.trialDays
+                ? messages.startTrial
+                : messages.subscribe,
+            )}
+            onPress={() => attempt(buy)}
+          />
+        </>
+      )}
+      {retry && (
+        <Banner
+          kind="error"
+          title={t(messages.unreachableTitle)}
+          text={t(messages.unreachable)}
+          actions={[{label: t(common.retry), onPress: retry}]}
+        />
+      )}
+      {notice && <Banner announced kind="info" text={t(notice)} />}
+      <Button
+        look="plain"
+        icon="reload"
+        label={t(messages.restore)}
+        onPress={() => attempt(restore)}
+      />
+    </>
+  );
+};

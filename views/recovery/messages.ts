@@ -1,0 +1,32 @@
+import {defineMessages} from 'react-intl';
+
+export const messages = defineMessages({
+  logbookTitle: {
+    id: 'recovery.logbookTitle',
+    defaultMessage: 'Your logbook could not be opened',
+  },
+  deviceTitle: {
+    id: 'recovery.deviceTitle',
+    defaultMessage: 'This device’s settings could not be opened',
+  },
+  unreadable: {
+    id: 'recovery.unreadable',
+    defaultMessage:
+      'The device’s storage did not answer. Nothing has been changed. Retry, or restart the device.',
+  },
+  corrupt: {
+    id: 'recovery.corrupt',
+    defaultMessage: 'The stored data is damaged. Nothing has been changed.',
+  },
+  newerVersion: {
+    id: 'recovery.newerVersion',
+    defaultMessage:
+      'A newer version of Dittybox saved this data. Nothing has been changed. Update the app to open it.',
+  },
+  reset: {id: 'recovery.reset', defaultMessage: 'Reset this device’s settings'},
+  resetNote: {
+    id: 'recovery.resetNote',
+    defaultMessage:
+      'Your documents, scans and contracts are whole. A reset turns off only the app lock, sync and calendar updates.',
+  },
+});

@@ -1,0 +1,61 @@
+import type {FC} from 'react';
+import {Busy} from '../../components/Busy';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {common} from '../../components/messages';
+import {ScrollScreen} from '../../components/Screen';
+import {useLocale} from '../../helpers/locale';
+import {useNavigation} from '../../helpers/useNavigation';
+import {useTopBar} from '../../helpers/useTopBar';
+import {Decision} from './Decision';
+import {Failure} from './Failure';
+import {messages} from './messages';
+import {Outcome} from './Outcome';
+import {useRestore} from './useRestore';
+
+export const Restore: FC = () => {
+  const {t} = useLocale();
+  const navigation = useNavigation();
+  const {state, chooseFile, restore} = useRestore();
+  useTopBar({
+    title: t(messages.title),
+    left: {
+      label: t(common.close),
+      onPress: () => state.step !== 'restoring' && navigation.close(),
+    },
+  });
+
+  return (
+    <ScrollScreen
+      footer={
+        state.step === 'done' && (
+          <Button grow label={t(messages.done)} onPress={navigation.close} />
+        )
+      }>
+      {state.step === 'failed' && <Failure error={state.error} />}
+      {(state.step === 'choose' || state.step === 'failed') && (
+        <EmptyState
+          icon="import"
+          title={t(messages.introTitle)}
+          text={t(messages.intro)}>
+          <Button
+            icon="folder-open"
+            label={t(messages.chooseFile)}
+            onPress={chooseFile}
+          />
+        </EmptyState>
+      )}
+      {state.step === 'checking' && (
+        <Busy label={t(messages.checking)} share={state.share} />
+      )}
+      {state.step === 'decide' && (
+        <Decision
+          staged={state.staged}
+          onDecide={mode => restore(state.staged, mode)}
+        />
+      )}
+      {state.step === 'restoring' && <Busy label={t(messages.restoring)} />}
+      {state.step === 'done' && <Outcome outcome={state.outcome} />}
+    </ScrollScreen>
+  );
+};

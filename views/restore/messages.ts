@@ -1,0 +1,103 @@
+import {defineMessages} from 'react-intl';
+
+export const messages = defineMessages({
+  title: {id: 'restore.title', defaultMessage: 'Import backup'},
+  introTitle: {
+    id: 'restore.introTitle',
+    defaultMessage: 'Choose a backup file',
+  },
+  intro: {
+    id: 'restore.intro',
+    defaultMessage:
+      'Dittybox checks the whole file and shows what it holds. Nothing changes until you confirm.',
+  },
+  chooseFile: {id: 'restore.chooseFile', defaultMessage: 'Choose file'},
+  checking: {id: 'restore.checking', defaultMessage: 'Checking the file…'},
+  restoring: {id: 'restore.restoring', defaultMessage: 'Restoring…'},
+  invalid: {id: 'restore.invalid', defaultMessage: 'Not a valid backup'},
+  empty: {id: 'restore.empty', defaultMessage: 'The file is empty.'},
+  notUtf8: {
+    id: 'restore.notUtf8',
+    defaultMessage:
+      'The file is not UTF-8 text. Choose the .json file just as Dittybox exported it.',
+  },
+  notJson: {
+    id: 'restore.notJson',
+    defaultMessage:
+      'The file is not JSON. Choose the .json file that Dittybox exported.',
+  },
+  cutOff: {
+    id: 'restore.cutOff',
+    defaultMessage:
+      'The file is cut off or damaged. Copy or download it again.',
+  },
+  otherFormat: {
+    id: 'restore.otherFormat',
+    defaultMessage: 'The file is JSON, but not a Dittybox backup.',
+  },
+  badValue: {
+    id: 'restore.badValue',
+    defaultMessage: 'A value in the file is missing or wrong: {place}',
+  },
+  tooMuchText: {
+    id: 'restore.tooMuchText',
+    defaultMessage:
+      'Besides its scans, the file holds more than {textLimit} MB of data.',
+  },
+  scanTooLarge: {
+    id: 'restore.scanTooLarge',
+    defaultMessage: 'One scan in the file is larger than {scanLimit} MB.',
+  },
+  updateTitle: {
+    id: 'restore.updateTitle',
+    defaultMessage: 'Update Dittybox first',
+  },
+  newerVersion: {
+    id: 'restore.newerVersion',
+    defaultMessage:
+      'A newer version of Dittybox made this backup. Update the app, then try again.',
+  },
+  failed: {id: 'restore.failed', defaultMessage: 'The backup was not restored'},
+  madeOn: {id: 'restore.madeOn', defaultMessage: 'Backup of {date}'},
+  owner: {id: 'restore.owner', defaultMessage: 'Name'},
+  documents: {id: 'restore.documents', defaultMessage: 'Documents'},
+  contracts: {id: 'restore.contracts', defaultMessage: 'Contracts'},
+  scans: {id: 'restore.scans', defaultMessage: 'Scans'},
+  merge: {id: 'restore.merge', defaultMessage: 'Merge'},
+  mergeNote: {
+    id: 'restore.mergeNote',
+    defaultMessage:
+      'Adds what is missing here. Where a record is in both, the newer one stays.',
+  },
+  replace: {id: 'restore.replace', defaultMessage: 'Replace all'},
+  replaceNote: {
+    id: 'restore.replaceNote',
+    defaultMessage: 'Makes this device hold exactly what the backup holds.',
+  },
+  replaceTitle: {
+    id: 'restore.replaceTitle',
+    defaultMessage: 'Replace everything?',
+  },
+  replaceMessage: {
+    id: 'restore.replaceMessage',
+    defaultMessage:
+      'Whatever is on this device and not in the backup will be lost.',
+  },
+  replaceSyncedMessage: {
+    id: 'restore.replaceSyncedMessage',
+    defaultMessage:
+      'Sync is on, so this replaces the logbook on your other devices too. Whatever is not in the backup will be lost on all of them.',
+  },
+  restored: {id: 'restore.restored', defaultMessage: 'Backup restored'},
+  tally: {
+    id: 'restore.tally',
+    defaultMessage:
+      'Added: {added}, updated: {updated}, skipped: {skipped}, removed: {removed}',
+  },
+  skippedNote: {
+    id: 'restore.skippedNote',
+    defaultMessage:
+      'A record is skipped when this device has the same or a newer version of it, or deleted it later.',
+  },
+  done: {id: 'restore.done', defaultMessage: 'Done'},
+});

@@ -1,0 +1,92 @@
+import {type FC, useState} from 'react';
+import {Banner} from '../../components/Banner';
+import {Busy} from '../../components/Busy';
+import {Button} from '../../components/Button';
+import {common} from '../../components/messages';
+import {Screen} from '../../components/Screen';
+import {useLocale} from '../../helpers/locale';
+import {useServices} from '../../helpers/screen';
+import {useLoaded} from '../../helpers/useLoaded';
+import {useNavigation} from '../../helpers/useNavigation';
+import {useTopBar} from '../../helpers/useTopBar';
+import type {DraftPage} from '../../logbook/documents/edits';
+import {messages} from './messages';
+import {NoCamera} from './NoCamera';
+import {useCapture} from './useCapture';
+import {Viewfinder} from './Viewfinder';
+
+interface Props {
+  onPage(page: DraftPage): Promise<void>;
+  onSkip(): unknown;
+}
+
+export const Capture: FC<Props> = ({onPage, onSkip}) => {
+  const {t} = useLocale();
+  const {pictures, system} = useServices();
+  const navigation = useNavigation();
+  const request = useLoaded(pictures.requestCamera);
+  const [hasFailed, setFailed] = useState(false);
+  const {camera, isReading, isLibraryDenied, takePhoto, choosePhoto} =
+    useCapture(onPage);
+  useTopBar({
+    title: t(messages.title),
+    left: {label: t(common.cancel), onPress: navigation.close},
+  });
+
+  if (isReading || request.status === 'loading') {
+    return (
+      <Screen>
+        <Busy label={t(isReading ? messages.reading : messages.starting)} />
+      </Screen>
+    );
+  }
+
+  const access =
+    request.status === 'ready' && !hasFailed ? request.value : 'absent';
+  const retry = (): void => {
+    setFailed(false);
+    request.retry();
+  };
+
+  return (
+    <Screen
+      footer={
+        <>
+          {access === 'granted' && (
+            <Button
+              grow
+              icon="camera"
+              label={t(messages.takePhoto)}
+              onPress={takePhoto}
+            />
+          )}
+          <Button
+            grow
+            look="secondary"
+            icon="picture"
+            label={t(messages.fromLibrary)}
+            onPress={choosePhoto}
+          />
+        </>
+      }>
+      {access === 'granted' ? (
+        <Viewfinder camera={camera} onError={() => setFailed(true)} />
+      ) : (
+        <NoCamera
+          isDenied={access === 'denied'}
+          onRetry={retry}
+          onSkip={onSkip}
+        />
+      )}
+      {isLibraryDenied && (
+        <Banner
+          kind="error"
+          text={t(messages.libraryDenied)}
+          actions={[
+            {label: t(common.openSettings), onPress: system.openSettings},
+          ]}
+        />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,51 @@
+import {type FC, useState} from 'react';
+import {useSelect} from '../../helpers/store';
+import {useNavigation} from '../../helpers/useNavigation';
+import {useWorkFolders} from '../../helpers/useWorkFolders';
+import type {DraftPage} from '../../logbook/documents/edits';
+import {suggestFields} from '../../logbook/scan/suggestFields';
+import type {Scanned, ScreenParams} from '../../services/navigator';
+import {selectToday} from '../../store/session';
+import {Capture} from './Capture';
+import {Review} from './Review';
+
+export const Scan: FC<ScreenParams['Scan']> = ({attachOnly, onScanned}) => {
+  const navigation = useNavigation();
+  const workFolders = useWorkFolders();
+  const today = useSelect(selectToday);
+  const [underReview, setUnderReview] = useState<Required<Scanned>>();
+
+  const goToForm = (scanned?: Scanned): Promise<void> => {
+    if (scanned) {
+      workFolders.handOver(scanned.page.folder);
+      onScanned?.(scanned);
+    }
+    return onScanned
+      ? navigation.close()
+      : navigation.replace({screen: 'DocumentForm', scanned});
+  };
+
+  const takePage = async (page: DraftPage): Promise<void> => {
+    workFolders.hold(page.folder);
+    if (!workFolders.isOpen) {
+      return;
+    }
+    const values = attachOnly ? undefined : suggestFields(page.lines, today);
+    if (values && Object.keys(values).length > 0) {
+      setUnderReview({page, values});
+    } else {
+      await goToForm({page, values});
+    }
+  };
+
+  const retake = (): void => {
+    workFolders.removeAll();
+    setUnderReview(undefined);
+  };
+
+  return underReview ? (
+    <Review scanned={underReview} onAccept={goToForm} onRetake={retake} />
+  ) : (
+    <Capture onPage={takePage} onSkip={() => goToForm()} />
+  );
+};

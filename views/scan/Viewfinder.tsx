@@ -1,0 +1,47 @@
+import type {FC, Ref} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {OnNavy} from '../../components/OnNavy';
+import {useLocale} from '../../helpers/locale';
+import {useNativeViews} from '../../helpers/screen';
+import {useSelect} from '../../helpers/store';
+import type {CameraHandle} from '../../services/nativeViews';
+import {selectLock} from '../../store/lock';
+import {selectIsLocked} from '../../store/selectors';
+import {brand} from '../../theme/colors';
+import {space} from '../../theme/sizes';
+import {messages} from './messages';
+
+interface Props {
+  camera: Ref<CameraHandle>;
+  onError(): void;
+}
+
+export const Viewfinder: FC<Props> = ({camera, onError}) => {
+  const {t, language} = useLocale();
+  const {Camera} = useNativeViews();
+  const isInView = useSelect(
+    state => !selectIsLocked(state) && selectLock(state).leftAt === undefined,
+  );
+  return (
+    <View style={styles.viewfinder}>
+      <View style={styles.viewfinder}>
+        <Camera ref={camera} active={isInView} onError={onError} />
+      </View>
+      <OnNavy>
+        <AppText
+          size="caption"
+          centred
+          maxFontSizeMultiplier={2}
+          style={styles.help}>
+          {t(messages.help)} {language === 'ru' && t(messages.latinOnly)}
+        </AppText>
+      </OnNavy>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  viewfinder: {flex: 1, backgroundColor: brand.viewer},
+  help: {padding: space.m},
+});

@@ -1,0 +1,61 @@
+import {type RefObject, useRef, useState} from 'react';
+import {useStoreDispatch} from '../../helpers/store';
+import {useAction} from '../../helpers/useAction';
+import type {DraftPage} from '../../logbook/documents/edits';
+import type {CameraHandle} from '../../services/nativeViews';
+import {LibraryDeniedError} from '../../services/pictures';
+import {pageFromLibrary, pageFromPhoto} from '../../store/scans/draftPages';
+
+interface Capturing {
+  camera: RefObject<CameraHandle | null>;
+  /** From the moment there is a picture until it has been cropped and read. */
+  isReading: boolean;
+  isLibraryDenied: boolean;
+  takePhoto(): Promise<void>;
+  choosePhoto(): Promise<void>;
+}
+
+export const useCapture = (
+  onPage: (page: DraftPage) => Promise<void>,
+): Capturing => {
+  const dispatch = useStoreDispatch();
+  const {run} = useAction();
+  const camera = useRef<CameraHandle>(null);
+  const [isReading, setReading] = useState(false);
+  const [isLibraryDenied, setLibraryDenied] = useState(false);
+
+  const read = async (
+    reading: Promise<DraftPage | undefined>,
+  ): Promise<void> => {
+    setReading(true);
+    setLibraryDenied(false);
+    try {
+      const page = await reading;
+      if (page) {
+        await onPage(page);
+      }
+    } catch (error) {
+      if (!(error instanceof LibraryDeniedError)) {
+        throw error;
+      }
+      setLibraryDenied(true);
+    } finally {
+      setReading(false);
+    }
+  };
+
+  const takePhoto = async (): Promise<void> => {
+    const photo = await camera.current?.capture();
+    if (photo) {
+      await read(dispatch(pageFromPhoto(photo)));
+    }
+  };
+
+  return {
+    camera,
+    isReading,
+    isLibraryDenied,
+    takePhoto: () => run(takePhoto),
+    choosePhoto: () => run(() => read(dispatch(pageFromLibrary()))),
+  };
+};

@@ -1,0 +1,84 @@
+import {memo} from 'react';
+import {AppText} from '../../components/AppText';
+import {ListItem} from '../../components/ListItem';
+import {ProgressBar} from '../../components/ProgressBar';
+import {Spread} from '../../components/Spread';
+import {StatusChip} from '../../components/StatusChip';
+import {useLocale} from '../../helpers/locale';
+import {useSelect} from '../../helpers/store';
+import {useNavigation} from '../../helpers/useNavigation';
+import type {Message} from '../../i18n/locale';
+import {paidStatusNames, terms} from '../../i18n/messages';
+import type {Day} from '../../logbook/days';
+import type {DocumentStatus} from '../../logbook/documents/status';
+import type {Contract} from '../../logbook/records/contract';
+import {phaseOf, progressPercent} from '../../logbook/sea-time/contracts';
+import {totalSeaDays} from '../../logbook/sea-time/seaDays';
+import {dotted, spoken} from '../../logbook/text';
+import {selectToday} from '../../store/session';
+import {messages} from './messages';
+
+const chipFor = (
+  contract: Contract,
+  today: Day,
+): {tone: DocumentStatus; message: Message} | undefined => {
+  const phase = phaseOf(contract, today);
+  if (phase !== 'finished') {
+    return phase === 'ongoing'
+      ? {tone: 'valid', message: terms.onBoard}
+      : {tone: 'noExpiry', message: terms.planned};
+  }
+  const isOwed = contract.monthlyWage && contract.paidStatus !== 'paid';
+  return isOwed
+    ? {tone: 'expiring', message: paidStatusNames[contract.paidStatus]}
+    : undefined;
+};
+
+export const ContractRow = memo<{contract: Contract}>(({contract}) => {
+  const {t, dates, country} = useLocale();
+  const navigation = useNavigation();
+  const today = useSelect(selectToday);
+  const {id, vesselName, rank, vesselType, flag, signOn, signOff, plannedEnd} =
+    contract;
+
+  const chip = chipFor(contract, today);
+  const period = dates(signOn, signOff ?? plannedEnd);
+  const days = totalSeaDays([contract], today);
+  const length = days > 0 && t(terms.days, {days});
+  const percent = progressPercent(contract, today);
+  const progress = percent !== undefined && t(messages.percent, {percent});
+
+  return (
+    <ListItem
+      label={spoken(
+        vesselName,
+        chip && t(chip.message),
+        rank,
+        period,
+        length,
+        progress,
+      )}
+      onPress={() =>
+        navigation.present({screen: 'ContractForm', contractId: id})
+      }>
+      <Spread>
+        <AppText bold>{vesselName}</AppText>
+        {chip && <StatusChip tone={chip.tone} label={t(chip.message)} />}
+      </Spread>
+      {rank || vesselType || flag ? (
+        <AppText size="detail" color="muted">
+          {dotted(rank, vesselType, country(flag))}
+        </AppText>
+      ) : null}
+      <Spread>
+        <AppText size="detail">{period}</AppText>
+        <AppText size="detail" bold>
+          {dotted(length, progress)}
+        </AppText>
+      </Spread>
+      {percent !== undefined && (
+        <ProgressBar label={t(messages.progress)} percent={percent} />
+      )}
+    </ListItem>
+  );
+});
