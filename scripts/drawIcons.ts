@@ -1,6 +1,6 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
 import type {Page} from 'playwright-core';
-import {brand} from '../theme/colors';
+import {brand, navyColors} from '../theme/colors';
 import {MARK_PATH} from '../theme/mark';
 import {launchChromium} from './chromium';
 
@@ -46,7 +46,7 @@ const pictures: Picture[] = [
     width: 1024,
     height: 500,
     markSize: 384,
-    background: `radial-gradient(circle, ${brand.dividerOnNavy}, ${brand.navy} 70%)`,
+    background: `radial-gradient(circle, ${navyColors.divider}, ${brand.navy} 70%)`,
   },
 ];
 

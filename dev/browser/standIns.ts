@@ -1,0 +1,54 @@
+import type {Services} from '../../services/services';
+import type {System} from '../../services/system';
+import {createBilling} from '../stand-ins/billing';
+import {createCalendar} from '../stand-ins/calendar';
+import {createClock} from '../stand-ins/clock';
+import {createCloud} from '../stand-ins/cloud';
+import {createFiles} from '../stand-ins/files';
+import {createKeyValueStore} from '../stand-ins/keyValueStore';
+import {createNotifier} from '../stand-ins/notifier';
+import {createPdfMaker} from '../stand-ins/pdfMaker';
+import {createSystem} from '../stand-ins/system';
+import {remember, RememberedFiles} from './memory';
+import {createPictures} from './pictures';
+import {authenticator, dialogs} from './prompts';
+import {createTextRecogniser} from './textRecogniser';
+import {createFilePicker, createSharer} from './transfers';
+
+interface Hardware {
+  platform: System['platform'];
+  size: 'phone' | 'small' | 'tablet';
+}
+
+export const hardware = remember<{state: Hardware}>('hardware', {
+  state: {platform: 'ios', size: 'phone'},
+}).state;
+
+export const cloud = remember('cloud', createCloud());
+
+export const rememberedFiles = new RememberedFiles();
+
+const files = createFiles(rememberedFiles);
+const clock = remember('clock', createClock(Date.now));
+
+export const standIns = {
+  authenticator,
+  billing: remember('billing', createBilling(clock)),
+  calendar: remember('calendar', createCalendar()),
+  clock,
+  dialogs,
+  filePicker: createFilePicker(files),
+  files,
+  keyValueStore: remember('storage', createKeyValueStore()),
+  notifier: remember('notifier', createNotifier()),
+  pdfMaker: createPdfMaker(files),
+  pictures: remember('pictures', createPictures(files)),
+  sharer: createSharer(files),
+  syncStore:
+    hardware.platform === 'ios' ? cloud.storeFor('preview', files) : undefined,
+  system: createSystem(
+    hardware.platform,
+    navigator.languages.map(tag => tag.slice(0, 2)),
+  ),
+  textRecogniser: createTextRecogniser(files),
+} satisfies Services;

@@ -1,0 +1,158 @@
+import {type FC, useEffect, useReducer} from 'react';
+import type {Permission} from '../../services/system';
+import {cloud, hardware, standIns} from '../browser/standIns';
+import {CAREER_SIZES} from '../samples/career';
+import {loadCareer, relaunch, reset, stayAway} from './actions';
+import {Choice} from './Choice';
+
+const {billing, calendar, clock, keyValueStore, notifier, pictures, system} =
+  standIns;
+
+const SECOND = 1000;
+const DAY = 86_400 * SECOND;
+const PERMISSIONS: Permission[] = ['undecided', 'granted', 'denied'];
+
+const moments = new Intl.DateTimeFormat('en-GB', {
+  dateStyle: 'medium',
+  timeStyle: 'short',
+});
+
+/** The controls beside the phone, one for each thing that a stand-in can do. */
+export const Panel: FC = () => {
+  const [, redraw] = useReducer(count => count + 1, 0);
+
+  useEffect(() => {
+    const ticking = setInterval(() => {
+      clock.move(0);
+      redraw();
+    }, SECOND / 2);
+    return () => clearInterval(ticking);
+  }, []);
+
+  return (
+    <>
+      <h2>Data</h2>
+      <div>
+        <button onClick={() => loadCareer(CAREER_SIZES.chiefOfficer)}>
+          Load sample career
+        </button>
+        <button onClick={() => loadCareer(CAREER_SIZES.cadet)}>Cadet</button>
+        <button onClick={() => loadCareer(CAREER_SIZES.usual)}>
+          Long career
+        </button>
+        <button onClick={() => loadCareer(CAREER_SIZES.tenfold)}>
+          Ten times that
+        </button>
+        <button onClick={reset}>Reset</button>
+      </div>
+
+      <h2>Clock: {moments.format(clock.now())}</h2>
+      <div>
+        <button onClick={() => clock.move(-DAY)}>−1 day</button>
+        <button onClick={() => clock.move(DAY)}>+1 day</button>
+        <button onClick={() => clock.move(30 * DAY)}>+30 days</button>
+        <button onClick={() => clock.move(-clock.state.offset)}>Now</button>
+        <button onClick={() => stayAway(30 * SECOND)}>
+          Background for 30 s
+        </button>
+        <button onClick={() => stayAway(120 * SECOND)}>
+          Background for 2 min
+        </button>
+      </div>
+
+      <h2>Device</h2>
+      <Choice
+        label="System"
+        state={hardware}
+        field="platform"
+        options={['ios', 'android']}
+        onChange={relaunch}
+      />
+      <Choice
+        label="Size"
+        state={hardware}
+        field="size"
+        options={['phone', 'small', 'tablet']}
+        onChange={relaunch}
+      />
+      <Choice
+        label="Storage fails on"
+        state={keyValueStore.state}
+        field="failing"
+        options={['nothing', 'reads', 'writes']}
+      />
+      <Choice
+        label="Notifications"
+        state={notifier.state}
+        field="permission"
+        options={PERMISSIONS}
+        onChange={stayAway}
+      />
+      <Choice
+        label="Calendar"
+        state={calendar.state}
+        field="permission"
+        options={PERMISSIONS}
+        onChange={stayAway}
+      />
+      <Choice
+        label="Camera"
+        state={pictures.state}
+        field="camera"
+        options={['granted', 'denied', 'absent']}
+      />
+
+      <h2>Store and iCloud</h2>
+      <Choice
+        label="Pro"
+        state={billing.state}
+        field="account"
+        options={['none', 'trial', 'active', 'expired']}
+        onChange={billing.announce}
+      />
+      <Choice
+        label="Store"
+        state={billing.state}
+        field="connection"
+        options={['reachable', 'unreachable']}
+      />
+      <Choice
+        label="Next purchase"
+        state={billing.state}
+        field="nextPurchase"
+        options={['purchased', 'pending', 'cancelled']}
+      />
+      <Choice
+        label="iCloud"
+        state={cloud.state}
+        field="connection"
+        options={['online', 'unreachable', 'full', 'signedOut']}
+        onChange={stayAway}
+      />
+
+      <h2>Scheduled notifications ({notifier.scheduled().length})</h2>
+      <ul aria-label="Scheduled notifications">
+        {notifier.scheduled().map(({id, fireAt, title, body}) => (
+          <li key={id}>
+            <button onClick={() => notifier.tap(id)}>Tap</button>{' '}
+            {moments.format(fireAt)}: <b>{title}</b>. {body}
+          </li>
+        ))}
+      </ul>
+
+      <h2>Calendar events</h2>
+      <ul>
+        {Object.entries(calendar.state.events).map(
+          ([id, {day, title, calendarId}]) => (
+            <li key={id}>
+              {day}: <b>{title}</b> ({calendarId})
+            </li>
+          ),
+        )}
+      </ul>
+
+      <h2>Last opened outside the app</h2>
+      <div>{system.opened.at(-1)}</div>
+    </>
+  );
+};

@@ -1,0 +1,71 @@
+import {
+  type Entitlement,
+  PRO_PRODUCT_ID,
+  type ProState,
+} from '../../logbook/pro/entitlement';
+import type {Billing, Purchase} from '../../services/billing';
+import type {Clock} from '../../services/clock';
+
+export interface FakeBilling extends Billing {
+  state: {
+    account: ProState;
+    connection: 'reachable' | 'unreachable';
+    nextPurchase: Purchase['outcome'];
+  };
+  /** Tells the app that the store has news. */
+  announce(): void;
+}
+
+const TRIAL_DAYS = 7;
+
+export const createBilling = (clock: Clock): FakeBilling => {
+  const state: FakeBilling['state'] = {
+    account: 'none',
+    connection: 'reachable',
+    nextPurchase: 'purchased',
+  };
+  let onChange: (() => void) | undefined;
+
+  const reach = (): void => {
+    if (state.connection === 'unreachable') {
+      throw new Error('The store is unreachable');
+    }
+  };
+
+  const entitlement = async (): Promise<Entitlement> => {
+    reach();
+    return {
+      productId: PRO_PRODUCT_ID,
+      state: state.account,
+      lastCheckedAt: clock.now().toISOString(),
+    };
+  };
+
+  return {
+    state,
+    getProduct: async () => {
+      reach();
+      return {
+        price: '€19.99',
+        period: {unit: 'year', count: 1},
+        trialDays: state.account === 'none' ? TRIAL_DAYS : undefined,
+      };
+    },
+    purchase: async () => {
+      reach();
+      if (state.nextPurchase !== 'purchased') {
+        return {outcome: state.nextPurchase};
+      }
+      state.account = state.account === 'none' ? 'trial' : 'active';
+      return {outcome: 'purchased', entitlement: await entitlement()};
+    },
+    restore: entitlement,
+    entitlement,
+    onChange: listener => {
+      onChange = listener;
+    },
+    announce: () => onChange?.(),
+    manageUrl: 'https://store.example/subscriptions',
+    termsUrl: 'https://store.example/terms',
+  };
+};

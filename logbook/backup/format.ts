@@ -1,0 +1,20 @@
+export const BACKUP_FORMAT = 'seafarer-log';
+export const BACKUP_VERSION = 1;
+
+export type BackupFault =
+  | 'empty'
+  | 'notUtf8'
+  | 'notJson'
+  | 'cutOff'
+  | 'otherFormat'
+  | 'newerVersion'
+  | 'badValue'
+  | 'tooMuchText'
+  | 'scanTooLarge';
+
+export class BackupError extends Error {
+  /** `place` names a bad value the way the file has it: documents.3.title. */
+  constructor(readonly fault: BackupFault, readonly place: string = '') {
+    super(`Not a valid backup: ${fault} ${place}`.trim());
+  }
+}

@@ -1,0 +1,64 @@
+import type {Document} from '../records/document';
+import type {Scan} from '../records/scan';
+import {edited, stampAfter} from '../records/stamps';
+
+/** What the user types about a document. */
+export type DocumentFields = Omit<
+  Document,
+  'id' | 'createdAt' | 'updatedAt' | 'deleted' | 'archived'
+>;
+
+/** A page that has been scanned but not saved, in a work folder of its own. */
+export interface DraftPage {
+  folder: string;
+  path: string;
+  width: number;
+  height: number;
+  /** Empty when nothing could be read. */
+  lines: string[];
+}
+
+export type NewPage = Pick<Scan, 'id' | 'filePath' | 'width' | 'height'>;
+
+export const newDocument = (
+  id: string,
+  fields: DocumentFields,
+  now: Date,
+): Document => ({
+  ...fields,
+  id,
+  archived: false,
+  deleted: false,
+  createdAt: now.toISOString(),
+  updatedAt: now.toISOString(),
+});
+
+/** Scans for pages that follow the document's present ones, in this order. */
+export const appendedScans = (
+  documentId: string,
+  present: Scan[],
+  pages: NewPage[],
+  now: Date,
+): Scan[] => {
+  let previous = present.at(-1)?.createdAt;
+  return pages.map(page => {
+    const createdAt = stampAfter(previous, now);
+    previous = createdAt;
+    return {
+      ...page,
+      documentId,
+      createdAt,
+      updatedAt: createdAt,
+      deleted: false,
+    };
+  });
+};
+
+export const removedScans = (
+  present: Scan[],
+  ids: string[],
+  now: Date,
+): Scan[] =>
+  present
+    .filter(scan => ids.includes(scan.id))
+    .map(scan => edited(scan, {deleted: true}, now));

@@ -1,0 +1,51 @@
+import {MAX_AMOUNT} from '../records/contract';
+
+export type AmountFault =
+  | 'notANumber'
+  | 'ambiguous'
+  | 'tooManyDecimals'
+  | 'tooLarge';
+
+type ReadAmount =
+  | {amount: number; fault?: undefined}
+  | {amount?: undefined; fault: AmountFault};
+
+// Thousands may also be grouped the Indian way: 1,25,000.
+const WITH_DECIMAL_POINT =
+  /^(\d*|[1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/;
+const WITH_DECIMAL_COMMA = /^(\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/;
+
+const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const DIGITS_IN_GROUP = 3;
+
+const withoutSeparators = (text: string): string => text.replace(/[.,]/g, '');
+
+/**
+ * Reads a number as people of any country type it. `4.250` is 4250, unless
+ * three decimals are allowed: then it could be either, and is refused.
+ */
+export const readAmount = (typed: string, maxDecimals: number): ReadAmount => {
+  const text = typed.replace(/[\s'’]/g, '');
+  if (THOUSANDS_OR_DECIMALS.test(text)) {
+    return maxDecimals < DIGITS_IN_GROUP
+      ? {amount: Number(withoutSeparators(text))}
+      : {fault: 'ambiguous'};
+  }
+  const match = WITH_DECIMAL_POINT.exec(text) ?? WITH_DECIMAL_COMMA.exec(text);
+  if (!match || !/\d/.test(text)) {
+    return {fault: 'notANumber'};
+  }
+  const [, whole, decimals = ''] = match;
+  if (/[1-9]/.test(decimals.slice(maxDecimals))) {
+    return {fault: 'tooManyDecimals'};
+  }
+  const amount = Number(`${withoutSeparators(whole)}.${decimals}`);
+  return amount > MAX_AMOUNT ? {fault: 'tooLarge'} : {amount};
+};
+
+/** Text for a field that `readAmount` reads back as the same amount. */
+export const writeAmount = (amount: number, decimalMark: string): string => {
+  const text = String(amount);
+  const needsZero = THOUSANDS_OR_DECIMALS.test(text) || /\.\d$/.test(text);
+  return (needsZero ? `${text}0` : text).replace('.', decimalMark);
+};

@@ -1,0 +1,45 @@
+import {differenceInCalendarMonths} from 'date-fns/differenceInCalendarMonths';
+import {parseISO} from 'date-fns/parseISO';
+import {type Day, daysBetween, lastDayOfMonths, plusDays} from '../days';
+import type {CountingMethod} from '../records/profile';
+import {type Period, totalDays} from './periods';
+
+export const DAYS_IN_MONTH = 30;
+
+export interface MonthsAndDays {
+  months: number;
+  days: number;
+}
+
+export const inMonthsAndDays = (days: number): MonthsAndDays => ({
+  months: Math.floor(days / DAYS_IN_MONTH),
+  days: days % DAYS_IN_MONTH,
+});
+
+const wholeMonths = (from: Day, to: Day): number => {
+  const months = differenceInCalendarMonths(
+    parseISO(plusDays(to, 1)),
+    parseISO(from),
+  );
+  return lastDayOfMonths(from, months) <= to ? months : months - 1;
+};
+
+const calendarCredit = ({from, to}: Period): number => {
+  const months = wholeMonths(from, to);
+  return (
+    months * DAYS_IN_MONTH + daysBetween(lastDayOfMonths(from, months), to)
+  );
+};
+
+/**
+ * Service in days at 30 to a month. The calendar method (UK MCA) credits each
+ * whole calendar month as one month, however long; the thirty-day method (US
+ * Coast Guard) takes the days as they are.
+ */
+export const creditedDays = (
+  periods: Period[],
+  method: CountingMethod,
+): number =>
+  method === 'thirtyDay'
+    ? totalDays(periods)
+    : periods.reduce((sum, period) => sum + calendarCredit(period), 0);

@@ -1,0 +1,89 @@
+import type {BrowserContextOptions, Locator, Page} from 'playwright-core';
+import {launchChromium} from './chromium';
+
+/** The preview in a browser tab of its own, as a fresh install. */
+export interface PreviewTab {
+  page: Page;
+  phone: Locator;
+  /** Finds a control by the start of its label. */
+  control(role: Parameters<Page['getByRole']>[0], label: string): Locator;
+  tap(label: string): Promise<void>;
+  type(label: string, text: string): Promise<void>;
+  /** These two use the panel beside the phone. */
+  choose(label: string, option: string): Promise<void>;
+  press(label: string): Promise<void>;
+  /** For a step after which the preview loads again. */
+  relaunching(step: Promise<void>): Promise<void>;
+}
+
+export interface Preview {
+  open(options?: BrowserContextOptions): Promise<PreviewTab>;
+  close(): Promise<void>;
+}
+
+const startingWith = (label: string): RegExp =>
+  new RegExp(`^${label.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}(,|$)`);
+
+const tabOn = (page: Page): PreviewTab => {
+  const phone = page.getByRole('main');
+  const panel = page.getByRole('complementary');
+  const control: PreviewTab['control'] = (role, label) =>
+    phone.getByRole(role, {name: startingWith(label)}).first();
+  return {
+    page,
+    phone,
+    control,
+    tap: label => control('button', label).click(),
+    type: (label, text) => control('textbox', label).fill(text),
+    choose: async (label, option) => {
+      await panel.getByLabel(label, {exact: true}).selectOption(option);
+    },
+    press: label =>
+      panel.getByRole('button', {name: label, exact: true}).click(),
+    relaunching: async step => {
+      await Promise.all([page.waitForEvent('load'), step]);
+      await phone.locator('[data-screen]').last().waitFor();
+    },
+  };
+};
+
+/** Opens Chromium on the preview that is served at the address. */
+export const browsePreview = async (
+  address: string,
+  chromiumArgs?: string[],
+): Promise<Preview> => {
+  const browser = await launchChromium(chromiumArgs);
+  return {
+    open: async options => {
+      const page = await browser.newPage({
+        viewport: {width: 1280, height: 1140},
+        locale: 'en-GB',
+        ...options,
+      });
+      page.on('pageerror', error => {
+        throw error;
+      });
+      await page.goto(address, {timeout: 120_000});
+      return tabOn(page);
+    },
+    close: () => browser.close(),
+  };
+};
+
+/** What `npm run dev` serves, on a free port. */
+export const startPreview = async (): Promise<Preview> => {
+  const {createServer} = await import('vite');
+  const server = await createServer({
+    root: 'dev',
+    logLevel: 'error',
+    server: {hmr: false},
+  });
+  await server.listen();
+  const preview = await browsePreview(
+    String(server.resolvedUrls?.local[0]),
+  ).catch(async error => {
+    await server.close();
+    throw error;
+  });
+  return {open: preview.open, close: () => preview.close().then(server.close)};
+};
