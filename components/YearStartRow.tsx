@@ -14,7 +14,7 @@ export const YearStartRow: FC = () => {
   const dispatch = useStoreDispatch();
   return (
     <PickerRow
-      icon="account-book"
+      icon="bank"
       title={t(messages.yearStart)}
       values={YEAR_STARTS}
       labelOf={start =>

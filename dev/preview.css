@@ -168,3 +168,8 @@ aside ul {
   font-size: 12px;
   list-style: none;
 }
+
+/* react-native-web gives a switch that is on a thumb of its own colour. */
+main div:has(+ [role='switch']) {
+  background: white !important;
+}

@@ -42,3 +42,10 @@ export const dotted = (...parts: (string | false | undefined)[]): string =>
 /** The parts that are there, as one sentence for a screen reader. */
 export const spoken = (...parts: (string | false | undefined)[]): string =>
   parts.filter(Boolean).join(', ');
+
+const wordsOf = (name: string): string =>
+  fold(name.replace(/[,-]/g, ' ')).split(' ').sort().join(' ');
+
+/** A passport's "ZOLCINSKI, PAWEL" is Paweł Żółciński. */
+export const isSameName = (a: string, b: string): boolean =>
+  wordsOf(a) === wordsOf(b);

@@ -29,7 +29,7 @@ export const DateField: FC<Props> = ({near, children, ...props}) => {
   }
 
   return (
-    <FieldFrame field={field}>
+    <FieldFrame field={field} shortcuts={children}>
       <FieldButton
         field={field}
         text={field.value ? date(field.value) : t(messages.chooseDate)}
@@ -47,7 +47,6 @@ export const DateField: FC<Props> = ({near, children, ...props}) => {
           onClose={() => setOpen(false)}
         />
       )}
-      {children}
     </FieldFrame>
   );
 };

@@ -2,6 +2,7 @@ import {useFormikContext} from 'formik';
 import {
   type FC,
   type PropsWithChildren,
+  type ReactNode,
   useContext,
   useEffect,
   useEffectEvent,
@@ -16,11 +17,14 @@ import {Banner} from '../Banner';
 import {ScrollToContext} from '../Screen';
 import type {BoundField} from './useBoundField';
 
+interface Props extends PropsWithChildren {
+  field: BoundField;
+  /** Values that are one tap away. */
+  shortcuts?: ReactNode;
+}
+
 /** A field's label above it, and its error, warning or hint below. */
-export const FieldFrame: FC<PropsWithChildren<{field: BoundField}>> = ({
-  field,
-  children,
-}) => {
+export const FieldFrame: FC<Props> = ({field, shortcuts, children}) => {
   const {name, label, required, error, warning, hint} = field;
   const {errors, values, isSubmitting, submitCount} =
     useFormikContext<object>();
@@ -67,6 +71,7 @@ export const FieldFrame: FC<PropsWithChildren<{field: BoundField}>> = ({
           {hint}
         </AppText>
       ) : null}
+      {shortcuts}
     </View>
   );
 };

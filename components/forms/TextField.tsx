@@ -46,8 +46,17 @@ export const TextField: FC<Props> = ({
     field.touch();
   };
 
+  const shortcuts = usual && (
+    <UsualValues
+      label={field.label}
+      typed={field.value}
+      usual={usual}
+      onPick={onUsualPicked ?? field.set}
+    />
+  );
+
   return (
-    <FieldFrame field={field}>
+    <FieldFrame field={field} shortcuts={shortcuts}>
       <FieldBox field={field} active={focused}>
         <TextInput
           {...KEYBOARDS[kind]}
@@ -60,14 +69,6 @@ export const TextField: FC<Props> = ({
           style={[styles.input, kind === 'notes' && styles.notes]}
         />
       </FieldBox>
-      {usual && (
-        <UsualValues
-          label={field.label}
-          typed={field.value}
-          usual={usual}
-          onPick={onUsualPicked ?? field.set}
-        />
-      )}
     </FieldFrame>
   );
 };

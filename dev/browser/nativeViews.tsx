@@ -53,21 +53,21 @@ const Camera: FC<CameraProps> = ({ref, active}) => {
 
 const PdfView: FC<PdfViewProps> = ({path}) => {
   const [html, setHtml] = useState('');
-  const [zoom, setZoom] = useState(1);
+  const zoom =
+    Number(document.querySelector('main')?.clientWidth) / A4_WIDTH_PIXELS;
   useEffect(() => {
     standIns.files.readText(path).then(setHtml);
   }, [path]);
   const paper = `<style>html{zoom:${zoom};padding:${PAGE_MARGIN_POINTS}pt;background:white;scrollbar-width:none}</style>`;
   return (
-    <iframe
-      className="pdf"
-      title="PDF"
-      sandbox=""
-      srcDoc={html.replace('</head>', `${paper}</head>`)}
-      onLoad={event =>
-        setZoom(event.currentTarget.clientWidth / A4_WIDTH_PIXELS)
-      }
-    />
+    html && (
+      <iframe
+        className="pdf"
+        title="PDF"
+        sandbox="allow-same-origin"
+        srcDoc={html.replace('</head>', `${paper}</head>`)}
+      />
+    )
   );
 };
 

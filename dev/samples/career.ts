@@ -26,7 +26,7 @@ export const CAREER_SIZES = {
   tenfold: {documents: 600, contracts: 400, scans: 800},
 } satisfies Record<string, CareerSize>;
 
-export const SAMPLE_NAME = 'Paweł Żółciński';
+const SAMPLE_NAME = 'Paweł Żółciński';
 
 const SAVED_AT = '2026-01-01T09:00:00.000Z';
 

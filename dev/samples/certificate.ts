@@ -1,5 +1,3 @@
-import {SAMPLE_NAME} from './career';
-
 const WIDTH = 1240;
 const HEIGHT = 1754;
 
@@ -8,7 +6,7 @@ const LINES = [
   {y: 420, font: 'bold 50px serif', text: 'GMDSS GENERAL OPERATOR’S'},
   {y: 490, font: 'bold 50px serif', text: 'CERTIFICATE'},
   {y: 660, font: '46px sans-serif', text: 'No. GMDSS-4471'},
-  {y: 840, font: '42px sans-serif', text: `Name: ${SAMPLE_NAME}`},
+  {y: 840, font: '42px sans-serif', text: 'Name: PAWEL ZOLCINSKI'},
   {y: 930, font: '42px sans-serif', text: 'Date of birth: 14.05.1988'},
   {y: 1120, font: '42px sans-serif', text: 'Date of issue: 03.02.2022'},
   {y: 1210, font: '42px sans-serif', text: 'Valid until: 03.02.2027'},

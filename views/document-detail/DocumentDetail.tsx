@@ -7,11 +7,12 @@ import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
 import type {ScreenParams} from '../../services/navigator';
 import {selectDocument} from '../../store/logbook';
-import {Actions} from './Actions';
 import {CalendarAction} from './CalendarAction';
 import {Facts} from './Facts';
+import {MainAction} from './MainAction';
 import {messages} from './messages';
 import {Pages} from './Pages';
+import {PutAway} from './PutAway';
 import {Reminders} from './Reminders';
 
 export const DocumentDetail: FC<ScreenParams['DocumentDetail']> = ({
@@ -40,14 +41,14 @@ export const DocumentDetail: FC<ScreenParams['DocumentDetail']> = ({
     );
   }
   return (
-    <ScrollScreen>
+    <ScrollScreen footer={<MainAction document={document} />}>
       <Facts document={document} />
       <Pages document={document} />
       {!document.archived && <Reminders document={document} />}
       {!document.archived && document.expiryDate !== undefined && (
         <CalendarAction documentId={documentId} />
       )}
-      <Actions document={document} />
+      <PutAway document={document} />
     </ScrollScreen>
   );
 };

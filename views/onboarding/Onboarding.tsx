@@ -45,6 +45,12 @@ export const Onboarding: FC = () => {
             selected={language}
             onPick={picked => dispatch(languagePreviewed(picked))}
           />
+          <SwitchRow
+            icon="bell"
+            title={t(messages.reminders)}
+            value={wantsReminders}
+            onChange={setWantsReminders}
+          />
           <ButtonRow
             icon="import"
             title={t(common.restoreBackup)}
@@ -56,15 +62,6 @@ export const Onboarding: FC = () => {
             <PersonFields />
           </Card>
         </Section>
-        <RowCard>
-          <SwitchRow
-            icon="bell"
-            title={t(messages.reminders)}
-            detail={t(messages.remindersDetail)}
-            value={wantsReminders}
-            onChange={setWantsReminders}
-          />
-        </RowCard>
       </ScrollScreen>
     </Form>
   );

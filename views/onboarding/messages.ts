@@ -10,11 +10,7 @@ export const messages = defineMessages({
   aboutYou: {id: 'onboarding.aboutYou', defaultMessage: 'About you'},
   reminders: {
     id: 'onboarding.reminders',
-    defaultMessage: 'Warn me before a document expires',
-  },
-  remindersDetail: {
-    id: 'onboarding.remindersDetail',
-    defaultMessage: 'Asks for permission to send notifications',
+    defaultMessage: 'Notify me before expiry',
   },
   start: {id: 'onboarding.start', defaultMessage: 'Get started'},
 });

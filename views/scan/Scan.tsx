@@ -3,8 +3,13 @@ import {useSelect} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useWorkFolders} from '../../helpers/useWorkFolders';
 import type {DraftPage} from '../../logbook/documents/edits';
-import {suggestFields} from '../../logbook/scan/suggestFields';
+import {
+  suggestFields,
+  type Suggestions,
+} from '../../logbook/scan/suggestFields';
+import {isSameName} from '../../logbook/text';
 import type {Scanned, ScreenParams} from '../../services/navigator';
+import {selectProfile} from '../../store/logbook';
 import {selectToday} from '../../store/session';
 import {Capture} from './Capture';
 import {Review} from './Review';
@@ -13,6 +18,7 @@ export const Scan: FC<ScreenParams['Scan']> = ({attachOnly, onScanned}) => {
   const navigation = useNavigation();
   const workFolders = useWorkFolders();
   const today = useSelect(selectToday);
+  const {fullName} = useSelect(selectProfile);
   const [underReview, setUnderReview] = useState<Required<Scanned>>();
 
   const goToForm = (scanned?: Scanned): Promise<void> => {
@@ -25,12 +31,18 @@ export const Scan: FC<ScreenParams['Scan']> = ({attachOnly, onScanned}) => {
       : navigation.replace({screen: 'DocumentForm', scanned});
   };
 
+  const readValues = (page: DraftPage): Suggestions => {
+    const values = suggestFields(page.lines, today);
+    const isOwn = values.holderName && isSameName(values.holderName, fullName);
+    return isOwn ? {...values, holderName: fullName} : values;
+  };
+
   const takePage = async (page: DraftPage): Promise<void> => {
     workFolders.hold(page.folder);
     if (!workFolders.isOpen) {
       return;
     }
-    const values = attachOnly ? undefined : suggestFields(page.lines, today);
+    const values = attachOnly ? undefined : readValues(page);
     if (values && Object.keys(values).length > 0) {
       setUnderReview({page, values});
     } else {

@@ -78,7 +78,7 @@ export const TotalsCard = memo<{year?: number}>(({year}) => {
             onPress={() => navigation.push({screen: 'Breakdown'})}
           />
           <ButtonRow
-            icon="account-book"
+            icon="bank"
             title={t(messages.earningsForTax)}
             onPress={() => navigation.push({screen: 'Earnings', year})}
           />
