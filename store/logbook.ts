@@ -29,7 +29,23 @@ export const {logbookReplaced, languagePreviewed} = logbookSlice.actions;
 
 type State = {logbook: Logbook};
 
-export const selectLogbook = (state: State): Logbook => state.logbook;
+/** Not `state.logbook` itself, which redux-persist replaces at every flush. */
+export const selectLogbook: (state: State) => Logbook = createSelector(
+  [
+    (state: State) => state.logbook.profile,
+    (state: State) => state.logbook.documents,
+    (state: State) => state.logbook.reminderRules,
+    (state: State) => state.logbook.contracts,
+    (state: State) => state.logbook.scans,
+  ],
+  (profile, documents, reminderRules, contracts, scans) => ({
+    profile,
+    documents,
+    reminderRules,
+    contracts,
+    scans,
+  }),
+);
 
 export const selectProfile = (state: State): Profile => state.logbook.profile;
 

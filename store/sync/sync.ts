@@ -1,5 +1,6 @@
 import {nothingSynced} from '../../logbook/sync/queue';
 import {deviceChanged} from '../device';
+import {selectLogbook} from '../logbook';
 import {selectIsSyncing} from '../selectors';
 import {
   passEnded,
@@ -23,7 +24,7 @@ const planRecheck: Thunk<void> = (dispatch, getState, {clock}) => {
 export const syncFollower: Follower = {
   watches: state => [
     selectIsSyncing(state),
-    state.logbook,
+    selectLogbook(state),
     state.syncStatus.rechecks,
   ],
   pass: async (dispatch, getState, {clock, syncStore}) => {
