@@ -13,6 +13,7 @@ const untranspiledPackages = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  testEnvironment: './test/environment.js',
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   testPathIgnorePatterns: ['/node_modules/', '/build/', '/test/browser/'],

@@ -1,3 +1,4 @@
+import {AntDesign} from '@react-native-vector-icons/ant-design/static';
 import iCloud from 'dittybox-icloud';
 import type {Outside} from '../services/outside';
 import {authenticator} from './authenticator';
@@ -39,5 +40,5 @@ export const phone: Outside = {
     textRecogniser,
   },
   nativeViews: {Camera, DatePicker, PdfView},
-  navigator: createNavigator(),
+  navigator: createNavigator(AntDesign.getImageSourceSync),
 };

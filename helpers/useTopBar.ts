@@ -1,4 +1,4 @@
-import {useEffectEvent, useLayoutEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import type {TopBar} from '../services/navigator';
 import {selectIsCovered} from '../store/selectors';
 import {useSurroundings} from './screen';
@@ -20,7 +20,7 @@ export const useTopBar = (topBar: TopBar): void => {
   const {title} = topBar;
   const left = topBar.left?.label;
   const right = topBar.right?.label;
-  useLayoutEffect(
+  useEffect(
     () =>
       navigator.setTopBar(screenId, {
         title,

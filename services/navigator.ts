@@ -107,7 +107,7 @@ export interface Navigator {
   push(screenId: string, route: Route): Promise<void>;
   /** Opens a modal, which only its own buttons close. */
   present(route: Route): Promise<void>;
-  /** Swaps the first screen of a modal. */
+  /** Shows another screen in the same place. */
   replace(screenId: string, route: Route): Promise<void>;
   /** Opens a screen above the tab's first or, to spare a draft, in the open modal. */
   reveal(tab: TabName, route: Route): Promise<void>;

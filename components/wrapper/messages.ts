@@ -26,7 +26,7 @@ export const messages = defineMessages({
   },
   crash: {
     id: 'wrapper.crash',
-    defaultMessage: 'Your logbook is safe. Try again, or go back.',
+    defaultMessage: 'Your records are safe. Try again, or go back.',
   },
   goBack: {id: 'wrapper.goBack', defaultMessage: 'Go back'},
 });

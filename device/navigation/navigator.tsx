@@ -1,19 +1,22 @@
-import {BackHandler} from 'react-native';
+import {BackHandler, type ImageURISource} from 'react-native';
 import {
   type Layout,
   Navigation,
   type NavigationProps,
+  type OptionsBottomTab,
   type OptionsTopBarButton,
 } from 'react-native-navigation';
 import type {
   Navigator,
   Route,
+  Tab,
   TabName,
   TopBarButton,
 } from '../../services/navigator';
 import {defaultOptions, lockOptions, modalOptions, tabOptions} from './options';
 
 const TABS_ID = 'tabs';
+const TAB_ICON_SIZE = 24;
 const ANDROID_BACK_ID = 'RNN.hardwareBackButton';
 
 let idCount = 0;
@@ -40,13 +43,21 @@ const buttonsOf = (id: string, button?: TopBarButton): OptionsTopBarButton[] =>
       ]
     : [];
 
-export const createNavigator = (): Navigator => {
+export const createNavigator = (
+  drawIcon: (icon: Tab['icon'], size: number) => ImageURISource,
+): Navigator => {
   // The first screen of each open modal, the topmost last.
   let modalIds: string[] = [];
   let lockId: string | undefined;
 
   // JavaScript is asked first, so while locked Back reaches no screen.
   BackHandler.addEventListener('hardwareBackPress', () => lockId !== undefined);
+
+  const tabOptions = ({screen, title, icon}: Tab): OptionsBottomTab => ({
+    text: title,
+    icon: drawIcon(icon, TAB_ICON_SIZE),
+    testID: `tab.${screen}`,
+  });
 
   const setRoot = async (root: Layout): Promise<void> => {
     if (modalIds.length > 0 || lockId) {
@@ -159,11 +170,8 @@ export const createNavigator = (): Navigator => {
       });
     },
 
-    replace: async (screenId, route) => {
-      const id = newId();
-      modalIds = modalIds.map(each => (each === screenId ? id : each));
-      await Navigation.setStackRoot(screenId, layoutOf(route, id));
-    },
+    replace: async (screenId, route) =>
+      Navigation.updateProps(screenId, {route}),
 
     reveal: async (tab, route) => {
       const modalId = modalIds.at(-1);

@@ -1,12 +1,8 @@
-import {AntDesign} from '@react-native-vector-icons/ant-design/static';
 import {
   type Options,
-  type OptionsBottomTab,
   OptionsModalPresentationStyle,
 } from 'react-native-navigation';
-import type {BarColors, Tab} from '../../services/navigator';
-
-const TAB_ICON_SIZE = 24;
+import type {BarColors} from '../../services/navigator';
 
 export const defaultOptions = (colors: BarColors): Options => ({
   statusBar: {style: 'light', backgroundColor: colors.topBar},
@@ -46,10 +42,4 @@ export const modalOptions = (): Options => ({
 export const lockOptions = (): Options => ({
   ...modalOptions(),
   animations: {showModal: {enabled: false}, dismissModal: {enabled: false}},
-});
-
-export const tabOptions = ({screen, title, icon}: Tab): OptionsBottomTab => ({
-  text: title,
-  icon: AntDesign.getImageSourceSync(icon, TAB_ICON_SIZE),
-  testID: `tab.${screen}`,
 });

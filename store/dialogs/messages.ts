@@ -7,12 +7,12 @@ export const messages = defineMessages({
   failed: {
     id: 'dialogs.failed',
     defaultMessage:
-      'Your logbook is unchanged. Check that the device has free space, then try again.',
+      'Your records are unchanged. Check that the device has free space, then try again.',
   },
   logbookFull: {
     id: 'dialogs.logbookFull',
     defaultMessage:
-      'The logbook has reached its limit of {megabytes} MB of text, so this was not saved. Shorten long notes to make room.',
+      'Your records have reached the limit of {megabytes} MB of text, so this was not saved. Shorten long notes to make room.',
   },
   noCalendar: {
     id: 'dialogs.noCalendar',

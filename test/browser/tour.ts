@@ -15,6 +15,7 @@ import {messages as restore} from '../../views/restore/messages';
 import {messages as scan} from '../../views/scan/messages';
 import {messages as seaTime} from '../../views/sea-time/messages';
 import {messages as settings} from '../../views/settings/messages';
+import {download, upload} from './transfers';
 
 const guideFor = (preview, language, visit) => {
   const {t} = localeFor(language);
@@ -130,19 +131,12 @@ const settingsTab = async ({
   await back();
   await choose('iCloud', 'full');
   await control('switch', t(settings.sync)).click();
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    tap(settings.export),
-  ]);
+  const backup = await download(page, tap(settings.export));
   await visit('settings');
 
   await tap(settings.import);
   await visit('restore');
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    tap(restore.chooseFile),
-  ]);
-  await chooser.setFiles(await download.path());
+  await upload(page, tap(restore.chooseFile), backup);
   await control('button', t(restore.merge)).waitFor();
   await visit('restore-decision');
   await tap(restore.merge);

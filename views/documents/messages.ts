@@ -34,7 +34,7 @@ export const messages = defineMessages({
   pausing: {
     id: 'documents.pausing',
     defaultMessage:
-      'Android pauses apps that go unused for a few months, and their reminders stop. In Dittybox’s settings, turn off pausing of unused apps. A calendar entry is a good second reminder.',
+      'Android pauses apps that go unused for a few months, and their reminders stop. In Android’s settings for Dittybox, turn off pausing of unused apps. A calendar entry is a good second reminder.',
   },
   gotIt: {id: 'documents.gotIt', defaultMessage: 'Got it'},
   allLast: {

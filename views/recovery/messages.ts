@@ -3,11 +3,11 @@ import {defineMessages} from 'react-intl';
 export const messages = defineMessages({
   logbookTitle: {
     id: 'recovery.logbookTitle',
-    defaultMessage: 'Your logbook could not be opened',
+    defaultMessage: 'Your records could not be opened',
   },
   deviceTitle: {
     id: 'recovery.deviceTitle',
-    defaultMessage: 'This device’s settings could not be opened',
+    defaultMessage: 'Dittybox’s settings could not be opened',
   },
   unreadable: {
     id: 'recovery.unreadable',
@@ -23,7 +23,7 @@ export const messages = defineMessages({
     defaultMessage:
       'A newer version of Dittybox saved this data. Nothing has been changed. Update the app to open it.',
   },
-  reset: {id: 'recovery.reset', defaultMessage: 'Reset this device’s settings'},
+  reset: {id: 'recovery.reset', defaultMessage: 'Reset these settings'},
   resetNote: {
     id: 'recovery.resetNote',
     defaultMessage:

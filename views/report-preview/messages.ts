@@ -35,6 +35,7 @@ export const messages = defineMessages({
   share: {id: 'reportPreview.share', defaultMessage: 'Share'},
   previewOnly: {
     id: 'reportPreview.previewOnly',
-    defaultMessage: 'This is a preview. Pro shares the PDF without the mark.',
+    defaultMessage:
+      'This is a preview. Pro shares the PDF without the watermark.',
   },
 });

@@ -72,7 +72,7 @@ export const messages = defineMessages({
   replace: {id: 'restore.replace', defaultMessage: 'Replace all'},
   replaceNote: {
     id: 'restore.replaceNote',
-    defaultMessage: 'Makes this device hold exactly what the backup holds.',
+    defaultMessage: 'Makes Dittybox hold exactly what the backup holds.',
   },
   replaceTitle: {
     id: 'restore.replaceTitle',
@@ -81,12 +81,12 @@ export const messages = defineMessages({
   replaceMessage: {
     id: 'restore.replaceMessage',
     defaultMessage:
-      'Whatever is on this device and not in the backup will be lost.',
+      'Every record that is in Dittybox but not in the backup will be lost.',
   },
   replaceSyncedMessage: {
     id: 'restore.replaceSyncedMessage',
     defaultMessage:
-      'Sync is on, so this replaces the logbook on your other devices too. Whatever is not in the backup will be lost on all of them.',
+      'Sync is on, so this replaces your records on your other devices too. Whatever is not in the backup will be lost on all of them.',
   },
   restored: {id: 'restore.restored', defaultMessage: 'Backup restored'},
   tally: {

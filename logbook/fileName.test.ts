@@ -1,0 +1,19 @@
+import {safeFileName} from './fileName';
+
+it('keeps Polish and Russian letters', () => {
+  expect(safeFileName('Żółciński Белозёрцев', 'pdf')).toBe(
+    'Żółciński Белозёрцев.pdf',
+  );
+});
+
+it('lets no text become a path', () => {
+  expect(safeFileName('../../US C1/D: "visa"', 'jpg')).toBe('US C1 D visa.jpg');
+});
+
+it('cuts a name that a file system would refuse', () => {
+  expect(safeFileName('я'.repeat(200), 'pdf')).toBe(`${'я'.repeat(80)}.pdf`);
+});
+
+it('names a file even when the text has no letters', () => {
+  expect(safeFileName('???', 'jpg')).toBe('Dittybox.jpg');
+});

@@ -1,0 +1,59 @@
+import fc from 'fast-check';
+import {SEEDED} from '../../test/properties';
+import {readAmount, writeAmount} from './amounts';
+
+it.each([
+  '4250,50',
+  '4250.50',
+  '4 250,50',
+  '4,250.50',
+  '4.250,50',
+  '4\u00a0250,5',
+  "4'250.50",
+  ' 4250.5 ',
+])('reads "%s" as 4250.5', typed => {
+  expect(readAmount(typed, 2)).toEqual({amount: 4250.5});
+});
+
+it.each([
+  ['4.250', 4250],
+  ['4,250', 4250],
+  ['1.250.000', 1250000],
+  ['1,25,000', 125000],
+])('reads the thousands in "%s"', (typed, amount) => {
+  expect(readAmount(typed, 2)).toEqual({amount});
+});
+
+it('refuses to guess at "4.250" in a currency with three decimals', () => {
+  expect(readAmount('4.250', 3)).toEqual({fault: 'ambiguous'});
+});
+
+it.each(['', '.', 'abc', '-5', '1e3', '4,25,0', '1.2.3'])(
+  'finds no number in "%s"',
+  typed => {
+    expect(readAmount(typed, 2)).toEqual({fault: 'notANumber'});
+  },
+);
+
+it('refuses decimals that the currency does not have', () => {
+  expect(readAmount('4250.5', 0)).toEqual({fault: 'tooManyDecimals'});
+});
+
+it('refuses an amount beyond any wage', () => {
+  expect(readAmount('99999999999', 2)).toEqual({fault: 'tooLarge'});
+});
+
+it('reads back whatever it writes into a field', () => {
+  const property = fc.property(
+    fc.nat(9_999_999),
+    fc.constantFrom(0, 2, 3),
+    fc.constantFrom('.', ','),
+    (units, digits, mark) => {
+      const amount = units / 10 ** digits;
+
+      expect(readAmount(writeAmount(amount, mark), digits)).toEqual({amount});
+    },
+  );
+
+  fc.assert(property, SEEDED);
+});

@@ -1,0 +1,192 @@
+import {createCloud} from '../../dev/stand-ins/cloud';
+import {aMinimalFile, bytesOf} from '../backups';
+import {aDocument} from '../builders';
+import {storedLogbook} from '../fakes';
+import {
+  choose,
+  control,
+  goBack,
+  hasControl,
+  launch,
+  openTab,
+  shown,
+  tap,
+  toggle,
+} from '../launch';
+import {addDocument, chooseBackup} from '../steps';
+
+const openSettings = async (records, options) => {
+  const fakes = await launch(records, options);
+  await openTab('Settings');
+  return fakes;
+};
+
+describe('changing the language', () => {
+  beforeEach(async () => {
+    await openSettings({
+      documents: [aDocument({title: 'Visa', expiryDate: '2031-12-24'})],
+    });
+    await tap('Language');
+    await choose('Deutsch');
+  });
+
+  it('retitles the tab and the top bar at once', () => {
+    expect(shown().getAllByText('Einstellungen')).toHaveLength(2);
+  });
+
+  it('changes how dates and numbers are written', async () => {
+    await openTab('Documents');
+    await tap('Visa');
+
+    expect(shown().getByText('24. Dez. 2031')).toBeVisible();
+    expect(shown().getByText(/1\.812 Tage/)).toBeVisible();
+  });
+});
+
+it('gives a new document the changed default rules', async () => {
+  const fakes = await openSettings();
+  await tap('Default reminders');
+  await tap('Remove reminder: 30 days before');
+  await goBack();
+  await openTab('Documents');
+
+  await addDocument({title: 'Visa', expiryDate: '2029-01-01'});
+
+  expect(storedLogbook(fakes).reminderRules).toMatchObject([
+    {daysBefore: 90},
+    {daysBefore: 7},
+  ]);
+});
+
+it('shows the chosen calendar', async () => {
+  await openSettings();
+  await tap('Calendar');
+
+  await choose('Work');
+
+  expect(control('button', 'Calendar, Work')).toBeVisible();
+});
+
+it('has the privacy policy', async () => {
+  await openSettings();
+
+  await tap('Privacy policy');
+
+  expect(control('heading', 'We collect nothing')).toBeVisible();
+});
+
+describe('sync', () => {
+  it('is hidden on Android', async () => {
+    await openSettings({}, {platform: 'android', pro: 'active'});
+
+    expect(hasControl('switch', 'Sync with iCloud')).toBe(false);
+  });
+
+  it('gives the time of the last pass', async () => {
+    await openSettings({}, {pro: 'active'});
+
+    await toggle('Sync with iCloud');
+
+    expect(
+      shown().getByText('Last synced on 7 Jan 2027 at 12:00'),
+    ).toBeVisible();
+  });
+
+  describe('with a full iCloud', () => {
+    beforeEach(() => {
+      const cloud = createCloud();
+      cloud.state.connection = 'full';
+      return launch({}, {cloud, pro: 'active', device: {syncEnabled: true}});
+    });
+
+    it('shows "Sync pending" on Documents', () => {
+      expect(shown().getByText('Sync pending')).toBeVisible();
+    });
+
+    it('gives the reason in Settings', async () => {
+      await openTab('Settings');
+
+      expect(shown().getByText('Your iCloud storage is full.')).toBeVisible();
+    });
+  });
+});
+
+describe('exporting a backup', () => {
+  it('notes the date once the file is saved', async () => {
+    await openSettings();
+
+    await tap('Export backup');
+
+    expect(
+      control('button', 'Export backup, Last backup: 7 Jan 2027'),
+    ).toBeVisible();
+  });
+
+  it('does not say "saved" when the picker is cancelled', async () => {
+    (await openSettings()).filePicker.state.cancels = true;
+
+    await tap('Export backup');
+
+    expect(shown().queryByText(/Backup saved|Last backup/)).toBeNull();
+  });
+
+  it('says so when saving fails', async () => {
+    jest
+      .spyOn((await openSettings()).filePicker, 'saveCopy')
+      .mockRejectedValue(new Error('No space'));
+
+    await tap('Export backup');
+
+    expect(shown().getByText('The backup was not saved')).toBeVisible();
+  });
+});
+
+describe('importing a backup', () => {
+  const backup = bytesOf(aMinimalFile());
+
+  it('shows its date and counts first', async () => {
+    await chooseBackup(await launch(), backup);
+
+    expect(control('heading', 'Backup of 24 Dec 2026')).toBeVisible();
+    expect(shown().getByLabelText('Documents, 1')).toBeVisible();
+  });
+
+  it('tells afterwards what was added, updated and skipped', async () => {
+    await chooseBackup(
+      await launch({documents: [aDocument({id: 'd'})]}),
+      backup,
+    );
+
+    await tap('Merge');
+
+    expect(
+      shown().getByText('Added: 0, updated: 1, skipped: 0, removed: 0'),
+    ).toBeVisible();
+  });
+
+  it('gives the cause beneath "Not a valid backup"', async () => {
+    await chooseBackup(await launch(), backup.slice(0, 200));
+
+    expect(shown().getByText(/The file is cut off/)).toBeVisible();
+  });
+
+  it('asks for an update when the file is from a newer version', async () => {
+    await chooseBackup(await launch(), bytesOf(aMinimalFile({version: 2})));
+
+    expect(shown().getByText('Update Dittybox first')).toBeVisible();
+  });
+
+  it('warns that with sync on, Replace all reaches the other devices', async () => {
+    const fakes = await launch(
+      {},
+      {pro: 'active', device: {syncEnabled: true}},
+    );
+    await chooseBackup(fakes, backup);
+
+    await tap('Replace all');
+
+    expect(fakes.dialogs.state.shown[0].message).toContain(
+      'on your other devices too',
+    );
+  });
+});
