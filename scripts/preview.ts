@@ -1,5 +1,8 @@
 import type {BrowserContextOptions, Locator, Page} from 'playwright-core';
+import type {InlineConfig, PreviewServer, ViteDevServer} from 'vite';
 import {launchChromium} from './chromium';
+
+const VITE_OPTIONS: InlineConfig = {root: 'dev', logLevel: 'error'};
 
 /** The preview in a browser tab of its own, as a fresh install. */
 export interface PreviewTab {
@@ -16,7 +19,7 @@ export interface PreviewTab {
   relaunching(step: Promise<void>): Promise<void>;
 }
 
-export interface Preview {
+interface Preview {
   open(options?: BrowserContextOptions): Promise<PreviewTab>;
   close(): Promise<void>;
 }
@@ -47,12 +50,14 @@ const tabOn = (page: Page): PreviewTab => {
   };
 };
 
-/** Opens Chromium on the preview that is served at the address. */
-export const browsePreview = async (
-  address: string,
+const browse = async (
+  server: ViteDevServer | PreviewServer,
   chromiumArgs?: string[],
 ): Promise<Preview> => {
-  const browser = await launchChromium(chromiumArgs);
+  const browser = await launchChromium(chromiumArgs).catch(async error => {
+    await server.close();
+    throw error;
+  });
   return {
     open: async options => {
       const page = await browser.newPage({
@@ -63,27 +68,27 @@ export const browsePreview = async (
       page.on('pageerror', error => {
         throw error;
       });
-      await page.goto(address, {timeout: 120_000});
+      await page.goto(String(server.resolvedUrls?.local[0]), {
+        timeout: 120_000,
+      });
       return tabOn(page);
     },
-    close: () => browser.close(),
+    close: () => browser.close().then(server.close),
   };
 };
 
 /** What `npm run dev` serves, on a free port. */
 export const startPreview = async (): Promise<Preview> => {
   const {createServer} = await import('vite');
-  const server = await createServer({
-    root: 'dev',
-    logLevel: 'error',
-    server: {hmr: false},
-  });
-  await server.listen();
-  const preview = await browsePreview(
-    String(server.resolvedUrls?.local[0]),
-  ).catch(async error => {
-    await server.close();
-    throw error;
-  });
-  return {open: preview.open, close: () => preview.close().then(server.close)};
+  const server = await createServer({...VITE_OPTIONS, server: {hmr: false}});
+  return browse(await server.listen());
+};
+
+/** A production build, for timing. */
+export const startBuiltPreview = async (
+  chromiumArgs: string[],
+): Promise<Preview> => {
+  const {build, preview} = await import('vite');
+  await build(VITE_OPTIONS);
+  return browse(await preview(VITE_OPTIONS), chromiumArgs);
 };
