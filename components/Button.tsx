@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useColors} from '../helpers/theme';
-import {radius, space} from '../theme/sizes';
+import {MAX_PINNED_TEXT_SCALE, radius, space} from '../theme/sizes';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Tappable} from './Tappable';
@@ -47,7 +47,11 @@ export const Button: FC<Props> = ({
             <ActivityIndicator color={colors[ink]} aria-hidden />
           )}
           {icon && !busy && <Icon name={icon} color={colors[ink]} />}
-          <AppText color={ink} bold centred>
+          <AppText
+            color={ink}
+            bold
+            centred
+            maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}>
             {label}
           </AppText>
         </>

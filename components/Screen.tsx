@@ -89,7 +89,7 @@ export const scrollingProps: ScrollViewProps = {
 /** For a virtualised list of cards: one screenful at first, and a few in all. */
 export const listProps = {
   ...scrollingProps,
-  initialNumToRender: 8,
+  initialNumToRender: 6,
   maxToRenderPerBatch: 6,
   windowSize: 5,
 };

@@ -8,12 +8,11 @@ import {IconButton} from './IconButton';
 import {messages} from './messages';
 
 interface Props {
-  label: string;
   query: string;
   onChange(query: string): void;
 }
 
-export const SearchField: FC<Props> = ({label, query, onChange}) => {
+export const SearchField: FC<Props> = ({query, onChange}) => {
   const {t} = useLocale();
   const colors = useColors();
   const styles = useSheet();
@@ -22,8 +21,8 @@ export const SearchField: FC<Props> = ({label, query, onChange}) => {
       <Icon name="search" />
       <TextInput
         role="searchbox"
-        aria-label={label}
-        placeholder={label}
+        aria-label={t(messages.search)}
+        placeholder={t(messages.search)}
         placeholderTextColor={colors.muted}
         value={query}
         onChangeText={onChange}

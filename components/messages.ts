@@ -22,6 +22,7 @@ export const common = defineMessages({
 });
 
 export const messages = defineMessages({
+  search: {id: 'parts.search', defaultMessage: 'Search'},
   clearSearch: {id: 'parts.clearSearch', defaultMessage: 'Clear search'},
   noMatches: {id: 'parts.noMatches', defaultMessage: 'Nothing found'},
   noMatchesHint: {

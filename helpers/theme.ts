@@ -1,5 +1,6 @@
 import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
+import {memoised} from '../logbook/memoised';
 import {type Colors, lightColors} from '../theme/colors';
 
 export const ColorsContext = createContext<Colors>(lightColors);
@@ -10,11 +11,10 @@ export const useColors = (): Colors => useContext(ColorsContext);
 export const themedSheet = <Sheet extends StyleSheet.NamedStyles<Sheet>>(
   build: (colors: Colors) => Sheet,
 ): (() => Sheet) => {
-  const sheets = new Map<Colors, Sheet>();
+  const sheetFor = memoised((colors: Colors) =>
+    StyleSheet.create(build(colors)),
+  );
   return function useSheet() {
-    const colors = useColors();
-    const sheet = sheets.get(colors) ?? StyleSheet.create(build(colors));
-    sheets.set(colors, sheet);
-    return sheet;
+    return sheetFor(useColors());
   };
 };

@@ -37,7 +37,7 @@ export const de: Record<string, string> = {
   'common.noPasscode':
     'Dieses Gerät hat keine Displaysperre. Legen Sie in den Systemeinstellungen einen Code fest und versuchen Sie es erneut.',
 
-  'contractForm.addTitle': 'Neuer Vertrag',
+  'contractForm.addTitle': 'Vertrag',
   'contractForm.editTitle': 'Bearbeiten',
   'contractForm.vessel': 'Schiff',
   'contractForm.vesselName': 'Schiffsname',
@@ -142,7 +142,7 @@ export const de: Record<string, string> = {
   'documentField.notes': 'Notizen',
   'documentField.scans': 'Scans',
 
-  'documentForm.addTitle': 'Neues Dokument',
+  'documentForm.addTitle': 'Dokument',
   'documentForm.editTitle': 'Bearbeiten',
   'documentForm.renewTitle': 'Erneuern',
   'documentForm.nothingRead': 'Kein Text erkannt; bitte von Hand ausfüllen',
@@ -155,7 +155,6 @@ export const de: Record<string, string> = {
   'documents.title': 'Dokumente',
   'documents.add': 'Anlegen',
   'documents.scan': 'Scannen',
-  'documents.search': 'Dokumente suchen',
   'documents.emptyTitle': 'Noch keine Dokumente',
   'documents.empty':
     'Scannen Sie ein Zeugnis oder legen Sie es von Hand an. Dittybox warnt Sie Wochen vor dem Ablauf.',
@@ -230,6 +229,7 @@ export const de: Record<string, string> = {
   'paidStatus.partial': 'Teils gezahlt',
   'paidStatus.paid': 'Gezahlt',
 
+  'parts.search': 'Suchen',
   'parts.clearSearch': 'Suche löschen',
   'parts.noMatches': 'Nichts gefunden',
   'parts.noMatchesHint':
@@ -240,8 +240,6 @@ export const de: Record<string, string> = {
 
   'person.fullName': 'Vollständiger Name',
   'person.fullNameHint': 'Wie in Ihrem Reisepass.',
-
-  'picker.search': 'Suchen',
 
   'privacy.nothingTitle': 'Wir erheben keine Daten',
   'privacy.nothing':
@@ -424,8 +422,10 @@ export const de: Record<string, string> = {
   'restore.replaceSyncedMessage':
     'Die Synchronisierung ist an, daher werden auch die Einträge auf Ihren anderen Geräten ersetzt. Was nicht im Backup ist, geht auf allen verloren.',
   'restore.restored': 'Backup wiederhergestellt',
-  'restore.tally':
-    'Hinzugefügt: {added}, aktualisiert: {updated}, übersprungen: {skipped}, entfernt: {removed}',
+  'restore.added': 'Hinzugefügt',
+  'restore.updated': 'Aktualisiert',
+  'restore.skipped': 'Übersprungen',
+  'restore.removed': 'Entfernt',
   'restore.skippedNote':
     'Ein Eintrag wird übersprungen, wenn dieses Gerät dieselbe oder eine neuere Fassung hat oder er hier später gelöscht wurde.',
   'restore.done': 'Fertig',

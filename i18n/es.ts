@@ -156,7 +156,6 @@ export const es: Record<string, string> = {
   'documents.title': 'Documentos',
   'documents.add': 'Añadir',
   'documents.scan': 'Escanear',
-  'documents.search': 'Buscar documentos',
   'documents.emptyTitle': 'Aún no hay documentos',
   'documents.empty':
     'Escanea un certificado o añádelo a mano. Dittybox te avisa semanas antes de que caduque.',
@@ -231,6 +230,7 @@ export const es: Record<string, string> = {
   'paidStatus.partial': 'Cobro parcial',
   'paidStatus.paid': 'Cobrado',
 
+  'parts.search': 'Buscar',
   'parts.clearSearch': 'Borrar la búsqueda',
   'parts.noMatches': 'Sin resultados',
   'parts.noMatchesHint': 'Revisa la ortografía o prueba con menos palabras.',
@@ -240,8 +240,6 @@ export const es: Record<string, string> = {
 
   'person.fullName': 'Nombre y apellidos',
   'person.fullNameHint': 'Como en tu pasaporte.',
-
-  'picker.search': 'Buscar',
 
   'privacy.nothingTitle': 'No recopilamos nada',
   'privacy.nothing':
@@ -425,8 +423,10 @@ export const es: Record<string, string> = {
   'restore.replaceSyncedMessage':
     'La sincronización está activada, así que también se reemplazarán los registros de tus otros dispositivos. Lo que no esté en la copia se perderá en todos.',
   'restore.restored': 'Copia restaurada',
-  'restore.tally':
-    'Añadidos: {added}, actualizados: {updated}, omitidos: {skipped}, eliminados: {removed}',
+  'restore.added': 'Añadidos',
+  'restore.updated': 'Actualizados',
+  'restore.skipped': 'Omitidos',
+  'restore.removed': 'Eliminados',
   'restore.skippedNote':
     'Un registro se omite si este dispositivo tiene la misma versión o una más reciente, o si lo eliminó después.',
   'restore.done': 'Listo',

@@ -157,7 +157,6 @@ export const fr: Record<string, string> = {
   'documents.title': 'Documents',
   'documents.add': 'Ajouter',
   'documents.scan': 'Numériser',
-  'documents.search': 'Rechercher un document',
   'documents.emptyTitle': 'Pas encore de document',
   'documents.empty':
     'Numérisez un brevet ou ajoutez-le à la main. Dittybox vous prévient des semaines avant son expiration.',
@@ -232,6 +231,7 @@ export const fr: Record<string, string> = {
   'paidStatus.partial': 'Payé en partie',
   'paidStatus.paid': 'Payé',
 
+  'parts.search': 'Rechercher',
   'parts.clearSearch': 'Effacer la recherche',
   'parts.noMatches': 'Aucun résultat',
   'parts.noMatchesHint':
@@ -242,8 +242,6 @@ export const fr: Record<string, string> = {
 
   'person.fullName': 'Nom complet',
   'person.fullNameHint': 'Comme sur votre passeport.',
-
-  'picker.search': 'Rechercher',
 
   'privacy.nothingTitle': 'Nous ne collectons rien',
   'privacy.nothing':
@@ -425,8 +423,10 @@ export const fr: Record<string, string> = {
   'restore.replaceSyncedMessage':
     'La synchronisation est activée\u00a0: les données seront aussi remplacées sur vos autres appareils. Ce qui n’est pas dans la sauvegarde sera perdu sur chacun d’eux.',
   'restore.restored': 'Sauvegarde restaurée',
-  'restore.tally':
-    'Fiches ajoutées\u00a0: {added}, mises à jour\u00a0: {updated}, ignorées\u00a0: {skipped}, supprimées\u00a0: {removed}',
+  'restore.added': 'Fiches ajoutées',
+  'restore.updated': 'Mises à jour',
+  'restore.skipped': 'Ignorées',
+  'restore.removed': 'Supprimées',
   'restore.skippedNote':
     'Une fiche est ignorée si cet appareil en a une version identique ou plus récente, ou l’a supprimée depuis.',
   'restore.done': 'Terminé',

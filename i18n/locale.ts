@@ -1,5 +1,6 @@
 import {createIntl, createIntlCache} from 'react-intl';
 import {type Day, utcNoonOn} from '../logbook/days';
+import {memoised} from '../logbook/memoised';
 import type {Language} from '../logbook/records/profile';
 import {minorUnitDigits, toMajorUnits} from '../logbook/sea-time/currencies';
 import type {MonthsAndDays} from '../logbook/sea-time/monthsAndDays';
@@ -75,7 +76,4 @@ const createLocale = (language: Language): Locale => {
   };
 };
 
-const locales: Partial<Record<Language, Locale>> = {};
-
-export const localeFor = (language: Language): Locale =>
-  (locales[language] ??= createLocale(language));
+export const localeFor = memoised(createLocale);

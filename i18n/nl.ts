@@ -157,7 +157,6 @@ export const nl: Record<string, string> = {
   'documents.title': 'Documenten',
   'documents.add': 'Nieuw',
   'documents.scan': 'Scannen',
-  'documents.search': 'Documenten zoeken',
   'documents.emptyTitle': 'Nog geen documenten',
   'documents.empty':
     'Scan een certificaat of voer het zelf in. Dittybox waarschuwt je weken voordat het verloopt.',
@@ -232,6 +231,7 @@ export const nl: Record<string, string> = {
   'paidStatus.partial': 'Deels betaald',
   'paidStatus.paid': 'Betaald',
 
+  'parts.search': 'Zoeken',
   'parts.clearSearch': 'Zoekopdracht wissen',
   'parts.noMatches': 'Niets gevonden',
   'parts.noMatchesHint': 'Controleer de spelling of gebruik minder woorden.',
@@ -241,8 +241,6 @@ export const nl: Record<string, string> = {
 
   'person.fullName': 'Volledige naam',
   'person.fullNameHint': 'Zoals in je paspoort.',
-
-  'picker.search': 'Zoeken',
 
   'privacy.nothingTitle': 'Wij verzamelen niets',
   'privacy.nothing':
@@ -424,8 +422,10 @@ export const nl: Record<string, string> = {
   'restore.replaceSyncedMessage':
     'Synchronisatie staat aan, dus dit vervangt ook de gegevens op je andere toestellen. Wat niet in de back-up staat, gaat op alle toestellen verloren.',
   'restore.restored': 'Back-up teruggezet',
-  'restore.tally':
-    'Toegevoegd: {added}, bijgewerkt: {updated}, overgeslagen: {skipped}, verwijderd: {removed}',
+  'restore.added': 'Toegevoegd',
+  'restore.updated': 'Bijgewerkt',
+  'restore.skipped': 'Overgeslagen',
+  'restore.removed': 'Verwijderd',
   'restore.skippedNote':
     'Een item wordt overgeslagen als dit toestel dezelfde of een nieuwere versie heeft, of als het hier later is verwijderd.',
   'restore.done': 'Gereed',

@@ -158,7 +158,6 @@ export const pl: Record<string, string> = {
   'documents.title': 'Dokumenty',
   'documents.add': 'Dodaj',
   'documents.scan': 'Skanuj',
-  'documents.search': 'Szukaj dokumentów',
   'documents.emptyTitle': 'Nie masz jeszcze dokumentów',
   'documents.empty':
     'Zeskanuj świadectwo albo dodaj je ręcznie. Dittybox ostrzeże Cię na kilka tygodni przed końcem ważności.',
@@ -233,6 +232,7 @@ export const pl: Record<string, string> = {
   'paidStatus.partial': 'Wypłacona część',
   'paidStatus.paid': 'Wypłacone',
 
+  'parts.search': 'Szukaj',
   'parts.clearSearch': 'Wyczyść wyszukiwanie',
   'parts.noMatches': 'Nic nie znaleziono',
   'parts.noMatchesHint': 'Sprawdź pisownię albo wpisz mniej słów.',
@@ -242,8 +242,6 @@ export const pl: Record<string, string> = {
 
   'person.fullName': 'Imię i nazwisko',
   'person.fullNameHint': 'Tak jak w paszporcie.',
-
-  'picker.search': 'Szukaj',
 
   'privacy.nothingTitle': 'Nie zbieramy żadnych danych',
   'privacy.nothing':
@@ -420,8 +418,10 @@ export const pl: Record<string, string> = {
   'restore.replaceSyncedMessage':
     'Synchronizacja jest włączona, więc wpisy zostaną zastąpione także na pozostałych urządzeniach. To, czego nie ma w kopii, przepadnie na każdym z nich.',
   'restore.restored': 'Przywrócono kopię zapasową',
-  'restore.tally':
-    'Dodano: {added}, zaktualizowano: {updated}, pominięto: {skipped}, usunięto: {removed}',
+  'restore.added': 'Dodano',
+  'restore.updated': 'Zaktualizowano',
+  'restore.skipped': 'Pominięto',
+  'restore.removed': 'Usunięto',
   'restore.skippedNote':
     'Wpis jest pomijany, gdy na tym urządzeniu jest jego taka sama lub nowsza wersja albo gdy później go tu usunięto.',
   'restore.done': 'Gotowe',

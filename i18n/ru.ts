@@ -156,7 +156,6 @@ export const ru: Record<string, string> = {
   'documents.title': 'Документы',
   'documents.add': 'Добавить',
   'documents.scan': 'Скан',
-  'documents.search': 'Поиск документов',
   'documents.emptyTitle': 'Документов пока нет',
   'documents.empty':
     'Отсканируйте сертификат или добавьте его вручную. Dittybox предупредит за несколько недель до окончания срока.',
@@ -231,6 +230,7 @@ export const ru: Record<string, string> = {
   'paidStatus.partial': 'Выплачена часть',
   'paidStatus.paid': 'Выплачено',
 
+  'parts.search': 'Поиск',
   'parts.clearSearch': 'Очистить поиск',
   'parts.noMatches': 'Ничего не найдено',
   'parts.noMatchesHint': 'Проверьте написание или сократите запрос.',
@@ -240,8 +240,6 @@ export const ru: Record<string, string> = {
 
   'person.fullName': 'Имя и фамилия',
   'person.fullNameHint': 'Как в загранпаспорте.',
-
-  'picker.search': 'Поиск',
 
   'privacy.nothingTitle': 'Мы ничего не собираем',
   'privacy.nothing':
@@ -418,8 +416,10 @@ export const ru: Record<string, string> = {
   'restore.replaceSyncedMessage':
     'Синхронизация включена, поэтому записи заменятся и на других ваших устройствах. Всё, чего нет в копии, будет потеряно на каждом из них.',
   'restore.restored': 'Данные восстановлены',
-  'restore.tally':
-    'Добавлено: {added}, обновлено: {updated}, пропущено: {skipped}, удалено: {removed}',
+  'restore.added': 'Добавлено',
+  'restore.updated': 'Обновлено',
+  'restore.skipped': 'Пропущено',
+  'restore.removed': 'Удалено',
   'restore.skippedNote':
     'Запись пропускается, если на устройстве есть такая же или более новая её версия либо она была позже удалена здесь.',
   'restore.done': 'Готово',
@@ -509,7 +509,7 @@ export const ru: Record<string, string> = {
   'settings.backup': 'Резервная копия',
   'settings.backupNote':
     'Один файл со всеми записями и сканами. Храните его копию вне этого устройства.',
-  'settings.export': 'Экспортировать копию',
+  'settings.export': 'Экспорт копии',
   'settings.lastBackup': 'Последняя копия: {date}',
   'settings.noBackup': 'Копий пока нет',
   'settings.exporting': 'Создаём копию…',
@@ -517,7 +517,7 @@ export const ru: Record<string, string> = {
   'settings.exportFailedTitle': 'Копия не сохранена',
   'settings.exportFailed':
     'Проверьте, есть ли свободное место здесь и там, куда вы сохраняете файл, и повторите попытку.',
-  'settings.import': 'Импортировать копию',
+  'settings.import': 'Импорт копии',
   'settings.version': 'Версия {version}',
 
   'statement.fileName': 'Заработок {year}',

@@ -3,6 +3,7 @@ import {addMonths} from 'date-fns/addMonths';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {formatISO} from 'date-fns/formatISO';
 import {parseISO} from 'date-fns/parseISO';
+import {memoised} from './memoised';
 
 /**
  * A calendar day as `yyyy-MM-dd`. It is never an instant, so it is the same in
@@ -28,8 +29,13 @@ export const isDay = (text: string): boolean =>
   /^[1-9]\d{3}-\d\d-\d\d$/.test(text) &&
   utcNoonOn(text).getUTCDate() === Number(text.slice(8));
 
+// Totals ask about the same few hundred days over and over, and parsing is slow.
+const dayNumberOf = memoised((day: Day) =>
+  differenceInCalendarDays(parseISO(day), new Date(2000, 0)),
+);
+
 export const daysBetween = (from: Day, to: Day): number =>
-  differenceInCalendarDays(parseISO(to), parseISO(from));
+  dayNumberOf(to) - dayNumberOf(from);
 
 export const plusDays = (day: Day, days: number): Day =>
   dayOf(addDays(parseISO(day), days));

@@ -47,7 +47,7 @@ export const FieldButton: FC<Props> = ({
         <IconButton
           icon="close-circle"
           label={t(messages.clearField, {label: field.label})}
-          onPress={() => field.set('')}
+          onPress={() => field.pick('')}
         />
       )}
     </FieldBox>

@@ -1,10 +1,10 @@
-import {type FC, useState} from 'react';
+import {type FC, memo, useState} from 'react';
 import {TextInput, type TextInputProps} from 'react-native';
 import {themedSheet} from '../../helpers/theme';
 import {fontSize, space, TOUCH_TARGET} from '../../theme/sizes';
 import {FieldBox} from './FieldBox';
 import {FieldFrame} from './FieldFrame';
-import {type FieldProps, useBoundField} from './useBoundField';
+import {type BoundField, type FieldProps, useBoundField} from './useBoundField';
 import {UsualValues} from './UsualValues';
 
 const KEYBOARDS = {
@@ -22,7 +22,7 @@ const KEYBOARDS = {
   notes: {multiline: true, scrollEnabled: false},
 } satisfies Record<string, TextInputProps>;
 
-interface Props extends FieldProps {
+interface Props {
   kind?: keyof typeof KEYBOARDS;
   /** Offered below the field. Any other value is accepted too. */
   usual?: string[];
@@ -30,48 +30,47 @@ interface Props extends FieldProps {
   autoFocus?: boolean;
 }
 
-export const TextField: FC<Props> = ({
-  kind = 'name',
-  usual,
-  onUsualPicked,
-  autoFocus,
-  ...props
-}) => {
-  const field = useBoundField(props);
-  const styles = useSheet();
-  const [focused, setFocused] = useState(false);
+const BoundText = memo<Props & {field: BoundField}>(
+  ({field, kind = 'name', usual, onUsualPicked, autoFocus}) => {
+    const styles = useSheet();
+    const [focused, setFocused] = useState(false);
 
-  const leave = (): void => {
-    setFocused(false);
-    field.touch();
-  };
+    const leave = (): void => {
+      setFocused(false);
+      field.leave();
+    };
 
-  const shortcuts = usual && (
-    <UsualValues
-      label={field.label}
-      typed={field.value}
-      usual={usual}
-      onPick={onUsualPicked ?? field.set}
-    />
-  );
+    const shortcuts = usual && (
+      <UsualValues
+        label={field.label}
+        typed={field.value}
+        usual={usual}
+        onPick={onUsualPicked ?? field.type}
+      />
+    );
 
-  return (
-    <FieldFrame field={field} shortcuts={shortcuts}>
-      <FieldBox field={field} active={focused}>
-        <TextInput
-          {...KEYBOARDS[kind]}
-          aria-label={field.spokenLabel}
-          value={field.value}
-          autoFocus={autoFocus}
-          onChangeText={field.set}
-          onFocus={() => setFocused(true)}
-          onBlur={leave}
-          style={[styles.input, kind === 'notes' && styles.notes]}
-        />
-      </FieldBox>
-    </FieldFrame>
-  );
-};
+    return (
+      <FieldFrame field={field} shortcuts={shortcuts}>
+        <FieldBox field={field} active={focused}>
+          <TextInput
+            {...KEYBOARDS[kind]}
+            aria-label={field.spokenLabel}
+            value={field.value}
+            autoFocus={autoFocus}
+            onChangeText={field.type}
+            onFocus={() => setFocused(true)}
+            onBlur={leave}
+            style={[styles.input, kind === 'notes' && styles.notes]}
+          />
+        </FieldBox>
+      </FieldFrame>
+    );
+  },
+);
+
+export const TextField: FC<Props & FieldProps> = props => (
+  <BoundText {...props} field={useBoundField(props)} />
+);
 
 const useSheet = themedSheet(colors => ({
   input: {

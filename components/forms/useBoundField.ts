@@ -1,7 +1,10 @@
 import {useFormikContext} from 'formik';
+import {type RefObject, useMemo} from 'react';
+import type {View} from 'react-native';
 import {useLocale} from '../../helpers/locale';
 import type {Message} from '../../i18n/locale';
 import {messages} from './messages';
+import {useScrollToError} from './useScrollToError';
 
 export interface FieldProps {
   name: string;
@@ -14,40 +17,81 @@ export interface FieldProps {
   suggested?: boolean;
 }
 
-export interface BoundField extends Omit<FieldProps, 'label'> {
+export interface BoundField
+  extends Pick<FieldProps, 'required' | 'hint' | 'warning'> {
+  frame: RefObject<View | null>;
   label: string;
   spokenLabel: string;
   value: string;
   error?: string;
   isHighlighted: boolean;
-  set(value: string): void;
-  touch(): void;
-  /** Sets a value that is whole at once, and so is checked at once. */
+  /** Typing raises no error before the field is left, but clears one at once. */
+  type(value: string): void;
+  leave(): void;
+  /** A picked value is whole, and so is checked at once. */
   pick(value: string): void;
 }
 
-export const useBoundField = (props: FieldProps): BoundField => {
+/**
+ * Formik re-renders every field at every key. The result stays the same object
+ * while this field is unchanged, so a memoised view of it is spared.
+ */
+export const useBoundField = ({
+  name,
+  label,
+  required,
+  hint,
+  warning,
+  suggested = false,
+}: FieldProps): BoundField => {
   const {t} = useLocale();
-  const form = useFormikContext();
-  const {name, required, hint, warning, suggested = false} = props;
-  const {value, initialValue, error, touched} = form.getFieldMeta<string>(name);
-  const label = t(props.label);
-  return {
-    name,
-    label,
-    required,
-    hint,
-    warning,
-    spokenLabel: required ? t(messages.requiredLabel, {label}) : label,
+  const {getFieldMeta, setFieldError, setFieldTouched, setFieldValue} =
+    useFormikContext();
+  const {
     value,
-    error: touched ? error : undefined,
-    isHighlighted: suggested && value !== '' && value === initialValue,
-    // Typing raises no error before the field is left, but clears one at once.
-    set: next => form.setFieldValue(name, next, !form.isValid),
-    touch: () => form.setFieldTouched(name),
-    pick: next => {
-      form.setFieldTouched(name, true, false);
-      form.setFieldValue(name, next, true);
-    },
-  };
+    initialValue,
+    error: fault,
+    touched,
+  } = getFieldMeta<string>(name);
+  const error = touched ? fault : undefined;
+  const isHighlighted = suggested && value !== '' && value === initialValue;
+  const frame = useScrollToError(name);
+
+  return useMemo(
+    () => ({
+      frame,
+      label: t(label),
+      spokenLabel: required
+        ? t(messages.requiredLabel, {label: t(label)})
+        : t(label),
+      required,
+      hint,
+      warning,
+      value,
+      error,
+      isHighlighted,
+      type: next => setFieldValue(name, next, error !== undefined),
+      leave: () => setFieldTouched(name),
+      pick: next => {
+        setFieldError(name, undefined);
+        setFieldTouched(name, true, false);
+        setFieldValue(name, next, true);
+      },
+    }),
+    [
+      t,
+      setFieldError,
+      setFieldTouched,
+      setFieldValue,
+      frame,
+      name,
+      label,
+      required,
+      hint,
+      warning,
+      value,
+      error,
+      isHighlighted,
+    ],
+  );
 };

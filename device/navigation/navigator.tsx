@@ -13,7 +13,7 @@ import type {
   TabName,
   TopBarButton,
 } from '../../services/navigator';
-import {defaultOptions, lockOptions, modalOptions, tabOptions} from './options';
+import {defaultOptions, lockOptions, modalOptions} from './options';
 
 const TABS_ID = 'tabs';
 const TAB_ICON_SIZE = 24;

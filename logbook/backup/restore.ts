@@ -64,7 +64,7 @@ export const countedRecords = (
   scans: keptScans(logbook.scans, logbook.documents),
 });
 
-type Tally = Record<'added' | 'updated' | 'skipped' | 'removed', number>;
+export type Tally = Record<'added' | 'updated' | 'skipped' | 'removed', number>;
 
 export type RestoreOutcome = Record<Counted, Tally>;
 

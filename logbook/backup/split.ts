@@ -24,7 +24,9 @@ interface Splitter {
 }
 
 export const createSplitter = (): Splitter => {
-  let remainder = '';
+  // In base64, which is a copy: a mere slice could keep its whole chunk in memory.
+  const keptParts: string[] = [];
+  let keptLength = 0;
   let unread = '';
   let openImage: Bytes | undefined;
   let imageCount = 0;
@@ -35,16 +37,20 @@ export const createSplitter = (): Splitter => {
     return consumed;
   };
 
-  const readUpToImage = (): boolean => {
-    const opening = IMAGE_OPENING.exec(unread);
-    remainder += consume(
-      opening
-        ? opening.index + opening[0].length
-        : Math.max(0, unread.length - LONGEST_OPENING),
-    );
-    if (remainder.length > MAX_REMAINDER_LENGTH) {
+  const keep = (part: Bytes): void => {
+    keptLength += part.length;
+    if (keptLength > MAX_REMAINDER_LENGTH) {
       throw new BackupError('tooMuchText');
     }
+    keptParts.push(btoa(part));
+  };
+
+  const readUpToImage = (): boolean => {
+    const opening = IMAGE_OPENING.exec(unread);
+    const length = opening
+      ? opening.index + opening[0].length
+      : Math.max(0, unread.length - LONGEST_OPENING);
+    keep(consume(length));
     return opening !== null;
   };
 
@@ -62,7 +68,7 @@ export const createSplitter = (): Splitter => {
       return undefined;
     }
     openImage = undefined;
-    remainder += imageCount++;
+    keep(String(imageCount++));
     return image;
   };
 
@@ -75,7 +81,7 @@ export const createSplitter = (): Splitter => {
       }
       return images;
     },
-    remainder: () => remainder + unread,
+    remainder: () => keptParts.map(part => atob(part)).join('') + unread,
   };
 };
 

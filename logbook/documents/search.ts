@@ -1,16 +1,12 @@
+import {memoised} from '../memoised';
 import type {Document} from '../records/document';
 import {fold, matcherFor} from '../text';
 
 // A record never changes in place, so it is folded once and not at every key.
-const foldedTexts = new WeakMap<Document, string>();
-
-const searchableText = (document: Document): string => {
-  const text =
-    foldedTexts.get(document) ??
-    fold(`${document.title} ${document.number} ${document.issuer}`);
-  foldedTexts.set(document, text);
-  return text;
-};
+const searchableText = memoised(
+  ({title, number, issuer}: Document) => fold(`${title} ${number} ${issuer}`),
+  new WeakMap(),
+);
 
 export const searchDocuments = (
   documents: Document[],

@@ -10,6 +10,8 @@ export const MAX_NOTES_LENGTH = 2000;
 const ISO_INSTANT =
   /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
 
+const OWN_INSTANT = /\.\d{3}Z$/;
+
 export const id = v.pipe(v.string(), v.nonEmpty(), v.maxLength(100));
 
 export const day = v.pipe(v.string(), v.trim(), v.check(isDay));
@@ -18,7 +20,10 @@ export const instant = v.pipe(
   v.string(),
   v.trim(),
   v.check(text => ISO_INSTANT.test(text) && !isNaN(Date.parse(text))),
-  v.transform(text => new Date(text).toISOString()),
+  // The test spares a launch from rewriting the hundreds that are right already.
+  v.transform(text =>
+    OWN_INSTANT.test(text) ? text : new Date(text).toISOString(),
+  ),
 );
 
 /** Text that is empty when absent. */

@@ -1,6 +1,7 @@
 import {differenceInCalendarMonths} from 'date-fns/differenceInCalendarMonths';
 import {parseISO} from 'date-fns/parseISO';
 import {type Day, daysBetween, lastDayOfMonths, plusDays} from '../days';
+import {memoised} from '../memoised';
 import type {CountingMethod} from '../records/profile';
 import {type Period, totalDays} from './periods';
 
@@ -24,12 +25,14 @@ const wholeMonths = (from: Day, to: Day): number => {
   return lastDayOfMonths(from, months) <= to ? months : months - 1;
 };
 
-const calendarCredit = ({from, to}: Period): number => {
+// A breakdown asks about the same period under its rank, its type and its flag.
+const calendarCredit = memoised((period: `${Day}/${Day}`): number => {
+  const [from, to] = period.split('/');
   const months = wholeMonths(from, to);
   return (
     months * DAYS_IN_MONTH + daysBetween(lastDayOfMonths(from, months), to)
   );
-};
+});
 
 /**
  * Service in days at 30 to a month. The calendar method (UK MCA) credits each
@@ -42,4 +45,7 @@ export const creditedDays = (
 ): number =>
   method === 'thirtyDay'
     ? totalDays(periods)
-    : periods.reduce((sum, period) => sum + calendarCredit(period), 0);
+    : periods.reduce(
+        (sum, {from, to}) => sum + calendarCredit(`${from}/${to}`),
+        0,
+      );

@@ -1,4 +1,4 @@
-import {type Day, daysBetween, plusDays} from '../days';
+import {type Day, daysBetween} from '../days';
 import {compareText} from '../text';
 
 /** Both ends are part of it. */
@@ -27,7 +27,7 @@ export const mergePeriods = (periods: Period[]): Period[] => {
     compareText(a.from, b.from),
   )) {
     const last = merged.at(-1);
-    if (!last || plusDays(last.to, 1) < period.from) {
+    if (!last || daysBetween(last.to, period.from) > 1) {
       merged.push({...period});
     } else if (period.to > last.to) {
       last.to = period.to;

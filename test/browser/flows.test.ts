@@ -81,9 +81,6 @@ it('restores a downloaded backup on a fresh install', async () => {
   await tap('Replace all');
 
   await control('button', 'Done').waitFor();
-  const tallies = await phone.getByText(/^Added/).allInnerTexts();
-  assert.deepEqual(
-    tallies.map(tally => tally.split(',')[0]),
-    ['Added: 45', 'Added: 30', 'Added: 8'],
-  );
+  const tallies = await phone.getByLabel('Added').allInnerTexts();
+  assert.deepEqual(tallies, ['Added\n45', 'Added\n30', 'Added\n8']);
 });

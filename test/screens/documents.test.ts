@@ -27,7 +27,7 @@ const rule = aRule({documentId: medical.id});
 it('narrows the list as a search is typed', async () => {
   await launch({documents: [medical, aDocument({title: 'Książeczka'})]});
 
-  await type('Search documents', 'KSIAZ');
+  await type('Search', 'KSIAZ');
 
   expect([
     hasControl('button', 'Książeczka'),
@@ -38,7 +38,7 @@ it('narrows the list as a search is typed', async () => {
 it('says when a search finds nothing', async () => {
   await launch({documents: [medical]});
 
-  await type('Search documents', 'xyz');
+  await type('Search', 'xyz');
 
   expect(shown().getByText('Nothing found')).toBeVisible();
 });

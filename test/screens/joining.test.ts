@@ -112,7 +112,7 @@ describe('an archived document', () => {
   const archived = {...medical, archived: true};
 
   const bringBack = async () => {
-    await type('Search documents', 'ENG');
+    await type('Search', 'ENG');
     await tap('Archived (1)');
     await tap('ENG 1');
     await tap('Bring back from the archive');

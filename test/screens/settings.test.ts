@@ -159,9 +159,7 @@ describe('importing a backup', () => {
 
     await tap('Merge');
 
-    expect(
-      shown().getByText('Added: 0, updated: 1, skipped: 0, removed: 0'),
-    ).toBeVisible();
+    expect(shown().getByLabelText('Updated, 1')).toBeVisible();
   });
 
   it('gives the cause beneath "Not a valid backup"', async () => {

@@ -50,13 +50,7 @@ export const Documents: FC = () => {
           <View style={styles.header}>
             <ReminderNotice />
             {hasDocuments && <JoiningCard />}
-            {hasDocuments && (
-              <SearchField
-                label={t(messages.search)}
-                query={query}
-                onChange={setQuery}
-              />
-            )}
+            {hasDocuments && <SearchField query={query} onChange={setQuery} />}
           </View>
         }
         ListEmptyComponent={hasDocuments ? NoMatches : NoDocuments}

@@ -4,7 +4,6 @@ export const messages = defineMessages({
   title: {id: 'documents.title', defaultMessage: 'Documents'},
   add: {id: 'documents.add', defaultMessage: 'Add'},
   scan: {id: 'documents.scan', defaultMessage: 'Scan'},
-  search: {id: 'documents.search', defaultMessage: 'Search documents'},
   emptyTitle: {id: 'documents.emptyTitle', defaultMessage: 'No documents yet'},
   empty: {
     id: 'documents.empty',

@@ -3,13 +3,11 @@ import {FlatList} from 'react-native';
 import {NoMatches} from '../../components/NoMatches';
 import {Screen, scrollingProps} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
-import {useLocale} from '../../helpers/locale';
 import {useAction} from '../../helpers/useAction';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
 import {fold, matcherFor} from '../../logbook/text';
 import type {ScreenParams} from '../../services/navigator';
-import {messages} from './messages';
 import {OptionRow} from './OptionRow';
 
 const MOST_WITHOUT_SEARCH = 12;
@@ -20,7 +18,6 @@ export const Picker: FC<ScreenParams['Picker']> = ({
   selected,
   onPick,
 }) => {
-  const {t} = useLocale();
   const navigation = useNavigation();
   const {run} = useAction();
   const [query, setQuery] = useState('');
@@ -56,11 +53,7 @@ export const Picker: FC<ScreenParams['Picker']> = ({
         )}
         ListHeaderComponent={
           options.length > MOST_WITHOUT_SEARCH ? (
-            <SearchField
-              label={t(messages.search)}
-              query={query}
-              onChange={setQuery}
-            />
+            <SearchField query={query} onChange={setQuery} />
           ) : null
         }
         ListEmptyComponent={NoMatches}

@@ -1,36 +1,42 @@
 import type {FC} from 'react';
 import {Banner} from '../../components/Banner';
-import {RowCard} from '../../components/Card';
-import {Row} from '../../components/Row';
+import {Card} from '../../components/Card';
+import {Fact} from '../../components/Fact';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
-import type {RestoreOutcome} from '../../logbook/backup/restore';
+import type {RestoreOutcome, Tally} from '../../logbook/backup/restore';
 import {messages} from './messages';
 
-export const Outcome: FC<{outcome: RestoreOutcome}> = ({
-  outcome: {documents, contracts, scans},
-}) => {
-  const {t} = useLocale();
+const TallyCard: FC<{title: string; tally: Tally}> = ({title, tally}) => {
+  const {t, number} = useLocale();
   return (
-    <Section note={t(messages.skippedNote)}>
-      <Banner announced kind="success" title={t(messages.restored)} />
-      <RowCard>
-        <Row
-          icon="idcard"
-          title={t(messages.documents)}
-          detail={t(messages.tally, documents)}
-        />
-        <Row
-          icon="compass"
-          title={t(messages.contracts)}
-          detail={t(messages.tally, contracts)}
-        />
-        <Row
-          icon="file-image"
-          title={t(messages.scans)}
-          detail={t(messages.tally, scans)}
-        />
-      </RowCard>
+    <Section title={title}>
+      <Card>
+        <Fact label={t(messages.added)} value={number(tally.added)} />
+        <Fact label={t(messages.updated)} value={number(tally.updated)} />
+        <Fact label={t(messages.skipped)} value={number(tally.skipped)} />
+        {tally.removed > 0 && (
+          <Fact label={t(messages.removed)} value={number(tally.removed)} />
+        )}
+      </Card>
     </Section>
+  );
+};
+
+export const Outcome: FC<{outcome: RestoreOutcome}> = ({outcome}) => {
+  const {t} = useLocale();
+  const hasSkipped = Object.values(outcome).some(({skipped}) => skipped > 0);
+  return (
+    <>
+      <Banner
+        announced
+        kind="success"
+        title={t(messages.restored)}
+        text={hasSkipped ? t(messages.skippedNote) : undefined}
+      />
+      <TallyCard title={t(messages.documents)} tally={outcome.documents} />
+      <TallyCard title={t(messages.contracts)} tally={outcome.contracts} />
+      <TallyCard title={t(messages.scans)} tally={outcome.scans} />
+    </>
   );
 };

@@ -89,11 +89,10 @@ export const messages = defineMessages({
       'Sync is on, so this replaces your records on your other devices too. Whatever is not in the backup will be lost on all of them.',
   },
   restored: {id: 'restore.restored', defaultMessage: 'Backup restored'},
-  tally: {
-    id: 'restore.tally',
-    defaultMessage:
-      'Added: {added}, updated: {updated}, skipped: {skipped}, removed: {removed}',
-  },
+  added: {id: 'restore.added', defaultMessage: 'Added'},
+  updated: {id: 'restore.updated', defaultMessage: 'Updated'},
+  skipped: {id: 'restore.skipped', defaultMessage: 'Skipped'},
+  removed: {id: 'restore.removed', defaultMessage: 'Removed'},
   skippedNote: {
     id: 'restore.skippedNote',
     defaultMessage:

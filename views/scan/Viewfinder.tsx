@@ -9,7 +9,7 @@ import type {CameraHandle} from '../../services/nativeViews';
 import {selectLock} from '../../store/lock';
 import {selectIsLocked} from '../../store/selectors';
 import {brand} from '../../theme/colors';
-import {space} from '../../theme/sizes';
+import {MAX_PINNED_TEXT_SCALE, space} from '../../theme/sizes';
 import {messages} from './messages';
 
 interface Props {
@@ -32,7 +32,7 @@ export const Viewfinder: FC<Props> = ({camera, onError}) => {
         <AppText
           size="caption"
           centred
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
           style={styles.help}>
           {t(messages.help)} {language === 'ru' && t(messages.latinOnly)}
         </AppText>
