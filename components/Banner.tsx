@@ -15,7 +15,7 @@ const KINDS = {
   info: {tone: 'noExpiry', icon: 'info-circle'},
 } as const;
 
-export interface BannerProps {
+interface BannerProps {
   kind: keyof typeof KINDS;
   title?: string;
   text?: string;

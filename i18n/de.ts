@@ -8,7 +8,7 @@ export const de: Record<string, string> = {
   'breakdown.thirtyDayNote':
     'Alle Seetage mit 30 Tagen je Monat, wie die US-Küstenwache zählt.',
   'breakdown.byFlag': 'Nach Flagge',
-  'breakdown.revalidation': 'Gültigkeitsverlängerung (STCW A-I/11)',
+  'breakdown.revalidation': 'Verlängerung (STCW A-I/11)',
   'breakdown.revalidationNote':
     'Einer der beiden Nachweise genügt. Welche Fahrtzeit zählt, entscheidet Ihre Schifffahrtsverwaltung.',
   'breakdown.fiveYears': '12 Monate in den letzten fünf Jahren',

@@ -35,6 +35,7 @@ const WHOLE_DATE: Intl.DateTimeFormatOptions = {
   day: 'numeric',
   month: 'short',
   year: 'numeric',
+  timeZone: 'UTC',
 };
 
 const createLocale = (language: Language): Locale => {
@@ -45,8 +46,12 @@ const createLocale = (language: Language): Locale => {
   );
   const t: Locale['t'] = (message, values) =>
     intl.formatMessage(message, values);
-  const date: Locale['date'] = (day, parts = WHOLE_DATE) =>
-    intl.formatDate(utcNoonOn(day), parts);
+  // Lists show many whole dates, and this is much quicker than formatDate.
+  const wholeDate = new Intl.DateTimeFormat(tag, WHOLE_DATE);
+  const date: Locale['date'] = (day, parts) =>
+    parts
+      ? intl.formatDate(utcNoonOn(day), parts)
+      : wholeDate.format(utcNoonOn(day));
   return {
     language,
     tag,

@@ -26,7 +26,7 @@ export const deviceSchema = v.object({
   lastBackupDay: v.optional(day),
 });
 
-export type DeviceState = v.InferOutput<typeof deviceSchema>;
+type DeviceState = v.InferOutput<typeof deviceSchema>;
 
 const initialState: DeviceState = {
   lockEnabled: false,

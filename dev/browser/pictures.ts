@@ -9,7 +9,7 @@ import {
 import {blankCanvas, jpegBase64Of} from '../samples/certificate';
 import {chooseFile} from './transfers';
 
-export interface BrowserPictures extends Pictures {
+interface BrowserPictures extends Pictures {
   state: {camera: CameraAccess};
   /** Stores an image as a temporary JPEG, scaled down as the cropper would. */
   store(

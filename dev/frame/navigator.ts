@@ -10,7 +10,7 @@ import type {
 } from '../../services/navigator';
 import {observable} from '../browser/observable';
 
-export interface Entry extends ScreenHostProps {
+interface Entry extends ScreenHostProps {
   /** A tab's name, or the id of a stack's first screen. */
   stack: string;
 }

@@ -6,7 +6,7 @@ import {
 import type {Billing, Purchase} from '../../services/billing';
 import type {Clock} from '../../services/clock';
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   state: {
     account: ProState;
     connection: 'reachable' | 'unreachable';

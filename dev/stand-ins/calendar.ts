@@ -6,7 +6,7 @@ import type {
 import type {Permission} from '../../services/system';
 import {permitting} from './permission';
 
-export interface MemoryCalendar extends Calendar {
+interface MemoryCalendar extends Calendar {
   state: {
     permission: Permission;
     calendars: WritableCalendar[];

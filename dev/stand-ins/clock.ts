@@ -1,7 +1,7 @@
 import {dayOf} from '../../logbook/days';
 import type {Clock} from '../../services/clock';
 
-export interface MovableClock extends Clock {
+interface MovableClock extends Clock {
   state: {offset: number};
   /** Also runs whatever has come due, so moving by 0 is a tick. */
   move(milliseconds: number): void;

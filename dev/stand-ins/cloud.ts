@@ -12,7 +12,7 @@ import {
 } from '../../services/syncStore';
 
 /** One iCloud account in memory, which any number of devices can share. */
-export interface FakeCloud {
+interface FakeCloud {
   state: {connection: 'online' | SyncTrouble};
   /** What each device has pushed, by its name. */
   records: Map<string, SyncRecord[]>;

@@ -2,7 +2,7 @@ import {type Bytes, textOf, utf8Of} from '../../logbook/backup/bytes';
 import {mimeOf} from '../../logbook/records/scan';
 import type {Files} from '../../services/files';
 
-export interface MemoryFiles extends Files {
+interface MemoryFiles extends Files {
   contents: Map<string, Bytes>;
 }
 

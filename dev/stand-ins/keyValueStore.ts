@@ -1,6 +1,6 @@
 import type {KeyValueStore} from '../../services/keyValueStore';
 
-export interface MemoryKeyValueStore extends KeyValueStore {
+interface MemoryKeyValueStore extends KeyValueStore {
   state: {
     values: Record<string, string>;
     failing: 'nothing' | 'reads' | 'writes';

@@ -9,7 +9,7 @@ interface Scheduled {
   body: string;
 }
 
-export interface RecordingNotifier extends Notifier {
+interface RecordingNotifier extends Notifier {
   state: {permission: Permission};
   /** The soonest first. */
   scheduled(): Scheduled[];

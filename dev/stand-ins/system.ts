@@ -1,6 +1,6 @@
 import type {System} from '../../services/system';
 
-export interface StandInSystem extends System {
+interface StandInSystem extends System {
   /** The addresses that were opened, and "settings" for the system's settings. */
   opened: string[];
   goToBackground(): void;

@@ -3,9 +3,10 @@ import {type Bytes, textOf} from './bytes';
 import {BACKUP_FORMAT, BACKUP_VERSION, BackupError} from './format';
 import {type BackupFile, backupFileSchema} from './schema';
 
-const headingSchema = v.object({
-  format: v.literal(BACKUP_FORMAT),
-  version: v.pipe(v.number(), v.minValue(1)),
+const ourFormat = v.object({format: v.literal(BACKUP_FORMAT)});
+
+const newerVersion = v.object({
+  version: v.pipe(v.number(), v.gtValue(BACKUP_VERSION)),
 });
 
 const withoutBlanks = (_key: string, value: unknown): unknown =>
@@ -34,10 +35,10 @@ const parseJson = (text: string): unknown => {
 /** Checks what is left of a file once its images have been split off. */
 export const parseBackup = (remainder: Bytes): BackupFile => {
   const json = parseJson(decode(remainder));
-  if (!v.is(headingSchema, json)) {
+  if (!v.is(ourFormat, json)) {
     throw new BackupError('otherFormat');
   }
-  if (json.version > BACKUP_VERSION) {
+  if (v.is(newerVersion, json)) {
     throw new BackupError('newerVersion');
   }
   const result = v.safeParse(backupFileSchema, json, {abortEarly: true});

@@ -6,6 +6,7 @@ import {id, instant} from '../records/fields';
 import {profileSchema} from '../records/profile';
 import {reminderRuleSchema} from '../records/reminderRule';
 import {scanSchema} from '../records/scan';
+import {BACKUP_VERSION} from './format';
 
 const documentEntry = v.pipe(
   documentSchema,
@@ -47,6 +48,7 @@ const deletions = v.optional(v.array(v.object({id, updatedAt: instant})), []);
 
 /** Unknown keys are dropped, and with them every value that belongs to one device. */
 export const backupFileSchema = v.object({
+  version: v.literal(BACKUP_VERSION),
   exportedAt: instant,
   profile: profileSchema,
   documents: v.array(documentEntry),

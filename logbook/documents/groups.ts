@@ -3,7 +3,7 @@ import type {Document} from '../records/document';
 import {compareText} from '../text';
 import {type DocumentStatus, documentStatus, STATUSES} from './status';
 
-export interface StatusGroup {
+interface StatusGroup {
   status: DocumentStatus;
   documents: Document[];
 }

@@ -1,3 +1,5 @@
+import {isValid} from 'date-fns/isValid';
+import {parseISO} from 'date-fns/parseISO';
 import * as v from 'valibot';
 import {isDay} from '../days';
 
@@ -8,9 +10,18 @@ export const MAX_LINE_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 2000;
 
 const ISO_INSTANT =
-  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)$/;
+  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
 
 const OWN_INSTANT = /\.\d{3}Z$/;
+
+// Parsing is slow, and a launch meets hundreds that are in our own form already.
+const inOwnForm = (iso: string): string => {
+  if (OWN_INSTANT.test(iso)) {
+    return iso;
+  }
+  const moment = parseISO(iso);
+  return isValid(moment) ? moment.toISOString() : '';
+};
 
 export const id = v.pipe(v.string(), v.nonEmpty(), v.maxLength(100));
 
@@ -19,11 +30,9 @@ export const day = v.pipe(v.string(), v.trim(), v.check(isDay));
 export const instant = v.pipe(
   v.string(),
   v.trim(),
-  v.check(text => ISO_INSTANT.test(text) && !isNaN(Date.parse(text))),
-  // The test spares a launch from rewriting the hundreds that are right already.
-  v.transform(text =>
-    OWN_INSTANT.test(text) ? text : new Date(text).toISOString(),
-  ),
+  v.regex(ISO_INSTANT),
+  v.transform(inOwnForm),
+  v.check(iso => !isNaN(Date.parse(iso))),
 );
 
 /** Text that is empty when absent. */

@@ -12,7 +12,6 @@ export const COLLECTIONS = [
   'contracts',
   'scans',
 ] as const;
-export type Collection = (typeof COLLECTIONS)[number];
 
 export const storedRecordSchemas = {
   documents: v.union([documentSchema, tombstoneSchema]),

@@ -46,7 +46,7 @@ export const newerProfile = (ours: Profile, theirs: Profile): Profile => {
 };
 
 /** Gives back `ours` itself when nothing in `theirs` is new. */
-export const mergeRecords = <T extends Stamped>(
+const mergeRecords = <T extends Stamped>(
   ours: T[],
   theirs: readonly T[] = [],
 ): T[] => {

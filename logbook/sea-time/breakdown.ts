@@ -11,7 +11,7 @@ import {
 import {totalDays} from './periods';
 import {periodsAtSea} from './seaDays';
 
-export interface SeaTime {
+interface SeaTime {
   seaDays: number;
   length: MonthsAndDays;
 }

@@ -1,6 +1,6 @@
 import {data} from 'currency-codes';
 
-export interface Currency {
+interface Currency {
   code: string;
   /** In English, as ISO 4217 gives it. */
   name: string;

@@ -65,6 +65,18 @@ it('gives a rule and a scan without a time their document’s', async () => {
   });
 });
 
+it.each(['+02:00', '+0200'])(
+  'reads a time with the offset %s',
+  async offset => {
+    const staged = await checkFile(
+      app,
+      bytesOf({...file, exportedAt: `2026-12-24T18:00:00${offset}`}),
+    );
+
+    expect(staged.exportedAt).toBe('2026-12-24T16:00:00.000Z');
+  },
+);
+
 it('takes over nothing that belongs to the other device', async () => {
   const before = app.select(selectDevice);
 
@@ -104,6 +116,7 @@ it.each([
 });
 
 it.each([
+  ['version', {version: 'one'}],
   ['documents', {documents: undefined}],
   ['documents.0.title', {documents: [{...document, title: ' '}]}],
   [
