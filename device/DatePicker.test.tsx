@@ -48,12 +48,14 @@ describe('on iOS', () => {
     expect(props.onPick).toHaveBeenCalledWith('2027-03-12');
   });
 
-  it.each([0, 23])('picks the local day at %i:30', hour => {
-    turnTo(new Date(2030, 0, 1, hour, 30));
-    confirm();
+  it.each([0, 23])(
+    'picks the local day as soon as it is turned to %i:30',
+    hour => {
+      turnTo(new Date(2030, 0, 1, hour, 30));
 
-    expect(props.onPick).toHaveBeenLastCalledWith('2030-01-01');
-  });
+      expect(props.onPick).toHaveBeenLastCalledWith('2030-01-01');
+    },
+  );
 
   it('closes when confirmed', () => {
     confirm();

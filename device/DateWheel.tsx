@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import {useState, type ReactElement} from 'react';
+import {type ReactElement} from 'react';
 import {PlatformColor, Pressable, StyleSheet, Text, View} from 'react-native';
 import {dayOf} from '../logbook/days';
 import type {DatePickerProps} from '../services/nativeViews';
@@ -14,10 +14,8 @@ export const DateWheel = ({
   onPick,
   onClose,
 }: DatePickerProps): ReactElement => {
-  const [shownDay, setShownDay] = useState(day);
-
   const confirm = (): void => {
-    onPick(shownDay);
+    onPick(day);
     onClose();
   };
 
@@ -28,8 +26,9 @@ export const DateWheel = ({
         mode="date"
         display="spinner"
         locale={localeTag}
-        value={localNoonOn(shownDay)}
-        onValueChange={(_event, date) => setShownDay(dayOf(date))}
+        value={localNoonOn(day)}
+        // Picked at every turn, since the user may tap Save without Done.
+        onValueChange={(_event, date) => onPick(dayOf(date))}
       />
       <Pressable
         accessibilityRole="button"
