@@ -35,6 +35,19 @@ it.each([
   expect(isDay(text)).toBe(false);
 });
 
+it.each(['2040-00-05', '2028-23-07'])(
+  'refuses %s even where Date rolls a month over, as on Hermes',
+  text => {
+    const rolledOver = jest
+      .spyOn(Date.prototype, 'getUTCDate')
+      .mockReturnValue(Number(text.slice(8)));
+    const accepted = isDay(text);
+    rolledOver.mockRestore();
+
+    expect(accepted).toBe(false);
+  },
+);
+
 it('accepts a day that the local zone skipped', () => {
   setTimeZone('Pacific/Apia');
 

@@ -25,8 +25,9 @@ export const localTimeOn = (day: Day, hour: number): Date => {
 /** For checking and printing a day in UTC, where no day was ever skipped. */
 export const utcNoonOn = (day: Day): Date => new Date(`${day}T12:00:00Z`);
 
+// The pattern bounds the month, since Hermes's Date would roll a 13th over.
 export const isDay = (text: string): boolean =>
-  /^[1-9]\d{3}-\d\d-\d\d$/.test(text) &&
+  /^[1-9]\d{3}-(0[1-9]|1[0-2])-[0-3]\d$/.test(text) &&
   utcNoonOn(text).getUTCDate() === Number(text.slice(8));
 
 // Totals ask about the same few hundred days over and over, and parsing is slow.

@@ -10,7 +10,7 @@ export const MAX_LINE_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 2000;
 
 const ISO_INSTANT =
-  /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
+  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
 
 const OWN_INSTANT = /\.\d{3}Z$/;
 
@@ -32,7 +32,7 @@ export const instant = v.pipe(
   v.trim(),
   v.regex(ISO_INSTANT),
   v.transform(inOwnForm),
-  v.check(iso => !isNaN(Date.parse(iso))),
+  v.check(iso => isDay(iso.slice(0, 10))),
 );
 
 /** Text that is empty when absent. */

@@ -69,9 +69,10 @@ const unstack = (cells: Cell[]): void => {
         label => repeatsAbove(label) && label.pieces[0].kind !== 'other',
       );
     if (isStack) {
-      labels.forEach((label, index) =>
-        label.pieces.push(...values[index].pieces.splice(0)),
-      );
+      labels.forEach((label, index) => {
+        label.pieces.push(...values[index].pieces);
+        values[index].pieces = [];
+      });
     }
     labels = [];
   });

@@ -21,7 +21,7 @@ const YOUNGEST_HOLDER_MONTHS = 15 * 12;
 /** A paper may be dated a little ahead of the day that it is handed over. */
 const POSTDATED_MONTHS = 1;
 
-const withLabel = (dates: Dated[], label?: DateLabel): Dated[] =>
+const withLabel = (dates: Dated[], label: DateLabel): Dated[] =>
   dates.filter(date => date.label === label);
 
 const withBestLabel = (dates: Dated[], labels: DateLabel[]): Dated[] =>
@@ -32,7 +32,8 @@ const withBestLabel = (dates: Dated[], labels: DateLabel[]): Dated[] =>
 /** Takes out what is called a birth date, and what is old enough to be one. */
 const withoutBirthDates = (dates: Dated[], zone: Zone, today: Day): Dated[] => {
   const births = new Set(withLabel(dates, 'born').map(({day}) => day));
-  const latest = dates.slice(1).at(-1)?.day ?? today;
+  // A lone date has no other to be measured against.
+  const latest = dates.length > 1 ? dates[dates.length - 1].day : today;
   const longAgo = plusMonths(
     latest < today ? latest : today,
     -YOUNGEST_HOLDER_MONTHS,
@@ -81,7 +82,11 @@ const likelyExpiry = (
   issue: Dated | undefined,
   today: Day,
 ): Dated | undefined =>
-  [withLabel(later, 'until'), withLabel(later), withLabel(later, 'dated')]
+  [
+    withLabel(later, 'until'),
+    later.filter(({label}) => !label),
+    withLabel(later, 'dated'),
+  ]
     .flatMap(dates => dates.slice(-1))
     .find(({day}) => day > today || (issue && couldBeValidity(issue.day, day)));
 

@@ -12,6 +12,9 @@ const FULL_ZONE_NAME = 29;
 /** Below this share of the page, a "Mr" is more likely the one who signs. */
 const SIGNATURES_FROM = 2 / 3;
 
+/** Holds a date's place among a row's words. */
+const NOT_A_NAME = '|';
+
 const SAID_OF_HOLDER =
   /^(?:has|born|for having|who has|ukończyła?|urodzon[ya]|hat|geboren|heeft|a suivi|née? le|ha|nacid[oa])[ (]/i;
 const AFTER_FORM_OF_ADDRESS =
@@ -23,7 +26,7 @@ const NOT_A_CONSONANT = /[^b-df-hj-np-tv-z]/g;
 /** Every other value in the row is taken for one word, and the name is the rest. */
 const shareOfRow = (_: Piece, labels: Piece[], values: Piece[]): string => {
   const tokens = values.flatMap(({kind, text}) =>
-    kind === 'text' ? tokensOf(text) : '|',
+    kind === 'text' ? tokensOf(text) : NOT_A_NAME,
   );
   const isName = labels.map(({kind}) => kind in NAME_LABELS);
   const after = labels.length - 1 - isName.lastIndexOf(true);
@@ -97,7 +100,7 @@ const printedName = (cells: Cell[]): string | undefined => {
     .find(name => name.includes(' ') && name.length <= MAX_LINE_LENGTH);
 };
 
-const isSameName = (printed: string, inZone: string): boolean => {
+const agreesWithZone = (printed: string, inZone: string): boolean => {
   const [full, short] = [printed, inZone].map(name =>
     fold(name).replace(NOT_A_CONSONANT, ''),
   );
@@ -112,5 +115,7 @@ export const holderName = (
   inZone?: string,
 ): string | undefined => {
   const printed = printedName(cells);
-  return !inZone || (printed && isSameName(printed, inZone)) ? printed : inZone;
+  return !inZone || (printed && agreesWithZone(printed, inZone))
+    ? printed
+    : inZone;
 };

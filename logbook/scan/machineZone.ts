@@ -91,6 +91,7 @@ const readValues = (lines: string[], width: number, today: Day): Zone => {
 
 const readTwoLines = (above: string, data: string, today: Day): Zone => {
   const first = PASSPORT_FIRST_LINE.test(above) ? above : '';
+  // A visa's second line is laid out like a passport's, the only kind that mrz reads.
   const values = readValues(['P', data], PASSPORT_WIDTH, today);
   // An American visa's zone carries the number of the passport that it is in.
   const isAmericanVisa = /^V.USA/.test(first);
