@@ -2,8 +2,8 @@
 import './device/polyfills';
 
 import {startApp} from './app/startApp';
-import {handleBackgroundNotifications} from './device/notifier';
+import {listenForNotificationTaps} from './device/notifier';
 import {phone} from './device/phone';
 
-handleBackgroundNotifications();
+listenForNotificationTaps();
 startApp(phone);

@@ -6,7 +6,7 @@ import {messages as report} from '../views/report/messages';
 import {messages as seaTime} from '../views/sea-time/messages';
 import {messages as settings} from '../views/settings/messages';
 
-// Set here and not by the screens, since a tab is not mounted until it is visited.
+// Set here and not by the screens, since an unvisited tab may not be mounted.
 
 export const tabsFor = ({t}: Locale): Tab[] => [
   {screen: 'Documents', title: t(documents.title), icon: 'idcard'},

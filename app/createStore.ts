@@ -1,4 +1,5 @@
 import {configureStore} from '@reduxjs/toolkit';
+import {createQueue} from '../logbook/turns';
 import type {Services} from '../services/services';
 import {
   enterBackground,
@@ -7,9 +8,8 @@ import {
 } from '../store/lifecycle';
 import {createListeners} from '../store/listeners';
 import {createPersistence} from '../store/persistence/persistence';
-import {refreshEntitlement} from '../store/pro';
 import {createRootReducer} from '../store/rootReducer';
-import {createQueue} from '../logbook/turns';
+import {billingChanged} from '../store/session';
 import type {AppStore, ThunkTools} from '../store/types';
 
 export const createStore = (services: Services): AppStore => {
@@ -30,6 +30,6 @@ export const createStore = (services: Services): AppStore => {
   services.system.onBackground(() => store.dispatch(enterBackground()));
   services.system.onForeground(() => store.dispatch(enterForeground()));
   services.clock.onMidnight(() => store.dispatch(refreshToday()));
-  services.billing.onChange(() => store.dispatch(refreshEntitlement()));
+  services.billing.onChange(() => store.dispatch(billingChanged()));
   return store;
 };

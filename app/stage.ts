@@ -37,7 +37,8 @@ export const createStage = (store: AppStore, navigator: Navigator): Stage => {
 
   const showRoot = async (state: RootState): Promise<void> => {
     const root =
-      (selectSession(state).restoring && shownRoot) || wantedRoot(state);
+      (selectSession(state).restoreScreenOpen && shownRoot) ||
+      wantedRoot(state);
     const locale = selectLocale(state);
     if (root !== shownRoot) {
       shownRoot = root;

@@ -1,4 +1,4 @@
-import {documentIdOfRule} from '../logbook/records/reminderRule';
+import {documentIdOfReminder} from '../logbook/reminders/plan';
 import type {Outside} from '../services/outside';
 import {clearWorkFolders} from '../store/folders';
 import {loadStoredState} from '../store/lifecycle';
@@ -19,7 +19,9 @@ export const startApp = (outside: Outside): AppStore => {
   const ScreenHost = createScreenHost(store, outside);
   Object.keys(screens).forEach(name => navigator.register(name, ScreenHost));
 
-  services.notifier.onOpened(id => stage.openDocument(documentIdOfRule(id)));
+  services.notifier.onOpened(id =>
+    stage.openDocument(documentIdOfReminder(id)),
+  );
 
   navigator.onLaunch(async () => {
     navigator.setColors(barColors);

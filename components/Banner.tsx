@@ -2,7 +2,7 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useColors} from '../helpers/theme';
 import {useAnnouncement} from '../helpers/useAnnouncement';
-import {spoken} from '../logbook/text';
+import {spoken} from '../i18n/lists';
 import {radius, space} from '../theme/sizes';
 import {AppText} from './AppText';
 import {Icon} from './Icon';

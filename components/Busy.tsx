@@ -21,7 +21,7 @@ export const Busy: FC<Props> = ({label, share}) => {
         <ActivityIndicator
           size="large"
           color={colors.action}
-          aria-label={label}
+          accessibilityLabel={label}
         />
       ) : (
         <ProgressBar label={label} percent={Math.round(share * 100)} />

@@ -43,9 +43,7 @@ export const Button: FC<Props> = ({
       ]}>
       {busy => (
         <>
-          {icon && busy && (
-            <ActivityIndicator color={colors[ink]} aria-hidden />
-          )}
+          {icon && busy && <ActivityIndicator color={colors[ink]} />}
           {icon && !busy && <Icon name={icon} color={colors[ink]} />}
           <AppText
             color={ink}

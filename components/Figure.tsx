@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {spoken} from '../logbook/text';
+import {spoken} from '../i18n/lists';
 import {AppText} from './AppText';
 
 interface Props {

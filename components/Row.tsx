@@ -2,7 +2,7 @@ import type {FC, PropsWithChildren} from 'react';
 import {StyleSheet, Switch, View} from 'react-native';
 import {useColors} from '../helpers/theme';
 import {useAction} from '../helpers/useAction';
-import {spoken} from '../logbook/text';
+import {spoken} from '../i18n/lists';
 import {brand} from '../theme/colors';
 import {space, TOUCH_TARGET} from '../theme/sizes';
 import {AppText} from './AppText';
@@ -66,7 +66,8 @@ export const SwitchRow: FC<SwitchRowProps> = ({value, onChange, ...row}) => {
   return (
     <Row {...row}>
       <Switch
-        aria-label={row.title}
+        // A native Switch does not understand aria-label.
+        accessibilityLabel={row.title}
         value={value}
         onValueChange={next => run(() => onChange(next))}
         trackColor={{true: colors.action, false: colors.outline}}

@@ -25,7 +25,9 @@ export const Screen: FC<Props> = ({footer, children}) => {
       <View style={styles.fill}>{children}</View>
       {footer ? (
         <View style={[styles.footer, {borderTopColor: colors.divider}]}>
-          <View style={[styles.column, styles.buttons]}>{footer}</View>
+          <View style={styles.column}>
+            <View style={styles.buttons}>{footer}</View>
+          </View>
         </View>
       ) : null}
     </SafeAreaView>

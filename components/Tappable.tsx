@@ -10,7 +10,7 @@ import {TOUCH_TARGET} from '../theme/sizes';
 
 interface Props {
   label: string;
-  role?: 'button' | 'link' | 'radio' | 'checkbox';
+  role?: 'button' | 'radio' | 'checkbox';
   checked?: boolean;
   expanded?: boolean;
   /** Further taps are ignored until the promise that it returns has settled. */

@@ -19,14 +19,14 @@ const {
   EventType,
 } = require('@notifee/react-native');
 
-let AppState, Platform, notifee, notifier, handleBackgroundNotifications;
+let AppState, Platform, notifee, notifier, listenForNotificationTaps;
 
 // The adapter holds taps, so each test gets a new one.
 beforeEach(() => {
   jest.resetModules();
   ({AppState, Platform} = require('react-native'));
   notifee = require('@notifee/react-native').default;
-  ({notifier, handleBackgroundNotifications} = require('./notifier'));
+  ({notifier, listenForNotificationTaps} = require('./notifier'));
 });
 
 describe('the permission', () => {
@@ -111,7 +111,7 @@ describe('a tap', () => {
   };
 
   describe('on iOS', () => {
-    beforeEach(() => handleBackgroundNotifications());
+    beforeEach(() => listenForNotificationTaps());
 
     it('is told at once', async () => {
       const opened = listen();
@@ -138,7 +138,7 @@ describe('a tap', () => {
     const launch = async state => {
       Platform.OS = 'android';
       AppState.currentState = state;
-      handleBackgroundNotifications();
+      listenForNotificationTaps();
       await new Promise(setImmediate);
     };
     const comeForward = () => {

@@ -53,7 +53,7 @@ const handleEvent = async ({type, detail}: Event): Promise<void> => {
 };
 
 /** Comes first in the entry file, so that no tap is missed. */
-export const handleBackgroundNotifications = (): void => {
+export const listenForNotificationTaps = (): void => {
   notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent(handleEvent);
   if (Platform.OS === 'android') {

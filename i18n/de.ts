@@ -255,7 +255,7 @@ export const de: Record<string, string> = {
     'Die Texterkennung nutzt ML Kit von Google. Unter iOS sendet diese Bibliothek eigene Nutzungsdaten an Google, etwa das Gerätemodell, Laufzeiten und eine Kennung der Installation, aber nie Ihre Bilder oder deren Text. Unter Android hat Dittybox keine Berechtigung, das Internet zu nutzen. Käufe wickeln der App Store oder Google Play nach ihren eigenen Bedingungen ab.',
   'privacy.deletingTitle': 'Löschen',
   'privacy.deleting':
-    'Die Scans eines gelöschten Dokuments werden sofort vom Gerät entfernt. Der Rest eines gelöschten Eintrags wird nach 30 Tagen endgültig gelöscht, bei der nächsten Synchronisierung des jeweiligen Geräts auch aus iCloud; es bleiben nur eine zufällige Kennung und der Zeitpunkt der Löschung. Wenn Sie die App entfernen, werden alle ihre Daten vom Gerät gelöscht.',
+    'Die Scans eines gelöschten Dokuments werden sofort vom Gerät entfernt. Der Rest eines gelöschten Eintrags wird nach 30 Tagen endgültig gelöscht, bei der nächsten Synchronisierung des jeweiligen Geräts auch aus iCloud; es bleiben nur eine zufällige Kennung und der Zeitpunkt der Löschung. Wenn Sie die App entfernen, werden alle ihre Daten vom Gerät gelöscht. Von einem Gerät, das nicht mehr synchronisiert, bleibt die letzte Kopie in Ihrer iCloud, bis Sie dort die Daten von Dittybox löschen.',
 
   'pro.title': 'Dittybox Pro',
   'pro.heading': 'Platz für die ganze Laufbahn',
@@ -413,6 +413,9 @@ export const de: Record<string, string> = {
   'restore.merge': 'Zusammenführen',
   'restore.mergeNote':
     'Ergänzt, was hier fehlt. Gibt es einen Eintrag in beiden, bleibt der neuere.',
+  'restore.mergeTitle': 'Zusammenführen und löschen?',
+  'restore.mergeMessage':
+    'Laut diesem Backup wurden einige Ihrer Einträge später gelöscht. Beim Zusammenführen werden sie auch hier gelöscht.',
   'restore.replace': 'Alles ersetzen',
   'restore.replaceNote':
     'Danach enthält dieses Gerät genau das, was im Backup ist.',
@@ -479,6 +482,8 @@ export const de: Record<string, string> = {
   'seaTime.progress': 'Fortschritt',
   'seaTime.overdue':
     'Der Vertrag auf {vessel} sollte am {date} enden. Haben Sie abgemustert?',
+  'seaTime.overtaken':
+    'Für {vessel} fehlt das Abmusterungsdatum, obwohl schon ein späterer Vertrag begonnen hat. Haben Sie abgemustert?',
   'seaTime.enterSignOff': 'Abmusterung eintragen',
 
   'section.summary': 'Erfahrung',

@@ -255,7 +255,7 @@ export const es: Record<string, string> = {
     'El reconocimiento de texto usa ML Kit de Google. En iOS, esa biblioteca envía a Google sus propias métricas de uso, como el modelo del dispositivo, tiempos de ejecución y un identificador de la instalación, pero nunca tus imágenes ni su texto. En Android, Dittybox no tiene permiso para usar internet. Las compras las gestionan App Store o Google Play según sus propias condiciones.',
   'privacy.deletingTitle': 'Eliminación',
   'privacy.deleting':
-    'Los escaneos de un documento eliminado se borran del dispositivo al instante. El resto de un registro eliminado se borra a los 30 días, también de iCloud en la siguiente sincronización de cada dispositivo; solo quedan un identificador aleatorio y el momento de la eliminación. Al eliminar la app se borran todos sus datos del dispositivo.',
+    'Los escaneos de un documento eliminado se borran del dispositivo al instante. El resto de un registro eliminado se borra a los 30 días, también de iCloud en la siguiente sincronización de cada dispositivo; solo quedan un identificador aleatorio y el momento de la eliminación. Al eliminar la app se borran todos sus datos del dispositivo. Un dispositivo que ya no se sincroniza deja su última copia en tu iCloud hasta que elimines allí los datos de Dittybox.',
 
   'pro.title': 'Dittybox Pro',
   'pro.heading': 'Espacio para toda tu carrera',
@@ -414,6 +414,9 @@ export const es: Record<string, string> = {
   'restore.merge': 'Combinar',
   'restore.mergeNote':
     'Añade lo que falta aquí. Si un registro está en ambos sitios, se queda el más reciente.',
+  'restore.mergeTitle': '¿Combinar y eliminar?',
+  'restore.mergeMessage':
+    'Según esta copia, algunos de tus registros se eliminaron después. Al combinar, también se eliminarán aquí.',
   'restore.replace': 'Reemplazar todo',
   'restore.replaceNote':
     'Deja en este dispositivo exactamente lo que contiene la copia.',
@@ -479,6 +482,8 @@ export const es: Record<string, string> = {
   'seaTime.progress': 'Avance',
   'seaTime.overdue':
     'El contrato en {vessel} debía terminar el {date}. ¿Has desembarcado?',
+  'seaTime.overtaken':
+    '{vessel} no tiene fecha de desembarque, pero ya ha empezado un contrato posterior. ¿Has desembarcado?',
   'seaTime.enterSignOff': 'Anotar el desembarque',
 
   'section.summary': 'Experiencia',

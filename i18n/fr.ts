@@ -257,7 +257,7 @@ export const fr: Record<string, string> = {
     'La reconnaissance de texte utilise ML Kit de Google. Sur iOS, cette bibliothèque envoie à Google ses propres mesures d’utilisation, comme le modèle de l’appareil, des temps d’exécution et un identifiant de l’installation, mais jamais vos images ni leur texte. Sur Android, Dittybox n’a pas l’autorisation d’utiliser Internet. Les achats sont traités par l’App Store ou Google Play selon leurs propres conditions.',
   'privacy.deletingTitle': 'Suppression',
   'privacy.deleting':
-    'Les scans d’un document supprimé sont aussitôt effacés de l’appareil. Le reste d’une fiche supprimée est effacé après 30\u00a0jours, y compris d’iCloud à la synchronisation suivante de chaque appareil\u00a0; seuls subsistent un identifiant aléatoire et le moment de la suppression. Désinstaller l’application efface toutes ses données de l’appareil.',
+    'Les scans d’un document supprimé sont aussitôt effacés de l’appareil. Le reste d’une fiche supprimée est effacé après 30\u00a0jours, y compris d’iCloud à la synchronisation suivante de chaque appareil\u00a0; seuls subsistent un identifiant aléatoire et le moment de la suppression. Désinstaller l’application efface toutes ses données de l’appareil. Un appareil qui ne se synchronise plus laisse sa dernière copie dans votre iCloud jusqu’à ce que vous y supprimiez les données de Dittybox.',
 
   'pro.title': 'Dittybox Pro',
   'pro.heading': 'De la place pour toute une carrière',
@@ -414,6 +414,9 @@ export const fr: Record<string, string> = {
   'restore.merge': 'Fusionner',
   'restore.mergeNote':
     'Ajoute ce qui manque ici. Si une fiche existe des deux côtés, la plus récente est gardée.',
+  'restore.mergeTitle': 'Fusionner et supprimer\u00a0?',
+  'restore.mergeMessage':
+    'D’après cette sauvegarde, certaines de vos fiches ont été supprimées depuis. La fusion les supprimera ici aussi.',
   'restore.replace': 'Tout remplacer',
   'restore.replaceNote':
     'Cet appareil contiendra exactement ce que contient la sauvegarde.',
@@ -479,6 +482,8 @@ export const fr: Record<string, string> = {
   'seaTime.progress': 'Avancement',
   'seaTime.overdue':
     'Le contrat sur {vessel} devait finir le {date}. Avez-vous débarqué\u00a0?',
+  'seaTime.overtaken':
+    '{vessel} n’a pas de date de débarquement, alors qu’un contrat plus récent a commencé. Avez-vous débarqué\u00a0?',
   'seaTime.enterSignOff': 'Saisir le débarquement',
 
   'section.summary': 'Expérience',

@@ -256,7 +256,7 @@ export const nl: Record<string, string> = {
     'De tekstherkenning gebruikt ML Kit van Google. Op iOS stuurt die bibliotheek eigen gebruiksstatistieken naar Google, zoals het toestelmodel, tijdmetingen en een identificatiecode van de installatie, maar nooit je afbeeldingen of de tekst daarin. Op Android heeft Dittybox geen toestemming om internet te gebruiken. Aankopen worden door de App Store of Google Play afgehandeld onder hun eigen voorwaarden.',
   'privacy.deletingTitle': 'Verwijderen',
   'privacy.deleting':
-    'De scans van een verwijderd document verdwijnen meteen van het toestel. De rest van een verwijderd item wordt na 30 dagen gewist, ook uit iCloud bij de volgende synchronisatie van elk toestel; alleen een willekeurige identificatiecode en het tijdstip van verwijdering blijven over. Als je de app verwijdert, worden al zijn gegevens van het toestel gewist.',
+    'De scans van een verwijderd document verdwijnen meteen van het toestel. De rest van een verwijderd item wordt na 30 dagen gewist, ook uit iCloud bij de volgende synchronisatie van elk toestel; alleen een willekeurige identificatiecode en het tijdstip van verwijdering blijven over. Als je de app verwijdert, worden al zijn gegevens van het toestel gewist. Van een toestel dat niet meer synchroniseert blijft de laatste kopie in je iCloud staan totdat je daar de gegevens van Dittybox verwijdert.',
 
   'pro.title': 'Dittybox Pro',
   'pro.heading': 'Ruimte voor je hele loopbaan',
@@ -413,6 +413,9 @@ export const nl: Record<string, string> = {
   'restore.merge': 'Samenvoegen',
   'restore.mergeNote':
     'Voegt toe wat hier ontbreekt. Staat een item in beide, dan blijft het nieuwste.',
+  'restore.mergeTitle': 'Samenvoegen en verwijderen?',
+  'restore.mergeMessage':
+    'Volgens deze back-up zijn enkele van je items later verwijderd. Bij samenvoegen worden ze hier ook verwijderd.',
   'restore.replace': 'Alles vervangen',
   'restore.replaceNote':
     'Daarna staat op dit toestel precies wat in de back-up staat.',
@@ -478,6 +481,8 @@ export const nl: Record<string, string> = {
   'seaTime.progress': 'Voortgang',
   'seaTime.overdue':
     'Je contract op {vessel} zou op {date} eindigen. Ben je afgemonsterd?',
+  'seaTime.overtaken':
+    '{vessel} heeft geen afmonsterdatum, maar er is al een later contract begonnen. Ben je afgemonsterd?',
   'seaTime.enterSignOff': 'Afmonstering invullen',
 
   'section.summary': 'Ervaring',

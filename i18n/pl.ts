@@ -257,7 +257,7 @@ export const pl: Record<string, string> = {
     'Rozpoznawanie tekstu korzysta z ML Kit firmy Google. W systemie iOS ta biblioteka wysyła do Google własne dane o użyciu, takie jak model urządzenia, czasy działania i identyfikator instalacji, ale nigdy nie wysyła Twoich obrazów ani ich tekstu. Na Androidzie Dittybox nie ma uprawnienia do korzystania z internetu. Zakupy obsługuje App Store lub Google Play na własnych warunkach.',
   'privacy.deletingTitle': 'Usuwanie',
   'privacy.deleting':
-    'Skany usuniętego dokumentu znikają z urządzenia od razu. Reszta usuniętego wpisu jest wymazywana po 30 dniach, także z iCloud przy następnej synchronizacji każdego urządzenia; zostają tylko losowy identyfikator i czas usunięcia. Usunięcie aplikacji wymazuje z urządzenia wszystkie jej dane.',
+    'Skany usuniętego dokumentu znikają z urządzenia od razu. Reszta usuniętego wpisu jest wymazywana po 30 dniach, także z iCloud przy następnej synchronizacji każdego urządzenia; zostają tylko losowy identyfikator i czas usunięcia. Usunięcie aplikacji wymazuje z urządzenia wszystkie jej dane. Urządzenie, które już się nie synchronizuje, zostawia ostatnią kopię w Twoim iCloud, dopóki nie usuniesz stamtąd danych Dittybox.',
 
   'pro.title': 'Dittybox Pro',
   'pro.heading': 'Miejsce na całą karierę',
@@ -410,6 +410,9 @@ export const pl: Record<string, string> = {
   'restore.merge': 'Scal',
   'restore.mergeNote':
     'Dodaje to, czego tu brakuje. Jeśli wpis jest w obu miejscach, zostaje nowszy.',
+  'restore.mergeTitle': 'Scalić i usunąć?',
+  'restore.mergeMessage':
+    'Według tej kopii część Twoich wpisów została później usunięta. Scalenie usunie je także tutaj.',
   'restore.replace': 'Zastąp wszystko',
   'restore.replaceNote': 'Na tym urządzeniu będzie dokładnie to, co w kopii.',
   'restore.replaceTitle': 'Zastąpić wszystko?',
@@ -473,6 +476,8 @@ export const pl: Record<string, string> = {
   'seaTime.progress': 'Postęp',
   'seaTime.overdue':
     'Kontrakt na {vessel} miał się skończyć {date}. Jesteś już po wymustrowaniu?',
+  'seaTime.overtaken':
+    'Kontrakt na {vessel} nie ma daty wymustrowania, a zaczął się już następny. Jesteś już po wymustrowaniu?',
   'seaTime.enterSignOff': 'Wpisz datę wymustrowania',
 
   'section.summary': 'Doświadczenie',

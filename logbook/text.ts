@@ -35,14 +35,6 @@ export const matcherFor = (query: string): ((folded: string) => boolean) => {
   return folded => words.every(word => folded.includes(word));
 };
 
-/** The parts that are there, with a dot between them. */
-export const dotted = (...parts: (string | false | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');
-
-/** The parts that are there, as one sentence for a screen reader. */
-export const spoken = (...parts: (string | false | undefined)[]): string =>
-  parts.filter(Boolean).join(', ');
-
 const wordsOf = (name: string): string =>
   fold(name.replace(/[,-]/g, ' ')).split(' ').sort().join(' ');
 

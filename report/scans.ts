@@ -1,8 +1,8 @@
+import {dotted} from '../i18n/lists';
 import type {Locale} from '../i18n/locale';
 import type {Document} from '../logbook/records/document';
 import type {ReportChoices} from '../logbook/records/profile';
 import type {Scan} from '../logbook/records/scan';
-import {dotted} from '../logbook/text';
 import type {Career} from './career';
 import {inReportOrder} from './documents';
 import {type Html, html} from './html';

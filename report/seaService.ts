@@ -1,9 +1,9 @@
+import {dotted} from '../i18n/lists';
 import type {Locale, Message} from '../i18n/locale';
 import {terms} from '../i18n/messages';
 import type {Contract} from '../logbook/records/contract';
 import {seaTimeOf} from '../logbook/sea-time/breakdown';
 import {phaseOf} from '../logbook/sea-time/contracts';
-import {dotted} from '../logbook/text';
 import {row, table, withDetail} from './blocks';
 import type {Career} from './career';
 import {type Html, html} from './html';

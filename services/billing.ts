@@ -1,6 +1,6 @@
 import type {Entitlement} from '../logbook/pro/entitlement';
 
-export interface Period {
+export interface BillingPeriod {
   unit: 'day' | 'week' | 'month' | 'year';
   count: number;
 }
@@ -8,7 +8,7 @@ export interface Period {
 export interface Product {
   /** As the store writes it, in the account's currency. */
   price: string;
-  period: Period;
+  period: BillingPeriod;
   /** Present only while this store account may still take the trial. */
   trialDays?: number;
 }

@@ -8,7 +8,7 @@ import {
   selectCalendarLink,
   selectDevice,
 } from './device';
-import {selectDocument} from './logbook';
+import {selectDocument, selectDocuments} from './logbook';
 import {sessionChanged} from './session';
 import type {Follower, Thunk} from './types';
 
@@ -68,13 +68,30 @@ export const removeFromCalendar =
     dispatch(calendarUnlinked(documentId));
   };
 
+/** A renewal takes over the event, on whichever device it was made. */
+const linkRenewalOf =
+  (documentId: string): Thunk<void> =>
+  (dispatch, getState) => {
+    const renewal = selectDocuments(getState()).find(
+      ({renewedId}) => renewedId === documentId,
+    );
+    if (
+      renewal &&
+      !renewal.archived &&
+      !selectCalendarLink(getState(), renewal.id)
+    ) {
+      dispatch(calendarLinked({documentId: renewal.id}));
+    }
+  };
+
 const bringInLine =
   (link: CalendarLink): Thunk =>
   async (dispatch, getState, {calendar}) => {
     const {documentId} = link;
     const document = selectDocument(getState(), documentId);
     if (!document?.expiryDate || document.archived) {
-      return dispatch(removeFromCalendar(documentId));
+      await dispatch(removeFromCalendar(documentId));
+      return dispatch(linkRenewalOf(documentId));
     }
     if (!isUpToDate(link, document, selectDevice(getState()).calendarId)) {
       const event = {

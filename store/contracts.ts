@@ -2,7 +2,7 @@ import {v4 as uuid} from 'uuid';
 import type {Contract} from '../logbook/records/contract';
 import {edited, latestCopy} from '../logbook/records/stamps';
 import type {ContractFields} from '../logbook/sea-time/contracts';
-import {saveEdits} from './edits';
+import {applyEdits} from './edits';
 import {selectLogbook} from './logbook';
 import type {Thunk} from './types';
 
@@ -14,14 +14,14 @@ export const addContract =
       updatedAt: clock.now().toISOString(),
       deleted: false,
     };
-    dispatch(saveEdits({contracts: [{...fields, ...stamp}]}));
+    dispatch(applyEdits({contracts: [{...fields, ...stamp}]}));
   };
 
 export const changeContract =
   (shown: Contract, changes: Partial<Contract>): Thunk<void> =>
   (dispatch, getState, {clock}) => {
     const contract = latestCopy(shown, selectLogbook(getState()).contracts);
-    dispatch(saveEdits({contracts: [edited(contract, changes, clock.now())]}));
+    dispatch(applyEdits({contracts: [edited(contract, changes, clock.now())]}));
   };
 
 export const deleteContract = (contract: Contract): Thunk<void> =>

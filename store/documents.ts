@@ -9,8 +9,7 @@ import {
 import type {Document} from '../logbook/records/document';
 import {edited, latestCopy} from '../logbook/records/stamps';
 import {ruleChanges} from '../logbook/reminders/rules';
-import {calendarLinked, selectCalendarLink} from './device';
-import {saveEdits} from './edits';
+import {applyEdits} from './edits';
 import {
   selectDocument,
   selectLogbook,
@@ -23,7 +22,7 @@ import type {Thunk} from './types';
 
 /**
  * Resolves with the new document's id. A renewal takes over the old one's
- * reminder rules and its place in the calendar, and archives it.
+ * reminder rules, and archives it.
  */
 export const addDocument =
   (
@@ -42,7 +41,7 @@ export const addDocument =
           : selectProfile(getState()).defaultReminderDays;
         return {
           documents: [
-            newDocument(id, fields, now),
+            {...newDocument(id, fields, now), renewedId},
             ...(renewed ? [edited(renewed, {archived: true}, now)] : []),
           ],
           reminderRules: ruleChanges([], id, reminderDays, now),
@@ -50,9 +49,6 @@ export const addDocument =
         };
       }),
     );
-    if (renewedId && selectCalendarLink(getState(), renewedId)) {
-      dispatch(calendarLinked({documentId: id}));
-    }
     return id;
   };
 
@@ -88,7 +84,7 @@ const flagDocument =
     const document = selectDocument(getState(), id);
     if (document) {
       dispatch(
-        saveEdits({
+        applyEdits({
           documents: [edited<Document>(document, flags, clock.now())],
         }),
       );
@@ -107,7 +103,7 @@ export const setReminderDays =
   (dispatch, getState, {clock}) => {
     const {reminderRules} = selectLogbook(getState());
     dispatch(
-      saveEdits({
+      applyEdits({
         reminderRules: ruleChanges(
           reminderRules,
           documentId,

@@ -22,7 +22,7 @@ export const mergeChecked =
   };
 
 /** Passes the schema that the next launch will read the records with. */
-export const saveEdits = (changes: Partial<Logbook>): Thunk<void> =>
+export const applyEdits = (changes: Partial<Logbook>): Thunk<void> =>
   mergeChecked(v.parse(changesSchema, changes));
 
 export const purgeFollower: Follower = {

@@ -1,4 +1,5 @@
 import {v4 as uuid} from 'uuid';
+import {safeFileName} from '../logbook/fileName';
 import {SCANS_FOLDER} from '../logbook/records/scan';
 import type {Files} from '../services/files';
 
@@ -21,7 +22,7 @@ export const makeScansFolder = async (files: Files): Promise<string> => {
 
 const workRoot = (files: Files): string => `${files.cacheFolder}/work`;
 
-/** A fresh folder for drafts, staging and sharing, gone at the next launch. */
+/** A fresh folder for drafts and staging, gone at the next launch. */
 export const makeWorkFolder = async (files: Files): Promise<string> => {
   const folder = `${workRoot(files)}/${uuid()}`;
   await files.makeFolder(folder);
@@ -40,6 +41,21 @@ export const withWorkFolder = async <T>(
   }
 };
 
-/** Shared files wait for this: on Android the receiver reads them afterwards. */
+const outbox = (files: Files): string => `${workRoot(files)}/outbox`;
+
+/** For a file to share. It stays for a while, since on Android the receiver reads it later. */
+export const makeOutboxPath = async (
+  files: Files,
+  name: string,
+  extension: string,
+): Promise<string> => {
+  const folder = `${outbox(files)}/${uuid()}`;
+  await files.makeFolder(folder);
+  return `${folder}/${safeFileName(name, extension)}`;
+};
+
+export const clearOutbox = (files: Files): Promise<void> =>
+  files.remove(outbox(files));
+
 export const clearWorkFolders = (files: Files): Promise<void> =>
   files.remove(workRoot(files));

@@ -1,10 +1,9 @@
 import {bestLanguage} from '../i18n/languages';
 import {dayOf} from '../logbook/days';
 import {locksOnReturn} from '../logbook/lock';
-import {deviceSlice} from './device';
 import {selectLock, userLeft, userReturned} from './lock';
 import {languagePreviewed} from './logbook';
-import {checkOwner, promptIfLocked} from './owner/checkOwner';
+import {promptIfLocked} from './owner/checkOwner';
 import {selectIsOnboarded} from './selectors';
 import {appOpened, sessionChanged} from './session';
 import type {Thunk} from './types';
@@ -26,18 +25,6 @@ export const loadStoredState =
       dispatch(languagePreviewed(bestLanguage(system.preferredLanguages())));
     }
     dispatch(appOpened());
-  };
-
-/** The way out when the logbook is whole but this device's settings are not. */
-export const resetDeviceSettings =
-  (): Thunk =>
-  async (dispatch, _getState, {persistence}) => {
-    // The lost settings may have had the lock on.
-    const check = await dispatch(checkOwner());
-    if (check === 'passed' || check === 'noPasscode') {
-      await persistence.overwrite('device', deviceSlice.getInitialState());
-      await dispatch(loadStoredState());
-    }
   };
 
 export const enterBackground =

@@ -2,7 +2,7 @@ import {createListenerMiddleware, type Middleware} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import {calendarFollower} from './calendar';
 import {purgeFollower} from './edits';
-import {appSwitcherFollower} from './owner/checkOwner';
+import {appSwitcherFollower} from './owner/appSwitcher';
 import {entitlementFollower} from './pro';
 import {remindersFollower} from './reminders/reminders';
 import type {RootState} from './rootReducer';

@@ -12,7 +12,7 @@ import {live} from '../logbook/records/stamps';
 import {reminderDaysOf} from '../logbook/reminders/rules';
 import {newestFirst} from '../logbook/sea-time/contracts';
 
-/** All that backup and sync carry. The thunks in edits.ts change it. */
+/** All that backup and sync carry. Thunks work out the next logbook whole. */
 export const logbookSlice = createSlice({
   name: 'logbook',
   initialState: emptyLogbook,

@@ -3,21 +3,19 @@ import type {Purchase} from '../services/billing';
 import {deviceChanged, selectDevice} from './device';
 import type {Follower, Thunk} from './types';
 
-export const refreshEntitlement =
-  (): Thunk =>
-  async (dispatch, getState, {billing}) => {
-    const known = selectDevice(getState()).entitlement;
-    // Out of the store's reach, as for months at sea, the last answer stands.
-    const entitlement = await billing.entitlement(known).catch(() => known);
-    // A purchase that ended meanwhile is newer than this answer.
-    if (selectDevice(getState()).entitlement === known) {
-      dispatch(deviceChanged({entitlement}));
-    }
-  };
+const refreshEntitlement: Thunk = async (dispatch, getState, {billing}) => {
+  const known = selectDevice(getState()).entitlement;
+  // Out of the store's reach, as for months at sea, the last answer stands.
+  const entitlement = await billing.entitlement(known).catch(() => known);
+  // A purchase that ended meanwhile is newer than this answer.
+  if (selectDevice(getState()).entitlement === known) {
+    dispatch(deviceChanged({entitlement}));
+  }
+};
 
 export const entitlementFollower: Follower = {
-  watches: () => [],
-  pass: refreshEntitlement(),
+  watches: ({session}) => [session.billingNews],
+  pass: refreshEntitlement,
 };
 
 export const purchasePro =

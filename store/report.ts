@@ -1,17 +1,13 @@
-import {safeFileName} from '../logbook/fileName';
 import {mimeOf, type Scan} from '../logbook/records/scan';
-import {yearName, yearPeriod} from '../logbook/sea-time/years';
-import {statementRows} from '../logbook/sea-time/statement';
+import {MEGABYTE} from '../logbook/records/size';
 import type {ScanCopy} from '../report/career';
 import {reportHtml, reportName} from '../report/report';
 import {scansInReport} from '../report/scans';
-import {statementCsv, statementName} from '../report/statement/statementCsv';
 import type {Files} from '../services/files';
-import {inAppFolder, makeWorkFolder, storedScanPaths} from './folders';
+import {inAppFolder, makeOutboxPath, storedScanPaths} from './folders';
 import {
   selectContracts,
   selectCurrentDocuments,
-  selectLocale,
   selectProfile,
   selectScans,
 } from './logbook';
@@ -21,8 +17,6 @@ import type {Thunk} from './types';
 
 /** The whole report is in memory while it prints, and has to fit in an email. */
 export const MAX_REPORT_SCAN_MEGABYTES = 18;
-
-const MEGABYTE = 1_000_000;
 
 export class TooManyScansError extends Error {
   constructor(readonly megabytes: number) {
@@ -77,30 +71,7 @@ export const printReport =
         isPreview: !selectIsPro(state),
       }),
     );
-    const path = `${await makeWorkFolder(files)}/${safeFileName(
-      reportName(profile),
-      'pdf',
-    )}`;
+    const path = await makeOutboxPath(files, reportName(profile), 'pdf');
     await files.move(printed, path);
     return {path, missingScans: scans.length - copies.length};
-  };
-
-export const shareStatement =
-  (year: number): Thunk =>
-  async (_dispatch, getState, {files, sharer}) => {
-    const state = getState();
-    const locale = selectLocale(state);
-    const {yearStart} = selectProfile(state);
-    const rows = statementRows(
-      selectContracts(state),
-      yearPeriod(year, yearStart),
-      selectToday(state),
-    );
-    const name = safeFileName(
-      statementName(yearName(year, yearStart), locale),
-      'csv',
-    );
-    const path = `${await makeWorkFolder(files)}/${name}`;
-    await files.writeText(path, statementCsv(rows, locale));
-    await sharer.share(path, 'text/csv');
   };

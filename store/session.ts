@@ -9,21 +9,24 @@ interface SessionState {
   loadFailure?: LoadFailure;
   saveFailed: boolean;
   /** Holds the root screen still until the user has read how a restore went. */
-  restoring: boolean;
+  restoreScreenOpen: boolean;
   notificationPermission?: Permission;
   remindersFailed: boolean;
   calendarPermission?: Permission;
   /** Goes up when an image file appears for a scan that is already shown. */
   imageArrivals: number;
+  /** Goes up when the app store says that a purchase has changed. */
+  billingNews: number;
 }
 
 const initialState: SessionState = {
   today: '1970-01-01',
   loaded: false,
   saveFailed: false,
-  restoring: false,
+  restoreScreenOpen: false,
   remindersFailed: false,
   imageArrivals: 0,
+  billingNews: 0,
 };
 
 /** What holds only while the app runs. */
@@ -37,10 +40,14 @@ export const sessionSlice = createSlice({
     imageArrived: state => {
       state.imageArrivals += 1;
     },
+    billingChanged: state => {
+      state.billingNews += 1;
+    },
   },
 });
 
-export const {sessionChanged, imageArrived} = sessionSlice.actions;
+export const {sessionChanged, imageArrived, billingChanged} =
+  sessionSlice.actions;
 
 /** The app was launched or came back to the foreground. */
 export const appOpened = createAction('session/appOpened');

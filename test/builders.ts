@@ -41,13 +41,16 @@ export const aRule = (fields: Partial<ReminderRule> = {}): ReminderRule => {
   return {...aStamp(), id, documentId, daysBefore, ...fields};
 };
 
-export const aScan = (fields: Partial<Scan> = {}): Scan => ({
-  ...aStamp(),
-  documentId: nextId(),
-  filePath: `scans/${nextId()}.jpg`,
-  createdAt: SAVED_AT,
-  ...fields,
-});
+export const aScan = (fields: Partial<Scan> = {}): Scan => {
+  const stamp = aStamp();
+  return {
+    ...stamp,
+    documentId: nextId(),
+    filePath: `scans/${stamp.id}.jpg`,
+    createdAt: SAVED_AT,
+    ...fields,
+  };
+};
 
 export const aContract = (fields: Partial<Contract> = {}): Contract => ({
   ...aStamp(),

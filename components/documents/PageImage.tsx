@@ -15,8 +15,17 @@ interface Props {
   path: string;
   /** Whole and at full resolution, for zooming. Otherwise cropped and scaled down. */
   full?: boolean;
-  size: Pick<ImageStyle, 'width' | 'height'>;
+  size: {width: number; height: number};
 }
+
+/** iOS decodes a picture at its view's size, so this is twice as large, scaled back. */
+const sharpAt = ({width, height}: Props['size']): ImageStyle => ({
+  width: 2 * width,
+  height: 2 * height,
+  marginHorizontal: -width / 2,
+  marginVertical: -height / 2,
+  transform: [{scale: 0.5}],
+});
 
 export const PageImage: FC<Props> = ({path, full, size}) => {
   const {t} = useLocale();
@@ -48,7 +57,7 @@ export const PageImage: FC<Props> = ({path, full, size}) => {
       resizeMode={full ? 'contain' : 'cover'}
       resizeMethod={full ? 'none' : 'resize'}
       onError={() => setFailedAttempt(attempt)}
-      style={size}
+      style={full ? sharpAt(size) : size}
     />
   );
 };

@@ -3,7 +3,7 @@ import {useLocale} from '../../helpers/locale';
 import {useNativeViews} from '../../helpers/screen';
 import {useSelect} from '../../helpers/store';
 import type {Day} from '../../logbook/days';
-import {selectIsCovered} from '../../store/selectors';
+import {selectIsLocked} from '../../store/selectors';
 import {selectToday} from '../../store/session';
 import {FieldButton} from './FieldButton';
 import {FieldFrame} from './FieldFrame';
@@ -20,11 +20,11 @@ const BoundDate = memo<Props & {field: BoundField}>(
     const {t, date, tag} = useLocale();
     const {DatePicker} = useNativeViews();
     const today = useSelect(selectToday);
-    const isCovered = useSelect(selectIsCovered);
+    const isLocked = useSelect(selectIsLocked);
     const [open, setOpen] = useState(false);
 
     // Android's dialog has a window of its own, above the lock.
-    if (open && isCovered) {
+    if (open && isLocked) {
       setOpen(false);
     }
 

@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {Keyboard, StyleSheet} from 'react-native';
 import {useLocale} from '../../helpers/locale';
-import {spoken} from '../../logbook/text';
+import {spoken} from '../../i18n/lists';
 import {space} from '../../theme/sizes';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';

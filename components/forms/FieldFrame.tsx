@@ -1,7 +1,7 @@
 import type {FC, PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../../helpers/useAnnouncement';
-import {spoken} from '../../logbook/text';
+import {spoken} from '../../i18n/lists';
 import {space} from '../../theme/sizes';
 import {AppText} from '../AppText';
 import {Banner} from '../Banner';

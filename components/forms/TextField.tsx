@@ -5,6 +5,7 @@ import {fontSize, space, TOUCH_TARGET} from '../../theme/sizes';
 import {FieldBox} from './FieldBox';
 import {FieldFrame} from './FieldFrame';
 import {type BoundField, type FieldProps, useBoundField} from './useBoundField';
+import {useRaised} from './useRaised';
 import {UsualValues} from './UsualValues';
 
 const KEYBOARDS = {
@@ -34,6 +35,7 @@ const BoundText = memo<Props & {field: BoundField}>(
   ({field, kind = 'name', usual, onUsualPicked, autoFocus}) => {
     const styles = useSheet();
     const [focused, setFocused] = useState(false);
+    useRaised(field.frame, focused && Boolean(usual || autoFocus));
 
     const leave = (): void => {
       setFocused(false);

@@ -2,7 +2,7 @@ import {type FC, useState} from 'react';
 import {useLocale} from '../../helpers/locale';
 import {useWithinLimit} from '../../helpers/useWithinLimit';
 import type {Limited} from '../../logbook/pro/limits';
-import {earliestFirst} from '../../logbook/reminders/rules';
+import {inFiringOrder} from '../../logbook/reminders/rules';
 import {RowCard} from '../Card';
 import {IconButton} from '../IconButton';
 import {ButtonRow, Row} from '../Row';
@@ -27,7 +27,7 @@ export const ReminderRules: FC<Props> = ({
   const [adding, setAdding] = useState(false);
 
   const add = (days: number): void => {
-    onChange(earliestFirst([...daysBefore, days]));
+    onChange(inFiringOrder([...daysBefore, days]));
     setAdding(false);
   };
 

@@ -1,13 +1,13 @@
-import type {Period} from '../../services/billing';
+import type {BillingPeriod} from '../../services/billing';
 
-const units: Record<string, Period['unit']> = {
+const units: Record<string, BillingPeriod['unit']> = {
   D: 'day',
   W: 'week',
   M: 'month',
   Y: 'year',
 };
 
-const daysPerUnit: Record<Period['unit'], number> = {
+const daysPerUnit: Record<BillingPeriod['unit'], number> = {
   day: 1,
   week: 7,
   month: 30,
@@ -15,7 +15,7 @@ const daysPerUnit: Record<Period['unit'], number> = {
 };
 
 /** Reads an ISO 8601 duration. Play writes ten days as P1W3D. */
-const partsOf = (duration: string): Period[] => {
+const partsOf = (duration: string): BillingPeriod[] => {
   const parts = duration.match(/\d+[DWMY]/g);
   if (!parts) {
     throw new Error(`The store gave an unknown period: "${duration}"`);
@@ -33,4 +33,5 @@ export const daysIn = (duration: string): number =>
   );
 
 /** A billing period, unlike a trial, always has a single unit. */
-export const periodOf = (duration: string): Period => partsOf(duration)[0];
+export const periodOf = (duration: string): BillingPeriod =>
+  partsOf(duration)[0];

@@ -130,8 +130,10 @@ export const createNavigator = (
           },
         });
       } else if (!locked && lockId) {
-        await Navigation.dismissModal(lockId);
+        const dismissal = Navigation.dismissModal(lockId);
+        // Cleared at once, since a sheet beneath the lock may have taken it along.
         lockId = undefined;
+        await dismissal;
       }
     },
 
@@ -176,9 +178,7 @@ export const createNavigator = (
     reveal: async (tab, route) => {
       const modalId = modalIds.at(-1);
       if (!modalId) {
-        await Navigation.popToRoot(stackIdOf(tab), {
-          animations: {pop: {enabled: false}},
-        });
+        await Navigation.popToRoot(stackIdOf(tab));
       }
       await push(modalId ?? stackIdOf(tab), route);
     },

@@ -47,7 +47,7 @@ export const contentsOf = (
       if (!name) {
         throw new BackupError('badValue', `scans.${index}.base64`);
       }
-      const filePath = scanPath(name, mime);
+      const filePath = scanPath(entry.id, mime);
       images.set(entry.id, {name, ocrText});
       return {
         ...entry,

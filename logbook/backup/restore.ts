@@ -1,6 +1,5 @@
-import {keptScans} from '../documents/current';
 import type {Logbook} from '../records/logbook';
-import {mergeLogbooks} from '../records/merge';
+import {mergeLogbooks, newerOf} from '../records/merge';
 import {edited, live, stampAfter, type Stamped} from '../records/stamps';
 
 /** A scan never changes, so one that is here already keeps its file. */
@@ -15,6 +14,40 @@ export const mergedWithBackup = (ours: Logbook, backup: Logbook): Logbook => {
   return mergeLogbooks(ours, {...backup, scans});
 };
 
+const outranking = <T extends Stamped>(
+  rival: T | undefined,
+  record: T,
+  now: Date,
+): T => ({
+  ...record,
+  updatedAt: stampAfter(newerOf(record, rival ?? record).updatedAt, now),
+});
+
+const revived = <T extends Stamped>(ours: T[], backup: T[], now: Date): T[] => {
+  const deletions = new Map(
+    ours.filter(record => record.deleted).map(record => [record.id, record]),
+  );
+  return backup.map(record => {
+    const deletion = deletions.get(record.id);
+    return deletion && !record.deleted
+      ? outranking(deletion, record, now)
+      : record;
+  });
+};
+
+/** Replace all. What it brings back from deletion no later merge deletes again. */
+export const replacedHere = (
+  ours: Logbook,
+  backup: Logbook,
+  now: Date,
+): Logbook => ({
+  profile: backup.profile,
+  documents: revived(ours.documents, backup.documents, now),
+  reminderRules: revived(ours.reminderRules, backup.reminderRules, now),
+  contracts: revived(ours.contracts, backup.contracts, now),
+  scans: revived(ours.scans, backup.scans, now),
+});
+
 const overruled = <T extends Stamped>(
   ours: T[],
   backup: T[],
@@ -27,11 +60,7 @@ const overruled = <T extends Stamped>(
     ]),
   );
   for (const record of live(backup)) {
-    const stamps = [record.updatedAt, byId.get(record.id)?.updatedAt ?? ''];
-    byId.set(record.id, {
-      ...record,
-      updatedAt: stampAfter(stamps.sort().at(-1), now),
-    });
+    byId.set(record.id, outranking(byId.get(record.id), record, now));
   }
   return [...byId.values()];
 };
@@ -52,48 +81,3 @@ export const replacedEverywhere = (
   contracts: overruled(ours.contracts, backup.contracts, now),
   scans: overruled(ours.scans, backup.scans, now),
 });
-
-/** The kinds of record that users count. */
-type Counted = 'documents' | 'contracts' | 'scans';
-
-export const countedRecords = (
-  logbook: Logbook,
-): Record<Counted, Stamped[]> => ({
-  documents: live(logbook.documents),
-  contracts: live(logbook.contracts),
-  scans: keptScans(logbook.scans, logbook.documents),
-});
-
-export type Tally = Record<'added' | 'updated' | 'skipped' | 'removed', number>;
-
-export type RestoreOutcome = Record<Counted, Tally>;
-
-const tally = (
-  before: Stamped[],
-  offered: Stamped[],
-  after: Stamped[],
-): Tally => {
-  const known = new Map(before.map(record => [record.id, record]));
-  const changed = after.filter(record => known.get(record.id) !== record);
-  const changedIds = new Set(changed.map(({id}) => id));
-  const added = changed.filter(({id}) => !known.has(id)).length;
-  return {
-    added,
-    updated: changed.length - added,
-    skipped: offered.filter(({id}) => !changedIds.has(id)).length,
-    removed: before.length + added - after.length,
-  };
-};
-
-export const restoreOutcome = (
-  ours: Logbook,
-  backup: Logbook,
-  result: Logbook,
-): RestoreOutcome => {
-  const [before, offered, after] = [ours, backup, result].map(countedRecords);
-  return {
-    documents: tally(before.documents, offered.documents, after.documents),
-    contracts: tally(before.contracts, offered.contracts, after.contracts),
-    scans: tally(before.scans, offered.scans, after.scans),
-  };
-};

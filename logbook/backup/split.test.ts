@@ -1,6 +1,6 @@
 import {createSplitter} from './split';
 
-const MEGABYTE = 1024 * 1024;
+const MEGABYTE = 1_000_000;
 
 it('replaces each image by its number', () => {
   const splitter = createSplitter();

@@ -1,10 +1,10 @@
+import {MEGABYTE} from '../records/size';
 import type {Bytes} from './bytes';
 import {BackupError} from './format';
 
 export const MAX_TEXT_MEGABYTES = 32;
 export const MAX_SCAN_MEGABYTES = 30;
 
-const MEGABYTE = 1024 * 1024;
 const MAX_REMAINDER_LENGTH = MAX_TEXT_MEGABYTES * MEGABYTE;
 const MAX_BASE64_LENGTH = (MAX_SCAN_MEGABYTES * MEGABYTE * 4) / 3;
 

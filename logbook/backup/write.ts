@@ -39,7 +39,7 @@ export const backupOpening = (logbook: Logbook, now: Date): Bytes => {
   return `${records},"scans":[`;
 };
 
-export const scanEntry = (
+export const backupScan = (
   {filePath, ...scan}: Scan,
   ocrText: string,
   base64: string,

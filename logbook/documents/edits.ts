@@ -5,7 +5,7 @@ import {edited, stampAfter} from '../records/stamps';
 /** What the user types about a document. */
 export type DocumentFields = Omit<
   Document,
-  'id' | 'createdAt' | 'updatedAt' | 'deleted' | 'archived'
+  'id' | 'createdAt' | 'updatedAt' | 'deleted' | 'archived' | 'renewedId'
 >;
 
 /** A page that has been scanned but not saved, in a work folder of its own. */

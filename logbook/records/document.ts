@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {day, instant, MAX_NOTES_LENGTH, stamp, text} from './fields';
+import {day, id, instant, MAX_NOTES_LENGTH, stamp, text} from './fields';
 
 export const CATEGORIES = [
   'stcw',
@@ -30,6 +30,8 @@ export const documentSchema = v.object({
   expiryDate: v.optional(day),
   notes: text(MAX_NOTES_LENGTH),
   archived: v.optional(v.boolean(), false),
+  /** The document that this one took the place of. */
+  renewedId: v.optional(id),
   createdAt: instant,
 });
 

@@ -49,6 +49,19 @@ it('keeps an edited profile over a later onboarding', () => {
   ]);
 });
 
+it('keeps a profile with its own preferences over one that was only onboarded earlier', () => {
+  const untouched = aProfile({
+    onboardedAt: '2026-01-01T00:00:00.000Z',
+    updatedAt: '2026-01-01T00:00:00.000Z',
+  });
+  const inUse = aProfile({
+    onboardedAt: '2026-01-02T00:00:00.000Z',
+    updatedAt: '2026-06-01T00:00:00.000Z',
+  });
+
+  expect(eitherWay(newerProfile, untouched, inUse)).toEqual([inUse, inUse]);
+});
+
 it('gives back the same logbook when nothing is new', () => {
   const logbook = aLogbook({documents: [original]});
 

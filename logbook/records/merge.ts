@@ -1,6 +1,7 @@
 import type {Instant} from './fields';
 import {COLLECTIONS, type Logbook} from './logbook';
 import {isBlank, type Profile} from './profile';
+import {orphanTest} from './purge';
 import {isTombstone, type Stamped} from './stamps';
 
 interface Version {
@@ -37,10 +38,21 @@ export const newerOf = <T extends Version>(ours: T, theirs: T): T => {
   return contentOf(ours) >= contentOf(theirs) ? ours : theirs;
 };
 
-/** A profile fresh from onboarding never overwrites one established before. */
+/** 0 after onboarding, 1 with a changed preference, 2 with edited details. */
+const effortIn = ({onboardedAt, updatedAt}: Profile): number => {
+  if (!onboardedAt) {
+    return 2;
+  }
+  return updatedAt === onboardedAt ? 0 : 1;
+};
+
+/** A profile fresh from onboarding never overwrites an established one. */
 export const newerProfile = (ours: Profile, theirs: Profile): Profile => {
   if (isBlank(ours) || ours.onboardedAt === theirs.onboardedAt) {
     return newerOf(ours, theirs);
+  }
+  if (effortIn(ours) !== effortIn(theirs)) {
+    return effortIn(ours) > effortIn(theirs) ? ours : theirs;
   }
   return (ours.onboardedAt ?? '') < (theirs.onboardedAt ?? '') ? ours : theirs;
 };
@@ -70,12 +82,19 @@ export const mergeLogbooks = (
   ours: Logbook,
   theirs: Partial<Logbook>,
 ): Logbook => {
+  const documents = mergeRecords(ours.documents, theirs.documents);
+  const isOrphan = orphanTest(documents);
+  const mergeChildren = <T extends Stamped>(known: T[], offered?: T[]): T[] =>
+    mergeRecords(
+      known.some(isOrphan) ? known.filter(record => !isOrphan(record)) : known,
+      offered?.filter(record => !isOrphan(record)),
+    );
   const merged: Logbook = {
     profile: newerProfile(ours.profile, theirs.profile ?? ours.profile),
-    documents: mergeRecords(ours.documents, theirs.documents),
-    reminderRules: mergeRecords(ours.reminderRules, theirs.reminderRules),
+    documents,
+    reminderRules: mergeChildren(ours.reminderRules, theirs.reminderRules),
     contracts: mergeRecords(ours.contracts, theirs.contracts),
-    scans: mergeRecords(ours.scans, theirs.scans),
+    scans: mergeChildren(ours.scans, theirs.scans),
   };
   const unchanged =
     merged.profile === ours.profile &&

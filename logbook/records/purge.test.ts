@@ -1,4 +1,5 @@
 import {aDocument, aLogbook, aRule, aScan} from '../../test/builders';
+import {mergeLogbooks} from './merge';
 import {duePurges} from './purge';
 
 const deleted = aDocument({
@@ -30,8 +31,10 @@ it('leaves only the id and the time of deletion after 30 days', () => {
 });
 
 it('purges a document’s rules and scans with it', () => {
-  expect(duePurges(logbook, new Date('2027-01-31T12:00Z'))).toMatchObject({
-    reminderRules: [{purged: true}],
-    scans: [{purged: true}],
-  });
+  const purged = mergeLogbooks(
+    logbook,
+    duePurges(logbook, new Date('2027-01-31T12:00Z')),
+  );
+
+  expect(purged).toMatchObject({reminderRules: [], scans: []});
 });

@@ -4,32 +4,35 @@ import {isTombstone, type Stamped, type Tombstone, tombstoneOf} from './stamps';
 
 const PURGE_AFTER_DAYS = 30;
 
-const tombstonesFor = <T extends Stamped>(
-  records: (T | Tombstone)[],
-  isDue: (record: T) => boolean,
-): Tombstone[] =>
-  records
-    .filter(record => !isTombstone(record) && isDue(record))
-    .map(tombstoneOf);
-
 /**
  * The tombstones that replace what was deleted over 30 days ago. Ids and times
  * stay for good, or a tablet left ashore would bring the records back.
- *
- * A deleted document's rules and scans go with it only now, so that they are
- * still there if a later edit on another device revives it.
  */
 export const duePurges = (logbook: Logbook, now: Date): Partial<Logbook> => {
   const cutoff = subDays(now, PURGE_AFTER_DAYS).toISOString();
-  const isDue = (record: Stamped): boolean =>
-    record.deleted && record.updatedAt <= cutoff;
-  const gone = new Set(logbook.documents.filter(isDue).map(({id}) => id));
-  const isDueOrOrphaned = (record: Stamped & {documentId: string}): boolean =>
-    isDue(record) || gone.has(record.documentId);
+  const dueIn = (records: Stamped[]): Tombstone[] =>
+    records
+      .filter(
+        record =>
+          record.deleted && !isTombstone(record) && record.updatedAt <= cutoff,
+      )
+      .map(tombstoneOf);
   return {
-    documents: tombstonesFor(logbook.documents, isDue),
-    contracts: tombstonesFor(logbook.contracts, isDue),
-    reminderRules: tombstonesFor(logbook.reminderRules, isDueOrOrphaned),
-    scans: tombstonesFor(logbook.scans, isDueOrOrphaned),
+    documents: dueIn(logbook.documents),
+    reminderRules: dueIn(logbook.reminderRules),
+    contracts: dueIn(logbook.contracts),
+    scans: dueIn(logbook.scans),
   };
+};
+
+/**
+ * A test for the rules and scans of a purged document. They are dropped with no
+ * tombstone of their own, so that a later edit elsewhere revives it whole.
+ */
+export const orphanTest = (
+  documents: Stamped[],
+): ((record: {id: string; documentId?: string}) => boolean) => {
+  const purgedIds = new Set(documents.filter(isTombstone).map(({id}) => id));
+  return ({documentId}) =>
+    documentId !== undefined && purgedIds.has(documentId);
 };

@@ -21,6 +21,3 @@ export type ReminderRule = v.InferOutput<typeof reminderRuleSchema>;
 /** The same rule added on two devices is one record. */
 export const ruleId = (documentId: string, daysBefore: number): string =>
   `${documentId}:${daysBefore}`;
-
-export const documentIdOfRule = (idOfRule: string): string =>
-  idOfRule.replace(/:\d+$/, '');

@@ -1,3 +1,4 @@
+import {v5 as namedUuid} from 'uuid';
 import * as v from 'valibot';
 import {id, instant, stamp} from './fields';
 
@@ -9,8 +10,8 @@ export const scanSchema = v.object({
   ...stamp,
   documentId: id,
   /**
-   * Relative to the app's folder, which iOS moves at each update. The app makes
-   * the name itself, so nothing in a backup or in iCloud can steer a path.
+   * Relative to the app's folder, which iOS moves at each update. The name is
+   * always a uuid, so nothing in a backup or in iCloud can steer a path.
    */
   filePath: v.pipe(v.string(), v.regex(/^scans\/[0-9a-f-]{36}\.(jpg|png)$/)),
   width: v.optional(pixels),
@@ -27,8 +28,13 @@ export const textPathOf = (imagePath: string): string => `${imagePath}.txt`;
 export const mimeOf = (imagePath: string): string =>
   imagePath.endsWith('.png') ? 'image/png' : 'image/jpeg';
 
-export const scanPath = (uuid: string, mime: string): string =>
-  `${SCANS_FOLDER}/${uuid}.${mime === 'image/png' ? 'png' : 'jpg'}`;
+/** The same on every device, so that a restored scan and its synced twin are one file. */
+export const scanPath = (scanId: string, mime: string): string => {
+  const name = /^[0-9a-f-]{36}$/.test(scanId)
+    ? scanId
+    : namedUuid(scanId, namedUuid.URL);
+  return `${SCANS_FOLDER}/${name}.${mime === 'image/png' ? 'png' : 'jpg'}`;
+};
 
 export const imageNameOf = (scan: Scan): string =>
   scan.filePath.slice(SCANS_FOLDER.length + 1);

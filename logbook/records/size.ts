@@ -1,5 +1,7 @@
 import type {Logbook} from './logbook';
 
+export const MEGABYTE = 1_000_000;
+
 /** Android cannot read back a stored value of more than about 2 MB. */
 export const MAX_LOGBOOK_BYTES = 1_800_000;
 

@@ -1,5 +1,5 @@
 import {subDays} from 'date-fns/subDays';
-import {type Day, localTimeOn} from '../days';
+import {type Day, dayOf, localTimeOn} from '../days';
 import {currentDocuments} from '../documents/current';
 import type {Logbook} from '../records/logbook';
 import {live} from '../records/stamps';
@@ -12,8 +12,9 @@ const MOST_ARMED = 49;
 // The phone refuses a time that has passed by the moment it is armed.
 const ARMING_MARGIN_MS = 5000;
 
-export interface Reminder {
-  ruleId: string;
+interface Reminder {
+  /** Of its notification. A new expiry date gives a new id. */
+  id: string;
   fireAt: Date;
   title: string;
   expiryDate: Day;
@@ -24,7 +25,15 @@ export interface ReminderPlan {
   reminders: Reminder[];
   /** When more wait than can be armed: the time of the first one left out. */
   noticeAt?: Date;
+  /** Due earlier today. Android's alarms run late, so these are not cancelled. */
+  justDue: Reminder[];
 }
+
+export const documentIdOfReminder = (id: string): string =>
+  id.split(':').slice(0, -2).join(':');
+
+const canArm = (fireAt: Date, now: Date): boolean =>
+  fireAt.getTime() > now.getTime() + ARMING_MARGIN_MS;
 
 /** 09:00 on this device's clock, or nothing when that time has passed. */
 export const reminderTime = (
@@ -33,9 +42,7 @@ export const reminderTime = (
   now: Date,
 ): Date | undefined => {
   const fireAt = subDays(localTimeOn(expiryDate, REMINDER_HOUR), daysBefore);
-  return fireAt.getTime() > now.getTime() + ARMING_MARGIN_MS
-    ? fireAt
-    : undefined;
+  return canArm(fireAt, now) ? fireAt : undefined;
 };
 
 export const planReminders = (
@@ -46,20 +53,23 @@ export const planReminders = (
   const byId = new Map(
     currentDocuments(documents).map(document => [document.id, document]),
   );
-  const upcoming = live(rules)
+  const startOfToday = localTimeOn(dayOf(now), 0);
+  const fromToday = live(rules)
     .flatMap(({id, documentId, daysBefore}): Reminder[] => {
       const document = byId.get(documentId);
       if (!document?.expiryDate) {
         return [];
       }
       const {title, expiryDate} = document;
-      const fireAt = reminderTime(expiryDate, daysBefore, now);
+      const fireAt = reminderTime(expiryDate, daysBefore, startOfToday);
       return fireAt
-        ? [{ruleId: id, fireAt, title, expiryDate, daysBefore}]
+        ? [{id: `${id}:${expiryDate}`, fireAt, title, expiryDate, daysBefore}]
         : [];
     })
     .sort((a, b) => a.fireAt.getTime() - b.fireAt.getTime());
+  const upcoming = fromToday.filter(({fireAt}) => canArm(fireAt, now));
   return {
+    justDue: fromToday.filter(({fireAt}) => !canArm(fireAt, now)),
     reminders: upcoming.slice(0, MOST_ARMED),
     noticeAt: upcoming.at(MOST_ARMED)?.fireAt,
   };

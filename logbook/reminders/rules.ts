@@ -8,11 +8,11 @@ import {live, stampAfter} from '../records/stamps';
 
 type Rules = Logbook['reminderRules'];
 
-export const earliestFirst = (daysBefore: number[]): number[] =>
+export const inFiringOrder = (daysBefore: number[]): number[] =>
   [...new Set(daysBefore)].sort((a, b) => b - a);
 
 export const reminderDaysOf = (rules: Rules, documentId: string): number[] =>
-  earliestFirst(
+  inFiringOrder(
     live(rules)
       .filter(rule => rule.documentId === documentId)
       .map(rule => rule.daysBefore),
@@ -26,7 +26,7 @@ export const ruleChanges = (
   now: Date,
 ): ReminderRule[] => {
   const present = reminderDaysOf(rules, documentId);
-  return earliestFirst([...present, ...wanted])
+  return inFiringOrder([...present, ...wanted])
     .filter(days => present.includes(days) !== wanted.includes(days))
     .map(daysBefore => {
       const id = ruleId(documentId, daysBefore);

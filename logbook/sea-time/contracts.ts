@@ -26,6 +26,20 @@ export const isOverdue = (
   today: Day,
 ): boolean => !signOff && plannedEnd !== undefined && plannedEnd < today;
 
+/** An open contract that is overdue, or that a later one has already followed. */
+export const forgottenSignOff = (
+  contracts: Contract[],
+  today: Day,
+): Contract | undefined =>
+  contracts.find(
+    contract =>
+      isOverdue(contract, today) ||
+      (!contract.signOff &&
+        contracts.some(
+          ({signOn}) => contract.signOn < signOn && signOn <= today,
+        )),
+  );
+
 export const progressPercent = (
   contract: ContractDates,
   today: Day,

@@ -1,29 +1,36 @@
 import {newerOf, newerProfile} from '../records/merge';
+import {orphanTest} from '../records/purge';
 import {imageNameOf} from '../records/scan';
 import {isTombstone} from '../records/stamps';
-import {keyOf, type SyncRecord} from './records';
+import {type SyncRecord, syncKeyOf} from './records';
 
 // What a sync store does with the records that it holds for one device.
 
-const keepsItsPlace = (held: SyncRecord, pushed: SyncRecord): boolean =>
-  held.record ===
-  (held.kind === 'profile' && pushed.kind === 'profile'
-    ? newerProfile(held.record, pushed.record)
-    : newerOf(held.record, pushed.record));
+const newerSyncRecord = (held: SyncRecord, pushed: SyncRecord): SyncRecord => {
+  const winner =
+    held.kind === 'profile' && pushed.kind === 'profile'
+      ? newerProfile(held.record, pushed.record)
+      : newerOf(held.record, pushed.record);
+  return winner === held.record ? held : pushed;
+};
 
 export const withPushed = (
   held: SyncRecord[],
   pushed: SyncRecord[],
 ): SyncRecord[] => {
-  const byKey = new Map(held.map(record => [keyOf(record), record]));
+  const byKey = new Map(held.map(record => [syncKeyOf(record), record]));
   for (const record of pushed) {
-    const known = byKey.get(keyOf(record));
+    const known = byKey.get(syncKeyOf(record));
     byKey.set(
-      keyOf(record),
-      known && keepsItsPlace(known, record) ? known : record,
+      syncKeyOf(record),
+      known ? newerSyncRecord(known, record) : record,
     );
   }
-  return [...byKey.values()];
+  const all = [...byKey.values()];
+  const isOrphan = orphanTest(
+    all.flatMap(({kind, record}) => (kind === 'documents' ? [record] : [])),
+  );
+  return all.filter(({record}) => !isOrphan(record));
 };
 
 export const withoutKeys = (
@@ -31,7 +38,7 @@ export const withoutKeys = (
   keys: string[],
 ): SyncRecord[] => {
   const gone = new Set(keys);
-  return held.filter(record => !gone.has(keyOf(record)));
+  return held.filter(record => !gone.has(syncKeyOf(record)));
 };
 
 const imagesOf = (records: SyncRecord[]): string[] =>

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type {Logbook} from '../records/logbook';
 import {isTombstone} from '../records/stamps';
-import {keyOf, type SyncRecord, toSyncRecords} from './records';
+import {syncKeyOf, type SyncRecord, toSyncRecords} from './records';
 
 export const syncProgressSchema = v.object({
   /** The store's own note of what this device has pulled. */
@@ -24,18 +24,13 @@ export const waitingRecords = (
   pushed: SyncProgress['pushed'],
 ): SyncRecord[] =>
   toSyncRecords(logbook).filter(
-    record => pushed[keyOf(record)] !== versionOf(record),
+    record => pushed[syncKeyOf(record)] !== versionOf(record),
   );
 
-export const afterPushing = (
-  pushed: SyncProgress['pushed'],
-  records: SyncRecord[],
-): SyncProgress['pushed'] =>
-  records.length === 0
-    ? pushed
-    : {
-        ...pushed,
-        ...Object.fromEntries(
-          records.map(record => [keyOf(record), versionOf(record)]),
-        ),
-      };
+export const versionsIn = (logbook: Logbook): SyncProgress['pushed'] =>
+  Object.fromEntries(
+    toSyncRecords(logbook).map(record => [
+      syncKeyOf(record),
+      versionOf(record),
+    ]),
+  );

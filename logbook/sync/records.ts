@@ -21,7 +21,7 @@ const syncRecordSchema = v.variant('kind', [
 export type SyncRecord = v.InferOutput<typeof syncRecordSchema>;
 
 /** There is one profile, whatever its id. */
-export const keyOf = ({kind, record}: SyncRecord): string =>
+export const syncKeyOf = ({kind, record}: SyncRecord): string =>
   kind === 'profile' ? kind : `${kind}/${record.id}`;
 
 export const toSyncRecords = (logbook: Logbook): SyncRecord[] => [

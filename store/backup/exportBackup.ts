@@ -1,13 +1,14 @@
 import {
   BACKUP_CLOSING,
   backupOpening,
-  scanEntry,
+  backupScan,
 } from '../../logbook/backup/write';
 import {dayOf} from '../../logbook/days';
 import {textPathOf} from '../../logbook/records/scan';
 import {deviceChanged} from '../device';
 import {inAppFolder, storedScanPaths, withWorkFolder} from '../folders';
 import {selectLogbook, selectScans} from '../logbook';
+import {selectIsCovered} from '../selectors';
 import type {Thunk} from '../types';
 
 /** Called with the share of the work that is done, from 0 to 1. */
@@ -39,7 +40,7 @@ const writeBackup =
       const separator = index > 0 ? ',' : '';
       await files.appendBase64(
         path,
-        btoa(separator + scanEntry(scan, ocrText, image)),
+        btoa(separator + backupScan(scan, ocrText, image)),
       );
       onProgress((index + 1) / scans.length);
     }
@@ -50,13 +51,17 @@ const writeBackup =
 /** Resolves with nothing when the user cancels. */
 export const exportBackup =
   (onProgress: OnProgress): Thunk<Promise<Exported | undefined>> =>
-  (dispatch, _getState, {clock, filePicker, files, inTurn}) =>
+  (dispatch, getState, {clock, filePicker, files, inTurn}) =>
     withWorkFolder(files, async folder => {
       const today = dayOf(clock.now());
       const path = `${folder}/dittybox-backup-${today}.json`;
       const exported = await inTurn(() =>
         dispatch(writeBackup(path, onProgress)),
       );
+      // The system's picker would open above the lock.
+      if (selectIsCovered(getState())) {
+        throw new Error('The app was locked while the backup was written');
+      }
       if (!(await filePicker.saveCopy(path, 'application/json'))) {
         return undefined;
       }

@@ -1,23 +1,23 @@
 import {
-  mergedWithBackup,
-  replacedEverywhere,
   type RestoreOutcome,
   restoreOutcome,
+} from '../../logbook/backup/outcome';
+import {
+  mergedWithBackup,
+  replacedEverywhere,
+  replacedHere,
 } from '../../logbook/backup/restore';
-import {keptScans} from '../../logbook/documents/current';
 import type {Logbook} from '../../logbook/records/logbook';
-import {textPathOf} from '../../logbook/records/scan';
 import {assertFits} from '../../logbook/records/size';
 import {nothingSynced} from '../../logbook/sync/queue';
-import type {Files} from '../../services/files';
 import {deviceChanged, selectDevice} from '../device';
-import {inAppFolder, storedScanPaths} from '../folders';
 import {loadStoredState} from '../lifecycle';
 import {logbookReplaced, selectLogbook} from '../logbook';
 import type {RootState} from '../rootReducer';
-import {imageArrived} from '../session';
+import {imageArrived, selectSession} from '../session';
 import type {Thunk} from '../types';
 import type {StagedBackup} from './readBackup';
+import {placeImages, withFreePaths} from './restoredImages';
 
 export type RestoreMode = 'replace' | 'merge';
 
@@ -31,31 +31,27 @@ const restored = (
   if (mode === 'merge') {
     return mergedWithBackup(ours, backup);
   }
-  return selectDevice(state).syncEnabled
-    ? replacedEverywhere(ours, backup, now)
-    : backup;
+  const replace = selectDevice(state).syncEnabled
+    ? replacedEverywhere
+    : replacedHere;
+  return replace(ours, backup, now);
 };
 
-/** Only ever adds files, so the old logbook stays whole whatever happens next. */
-const placeImages = async (
-  files: Files,
-  {folder, images}: StagedBackup,
-  logbook: Logbook,
-): Promise<void> => {
-  const here = await storedScanPaths(files);
-  for (const {id, filePath} of keptScans(logbook.scans, logbook.documents)) {
-    const image = images.get(id);
-    if (image && !here.has(filePath)) {
-      await files.move(`${folder}/${image.name}`, inAppFolder(files, filePath));
-      if (image.ocrText) {
-        await files.writeText(
-          inAppFolder(files, textPathOf(filePath)),
-          image.ocrText,
-        );
-      }
+/** Sync starts afresh too, since its progress described the old logbook. */
+const storeAndTakeUp =
+  (logbook: Logbook): Thunk =>
+  async (dispatch, getState, {persistence}) => {
+    const restartSync = deviceChanged({syncProgress: nothingSynced()});
+    if (selectSession(getState()).loaded) {
+      dispatch(restartSync);
+      await persistence.overwrite('logbook', logbook);
+      dispatch(logbookReplaced(logbook));
+    } else {
+      await persistence.overwrite('logbook', logbook);
+      await dispatch(loadStoredState());
+      dispatch(restartSync);
     }
-  }
-};
+  };
 
 /**
  * The logbook is one stored value, so a restore happens in one write or not at
@@ -63,18 +59,14 @@ const placeImages = async (
  */
 export const restoreBackup =
   (staged: StagedBackup, mode: RestoreMode): Thunk<Promise<RestoreOutcome>> =>
-  (dispatch, getState, {clock, files, inTurn, persistence}) =>
+  (dispatch, getState, {clock, files, inTurn}) =>
     inTurn(async () => {
+      const backup = await withFreePaths(files, staged);
       const before = selectLogbook(getState());
-      const after = restored(getState(), staged.logbook, mode, clock.now());
+      const after = restored(getState(), backup, mode, clock.now());
       assertFits(after);
       await placeImages(files, staged, after);
-      dispatch(deviceChanged({syncProgress: nothingSynced()}));
-      await persistence.overwrite('logbook', after);
-
-      dispatch(logbookReplaced(after));
+      await dispatch(storeAndTakeUp(after));
       dispatch(imageArrived());
-      // When the old logbook could not be read, the app has yet to open.
-      await dispatch(loadStoredState());
-      return restoreOutcome(before, staged.logbook, after);
+      return restoreOutcome(before, backup, after);
     });

@@ -1,5 +1,9 @@
 import type {Locale, Message} from '../../i18n/locale';
-import {LogbookFullError, MAX_LOGBOOK_BYTES} from '../../logbook/records/size';
+import {
+  LogbookFullError,
+  MAX_LOGBOOK_BYTES,
+  MEGABYTE,
+} from '../../logbook/records/size';
 import {NoCalendarError} from '../calendar';
 import {selectLocale} from '../logbook';
 import {selectIsLocked} from '../selectors';
@@ -39,7 +43,7 @@ export const describeFailure = (
 ): string => {
   if (error instanceof LogbookFullError) {
     return t(messages.logbookFull, {
-      megabytes: number(MAX_LOGBOOK_BYTES / 1_000_000),
+      megabytes: number(MAX_LOGBOOK_BYTES / MEGABYTE),
     });
   }
   return t(

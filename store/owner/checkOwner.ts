@@ -3,7 +3,7 @@ import {deviceChanged} from '../device';
 import {checkEnded, checkStarted, selectLock} from '../lock';
 import {selectLocale} from '../logbook';
 import {selectIsLocked} from '../selectors';
-import type {Follower, Thunk} from '../types';
+import type {Thunk} from '../types';
 import {messages} from './messages';
 
 export const checkOwner =
@@ -38,9 +38,3 @@ export const setLockEnabled =
     }
     return result;
   };
-
-export const appSwitcherFollower: Follower = {
-  watches: ({device}) => [device.lockEnabled],
-  pass: (_dispatch, getState, {authenticator}) =>
-    authenticator.hideFromSwitcher(getState().device.lockEnabled),
-};

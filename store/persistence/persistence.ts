@@ -61,6 +61,7 @@ export const createPersistence = (
         timeout: 0,
         serialize: false,
         storage,
+        // Without this it would parse what has been parsed and checked already.
         getStoredState: () => storage.getItem(key),
       },
       reducer,

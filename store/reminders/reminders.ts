@@ -20,8 +20,8 @@ const notificationsFor = (
   {t, date}: Locale,
 ): Notification[] => {
   const notifications = reminders.map(
-    ({ruleId, fireAt, title, daysBefore, expiryDate}) => ({
-      id: ruleId,
+    ({id, fireAt, title, daysBefore, expiryDate}) => ({
+      id,
       fireAt,
       title,
       body: t(messages.expires, {days: daysBefore, date: date(expiryDate)}),
@@ -47,12 +47,11 @@ const armReminders: Thunk = async (dispatch, getState, {clock, notifier}) => {
   await notifier.nameChannel(locale.t(messages.channel));
 
   const {documents, reminderRules} = selectLogbook(getState());
-  const wanted = notificationsFor(
-    planReminders(documents, reminderRules, clock.now()),
-    locale,
-  );
+  const plan = planReminders(documents, reminderRules, clock.now());
+  const wanted = notificationsFor(plan, locale);
+  const keptIds = new Set([...wanted, ...plan.justDue].map(({id}) => id));
   const unwanted = (await notifier.scheduledIds()).filter(
-    id => !wanted.some(notification => notification.id === id),
+    id => !keptIds.has(id),
   );
 
   // One refusal must not cost the other reminders.

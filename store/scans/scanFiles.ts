@@ -1,14 +1,13 @@
 import {v4 as uuid} from 'uuid';
 import type {DraftPage, NewPage} from '../../logbook/documents/edits';
-import {safeFileName} from '../../logbook/fileName';
 import type {Logbook} from '../../logbook/records/logbook';
-import {mimeOf, scanPath, textPathOf} from '../../logbook/records/scan';
+import {scanPath, textPathOf} from '../../logbook/records/scan';
 import type {Files} from '../../services/files';
-import {saveEdits} from '../edits';
+import {applyEdits} from '../edits';
 import {
+  clearOutbox,
   inAppFolder,
   makeScansFolder,
-  makeWorkFolder,
   storedScanPaths,
 } from '../folders';
 import {selectScans} from '../logbook';
@@ -44,7 +43,7 @@ export const withStoredPages =
       const pages = await Promise.all(
         drafts.map(draft => storePage(files, draft)),
       );
-      dispatch(saveEdits(editsFor(pages)));
+      dispatch(applyEdits(editsFor(pages)));
     });
 
 /** Removes the files that no scan needs, once the stored state agrees. */
@@ -66,6 +65,8 @@ const sweepScanFiles: Thunk = async (
     );
     for (const path of await storedScanPaths(files)) {
       if (!needed.has(path)) {
+        // A page or a report that was shared may hold a copy of it.
+        await clearOutbox(files);
         await files.remove(inAppFolder(files, path));
       }
     }
@@ -80,15 +81,3 @@ export const scanFilesFollower: Follower = {
   ],
   pass: sweepScanFiles,
 };
-
-export const sharePage =
-  (path: string, name: string): Thunk =>
-  async (_dispatch, _getState, {files, sharer}) => {
-    const extension = path.slice(path.lastIndexOf('.') + 1);
-    const copy = `${await makeWorkFolder(files)}/${safeFileName(
-      name,
-      extension,
-    )}`;
-    await files.copy(path, copy);
-    await sharer.share(copy, mimeOf(path));
-  };

@@ -19,18 +19,25 @@ const pullImage =
       return arrived;
     });
 
-/** Resolves with whether every image that the store holds is now here too. */
+/** Resolves with the names of the images that are still missing here. */
 export const pullImages =
-  (syncStore: SyncStore, held: Set<string>): Thunk<Promise<boolean>> =>
+  (syncStore: SyncStore, held: Set<string>): Thunk<Promise<string[]>> =>
   async (dispatch, getState, {files}) => {
     const here = await storedScanPaths(files);
-    let allArrived = true;
-    for (const scan of selectScans(getState())) {
-      if (!here.has(scan.filePath) && held.has(imageNameOf(scan))) {
-        allArrived = (await dispatch(pullImage(syncStore, scan))) && allArrived;
+    const wanted = selectScans(getState()).filter(
+      scan => !here.has(scan.filePath),
+    );
+    const missing: string[] = [];
+    for (const scan of wanted) {
+      // An image that fails is only late, and must not hold up the rest of the pass.
+      const arrived =
+        held.has(imageNameOf(scan)) &&
+        (await dispatch(pullImage(syncStore, scan)).catch(() => false));
+      if (!arrived) {
+        missing.push(imageNameOf(scan));
       }
     }
-    return allArrived;
+    return missing;
   };
 
 export const pushImages =

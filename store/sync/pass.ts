@@ -1,13 +1,13 @@
 import {LogbookFullError} from '../../logbook/records/size';
 import {isTombstone} from '../../logbook/records/stamps';
 import {
-  afterPushing,
   type SyncProgress,
+  versionsIn,
   waitingRecords,
 } from '../../logbook/sync/queue';
 import {
   fromSyncRecords,
-  keyOf,
+  syncKeyOf,
   type SyncRecord,
   validSyncRecords,
 } from '../../logbook/sync/records';
@@ -21,8 +21,8 @@ import {pullImages, pushImages} from './images';
 
 interface PassOutcome {
   holdUp?: SyncHoldUp;
-  /** What was written has not reached iCloud until a later pass sees it there. */
-  wrote: boolean;
+  /** No write is left to be seen in iCloud, and no image is awaited from it. */
+  isSettled: boolean;
 }
 
 const pushRecords = async (
@@ -31,7 +31,7 @@ const pushRecords = async (
 ): Promise<void> => {
   const purged = waiting.filter(({record}) => isTombstone(record));
   if (purged.length > 0) {
-    await syncStore.delete(purged.map(keyOf));
+    await syncStore.delete(purged.map(syncKeyOf));
   }
   if (waiting.length > 0) {
     await syncStore.push(waiting);
@@ -59,25 +59,27 @@ const exchange =
     await inTurn(async () => dispatch(mergeChecked(arrivals)));
     // The marker may move only once what it stands for is stored.
     if (!(await persistence.save())) {
-      return {holdUp: 'deviceFull', wrote: false};
+      return {holdUp: 'deviceFull', isSettled: false};
     }
     const heldImages = new Set(pulled.images);
-    const allArrived = await dispatch(pullImages(syncStore, heldImages));
+    const missing = await dispatch(pullImages(syncStore, heldImages));
 
     const pushed = pulled.holdsOurs ? progress.pushed : {};
-    const waiting = waitingRecords(selectLogbook(getState()), pushed);
+    const logbook = selectLogbook(getState());
+    const waiting = waitingRecords(logbook, pushed);
     await pushRecords(syncStore, waiting);
     dispatch(
       noteProgress(progress, {
         marker: pulled.marker,
-        pushed: afterPushing(pushed, waiting),
+        pushed: waiting.length > 0 ? versionsIn(logbook) : pushed,
       }),
     );
     await dispatch(pushImages(syncStore, heldImages));
 
+    const isDownloading = missing.some(name => heldImages.has(name));
     return {
-      holdUp: pulled.trouble ?? (allArrived ? undefined : 'unreachable'),
-      wrote: waiting.length > 0,
+      holdUp: pulled.trouble ?? (isDownloading ? 'unreachable' : undefined),
+      isSettled: waiting.length + missing.length === 0,
     };
   };
 
@@ -93,5 +95,5 @@ export const syncPass =
   dispatch =>
     dispatch(exchange(syncStore)).catch(error => ({
       holdUp: holdUpFor(error),
-      wrote: false,
+      isSettled: false,
     }));

@@ -26,14 +26,15 @@ export const syncFollower: Follower = {
     selectIsSyncing(state),
     selectLogbook(state),
     state.syncStatus.rechecks,
+    state.device.syncProgress.marker === undefined,
   ],
   pass: async (dispatch, getState, {clock, syncStore}) => {
     if (!syncStore || !selectIsSyncing(getState())) {
       return;
     }
-    const {holdUp, wrote} = await dispatch(syncPass(syncStore));
+    const {holdUp, isSettled} = await dispatch(syncPass(syncStore));
     dispatch(passEnded({holdUp, at: clock.now().toISOString()}));
-    if (holdUp || wrote) {
+    if (holdUp || !isSettled) {
       dispatch(planRecheck);
     }
   },

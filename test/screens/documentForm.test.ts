@@ -109,6 +109,7 @@ describe('the form for a new document', () => {
   it('closes without a question while it is unchanged', async () => {
     await tap('Cancel');
 
+    expect(shown().getByText('No documents yet')).toBeVisible();
     expect(fakes.dialogs.state.shown).toEqual([]);
   });
 

@@ -23,6 +23,7 @@ const medical = aDocument({
   expiryDate: '2027-01-07',
 });
 const rule = aRule({documentId: medical.id});
+const notificationId = `${rule.id}:2027-01-07`;
 
 it('narrows the list as a search is typed', async () => {
   await launch({documents: [medical, aDocument({title: 'Książeczka'})]});
@@ -117,14 +118,14 @@ describe('a tapped notification', () => {
     const {notifier} = await launch(records);
     await openTab('Settings');
 
-    await happen(() => notifier.tap(rule.id));
+    await happen(() => notifier.tap(notificationId));
 
     expect(shown().getByLabelText('Number, M-1')).toBeVisible();
   });
 
   it('opens its document from a cold start', async () => {
     const fakes = createFakes({logbook: aLogbook(records)});
-    fakes.notifier.tap(rule.id);
+    fakes.notifier.tap(notificationId);
 
     await launchOn(fakes);
 
@@ -136,7 +137,7 @@ describe('a tapped notification', () => {
     await tap('Add');
     await type('Title', 'Half typed');
 
-    await happen(() => notifier.tap(rule.id));
+    await happen(() => notifier.tap(notificationId));
     await goBack();
 
     expect(field('Title')).toHaveDisplayValue('Half typed');

@@ -79,22 +79,29 @@ describe('renewing', () => {
     ]);
   });
 
-  it('archives the old document and takes over all but its number and dates', async () => {
+  it('archives the old document', async () => {
     const fakes = await launch(records);
 
     await renewMedical();
 
     expect(storedLogbook(fakes).documents).toMatchObject([
       {id: medical.id, archived: true},
-      {
-        category: 'medical',
-        title: 'ENG 1',
-        holderName: 'A. Nowak',
-        issuer: 'MCA',
-        number: '',
-        archived: false,
-      },
+      {archived: false},
     ]);
+  });
+
+  it('takes over the category, title, holder and issuer, but not the number', async () => {
+    const fakes = await launch(records);
+
+    await renewMedical();
+
+    expect(storedLogbook(fakes).documents[1]).toMatchObject({
+      category: 'medical',
+      title: 'ENG 1',
+      holderName: 'A. Nowak',
+      issuer: 'MCA',
+      number: '',
+    });
   });
 
   it('never meets the paywall', async () => {

@@ -18,6 +18,7 @@ import {SECOND} from '../openStore';
 
 const passport = aDocument({title: 'Polish passport', number: 'ZS1'});
 const rule = aRule({documentId: passport.id});
+const notificationId = `${rule.id}:2027-01-07`;
 const logbook = aLogbook({
   documents: [passport],
   reminderRules: [rule],
@@ -69,7 +70,7 @@ describe('at launch', () => {
 
   it('opens a tapped notification’s document once unlocked', async () => {
     answerPrompts('cancelled');
-    fakes.notifier.tap(rule.id);
+    fakes.notifier.tap(notificationId);
     await launchOn(fakes);
     answerPrompts('passed');
 
@@ -118,7 +119,7 @@ describe('once unlocked', () => {
   it('is not opened by a notification', async () => {
     await stayAway(fakes, 61 * SECOND);
 
-    await happen(() => fakes.notifier.tap(rule.id));
+    await happen(() => fakes.notifier.tap(notificationId));
 
     expect(isDataExposed()).toBe(false);
   });

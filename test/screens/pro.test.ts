@@ -56,10 +56,13 @@ describe('the Pro screen', () => {
   });
 
   it('does not treat cancelling as an error', async () => {
-    (await openPro()).billing.state.nextPurchase = 'cancelled';
+    const purchase = jest
+      .spyOn((await openPro()).billing, 'purchase')
+      .mockResolvedValue({outcome: 'cancelled'});
 
     await tap('Start free trial');
 
+    expect(purchase).toHaveBeenCalled();
     expect(hasControl('button', 'Retry')).toBe(false);
   });
 

@@ -68,6 +68,14 @@ it('asks whether the user has signed off from a contract past its planned end', 
   expect(shown().getByText(/Have you signed off\?/)).toBeVisible();
 });
 
+it('asks the same about an open contract that a later one has followed', async () => {
+  await openWith([aContract({signOn: '2025-01-01'}), winter]);
+
+  expect(
+    shown().getByText(/^Baltic Petrel has no sign-off date/),
+  ).toBeVisible();
+});
+
 describe('the breakdown', () => {
   beforeEach(async () => {
     await openWith([winter]);
@@ -93,19 +101,29 @@ describe('the breakdown', () => {
   });
 });
 
-it('shares the statement of a tax year that starts on 6 April', async () => {
-  const {sharer} = await openWith([winter]);
-  await tap('Earnings for tax');
-  await tap('Tax year starts on');
-  await choose('6 April');
-  await choose('2025/26');
+describe('the statement of a tax year that starts on 6 April', () => {
+  let shared;
 
-  await tap('Share statement (CSV)');
+  beforeEach(async () => {
+    const {sharer} = await openWith([winter]);
+    await tap('Earnings for tax');
+    await tap('Tax year starts on');
+    await choose('6 April');
+    await choose('2025/26');
+    await tap('Share statement (CSV)');
+    [shared] = sharer.shared;
+  });
 
-  expect(sharer.shared).toMatchObject([
-    {name: 'Earnings 2025-26.csv', mime: 'text/csv'},
-  ]);
-  expect(textOf(sharer.shared[0].bytes)).toContain(
-    '2025-12-02,2026-04-05,125,USD,12500.00',
-  );
+  it('is shared as a CSV file named after the year', () => {
+    expect(shared).toMatchObject({
+      name: 'Earnings 2025-26.csv',
+      mime: 'text/csv',
+    });
+  });
+
+  it('counts up to 5 April', () => {
+    expect(textOf(shared.bytes)).toContain(
+      '2025-12-02,2026-04-05,125,USD,12500.00',
+    );
+  });
 });

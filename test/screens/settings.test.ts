@@ -34,12 +34,17 @@ describe('changing the language', () => {
     expect(shown().getAllByText('Einstellungen')).toHaveLength(2);
   });
 
-  it('changes how dates and numbers are written', async () => {
+  it('changes how numbers are written', async () => {
+    await openTab('Documents');
+
+    expect(shown().getByText(/1\.812 Tage/)).toBeVisible();
+  });
+
+  it('changes how dates are written', async () => {
     await openTab('Documents');
     await tap('Visa');
 
     expect(shown().getByText('24. Dez. 2031')).toBeVisible();
-    expect(shown().getByText(/1\.812 Tage/)).toBeVisible();
   });
 });
 
@@ -151,7 +156,20 @@ describe('importing a backup', () => {
     expect(shown().getByLabelText('Documents, 1')).toBeVisible();
   });
 
-  it('tells afterwards what was added, updated and skipped', async () => {
+  it('asks before a Merge that would delete something', async () => {
+    const fakes = await launch({documents: [aDocument({id: 'kept'})]});
+    fakes.dialogs.state.answer = false;
+    const deletions = {
+      documents: [{id: 'kept', updatedAt: '2026-12-20T08:00:00Z'}],
+    };
+    await chooseBackup(fakes, bytesOf(aMinimalFile({deletions})));
+
+    await tap('Merge');
+
+    expect(storedLogbook(fakes).documents).toMatchObject([{deleted: false}]);
+  });
+
+  it('tells afterwards that a record was updated', async () => {
     await chooseBackup(
       await launch({documents: [aDocument({id: 'd'})]}),
       backup,

@@ -38,13 +38,38 @@ it('restores a backup over a corrupt store', async () => {
   expect(control('button', 'From the backup')).toBeVisible();
 });
 
-it('asks for an update, and offers no restore, when a newer version wrote the store', async () => {
-  await launchSpoiled(
-    storage => (storage.values.logbook = '{"_persist":{"version":2}}'),
+it('lets only the owner restore over a store that could not be read', async () => {
+  const fakes = await launchSpoiled(storage => (storage.failing = 'reads'));
+  fakes.authenticator.state.answer = 'failed';
+
+  await tap('Restore from a backup');
+
+  expect(hasControl('button', 'Choose file')).toBe(false);
+});
+
+it('opens a store that has come right instead of restoring over it', async () => {
+  const fakes = await launchSpoiled(storage => (storage.failing = 'reads'));
+  fakes.keyValueStore.state.failing = 'nothing';
+
+  await tap('Restore from a backup');
+
+  expect(control('button', 'Passport')).toBeVisible();
+});
+
+describe('a store that a newer version wrote', () => {
+  beforeEach(() =>
+    launchSpoiled(
+      storage => (storage.values.logbook = '{"_persist":{"version":2}}'),
+    ),
   );
 
-  expect(shown().getByText(/Update the app/)).toBeVisible();
-  expect(hasControl('button', 'Restore from a backup')).toBe(false);
+  it('asks for an update', () => {
+    expect(shown().getByText(/Update the app/)).toBeVisible();
+  });
+
+  it('cannot be restored over', () => {
+    expect(hasControl('button', 'Restore from a backup')).toBe(false);
+  });
 });
 
 describe('a failed save', () => {

@@ -82,6 +82,26 @@ describe('Replace all', () => {
     expect([...app.files.contents.values()]).toEqual([imageOf(otherPage)]);
   });
 
+  it('mends an image that was damaged here', async () => {
+    app.files.contents.set(`/app/${page.filePath}`, 'damaged');
+
+    await restore('replace', here);
+
+    expect(imagesIn(app)).toEqual([imageOf(page)]);
+  });
+
+  it('brings a deleted document back for good', async () => {
+    const afterDeleting = {
+      documents: [{...passport, deleted: true, updatedAt: NEWER}],
+    };
+    await restore('merge', afterDeleting);
+
+    await restore('replace', here);
+    await restore('merge', afterDeleting);
+
+    expect(titlesIn(app)).toEqual(['Passport']);
+  });
+
   it('restores more records than the free tier may add', async () => {
     await restore('replace', {documents: times(30, () => aDocument())});
 

@@ -59,13 +59,12 @@ it('carries a scan’s recognised text', async () => {
   await app.files.writeText(`/app/${page.filePath}.txt`, 'Ważne do');
   await app.run(exportBackup(ignoreProgress));
 
-  await importFile(app, app.filePicker.state.file, 'replace');
+  const fresh = await openStore();
+  await importFile(fresh, app.filePicker.state.file, 'replace');
 
-  expect(
-    await app.files.readText(
-      `/app/${storedLogbook(app).scans[0].filePath}.txt`,
-    ),
-  ).toBe('Ważne do');
+  expect(await fresh.files.readText(`/app/${page.filePath}.txt`)).toBe(
+    'Ważne do',
+  );
 });
 
 it('counts a scan whose image is missing, and saves the rest', async () => {
@@ -75,6 +74,15 @@ it('counts a scan whose image is missing, and saves the rest', async () => {
   expect(await app.run(exportBackup(ignoreProgress))).toEqual({
     missingScans: 1,
   });
+});
+
+it('offers no backup above the lock', async () => {
+  const app = await openStore({
+    logbook: aLogbook(),
+    device: {lockEnabled: true},
+  });
+
+  await expect(app.run(exportBackup(ignoreProgress))).rejects.toThrow('locked');
 });
 
 it('keeps no copy of the backup inside the app', async () => {

@@ -1,13 +1,10 @@
 import {createStore} from '../../app/createStore';
 import {LogbookFullError} from '../../logbook/records/size';
 import {addContract} from '../../store/contracts';
-import {saveEdits} from '../../store/edits';
-import {
-  loadStoredState,
-  resetDeviceSettings,
-  retrySave,
-} from '../../store/lifecycle';
+import {applyEdits} from '../../store/edits';
+import {loadStoredState, retrySave} from '../../store/lifecycle';
 import {selectContracts, selectDocuments} from '../../store/logbook';
+import {resetDeviceSettings} from '../../store/recovery';
 import {selectSession} from '../../store/session';
 import {backupOf, importFile} from '../backups';
 import {aContract, aDocument, aLogbook, aScan, times} from '../builders';
@@ -133,7 +130,7 @@ it('refuses a save that would pass 1.8 MB, counted in bytes', async () => {
   const app = await openStoreOn(fakes);
   const documents = times(450, () => aDocument({notes: 'я'.repeat(2000)}));
 
-  await expect(app.run(saveEdits({documents}))).rejects.toThrow(
+  await expect(app.run(applyEdits({documents}))).rejects.toThrow(
     LogbookFullError,
   );
   expect(app.select(selectDocuments)).toEqual([passport]);

@@ -22,6 +22,21 @@ it('ends Pro on the store’s own answer', async () => {
   expect(app.select(selectIsPro)).toBe(false);
 });
 
+it('takes a purchase that settles while an older check is under way', async () => {
+  const app = await openStore({logbook: aLogbook()});
+  const before = await app.billing.entitlement();
+  const {promise, release} = held();
+  jest.spyOn(app.billing, 'entitlement').mockReturnValueOnce(promise);
+  await app.stayAway();
+
+  app.billing.state.account = 'active';
+  release(before);
+  app.billing.announce();
+  await settle();
+
+  expect(app.select(selectIsPro)).toBe(true);
+});
+
 it('does not let a slow, older answer undo a purchase', async () => {
   const app = await openStore({logbook: aLogbook()});
   const before = await app.billing.entitlement();

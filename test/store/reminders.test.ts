@@ -49,6 +49,14 @@ it('cancels the reminders of a deleted document', async () => {
   expect(fireTimes(app)).toEqual([]);
 });
 
+it('does not cancel a reminder that is due but may not have been shown yet', async () => {
+  const app = await openWith([{...passport, expiryDate: '2027-01-08'}], [0]);
+
+  await app.stayAway(DAY);
+
+  expect(fireTimes(app)).toEqual(['2027-01-08T09:00:00.000Z']);
+});
+
 it('moves to the new 09:00 after a change of zone', async () => {
   const app = await openWith([passport], [0]);
 

@@ -1,5 +1,6 @@
 import {deleteDocument, setArchived} from '../../store/documents';
 import {retrySave} from '../../store/lifecycle';
+import {sharePage} from '../../store/scans/sharePage';
 import {aDocument, aLogbook, aScan} from '../builders';
 import {filePaths} from '../fakes';
 import {openStore} from '../openStore';
@@ -18,6 +19,14 @@ beforeEach(async () => {
 });
 
 it('deletes a document’s files with it', async () => {
+  await app.run(deleteDocument(passport.id));
+
+  expect(filePaths(app)).toEqual([]);
+});
+
+it('deletes the shared copy of a page too', async () => {
+  await app.run(sharePage(filePaths(app)[0], 'Passport'));
+
   await app.run(deleteDocument(passport.id));
 
   expect(filePaths(app)).toEqual([]);

@@ -1,6 +1,6 @@
 import {createFiles} from '../../dev/stand-ins/files';
 import {imageNameOf} from '../../logbook/records/scan';
-import {keyOf} from '../../logbook/sync/records';
+import {syncKeyOf} from '../../logbook/sync/records';
 import {aDocument, aScan} from '../builders';
 import {BOTH_STORES, createICloudContainer} from './iCloudContainer';
 
@@ -77,7 +77,7 @@ describe.each(BOTH_STORES)('%s', (_name, createCloud) => {
     await phone.push([passport, page]);
     await phone.pushImage(image, '/app/page.jpg');
 
-    await phone.delete([keyOf(page)]);
+    await phone.delete([syncKeyOf(page)]);
 
     expect(await tablet.pull(undefined)).toMatchObject({
       records: [passport],

@@ -1,6 +1,7 @@
 import {imageNameOf} from '../../logbook/records/scan';
+import {addToCalendar} from '../../store/calendar';
 import {selectDevice} from '../../store/device';
-import {deleteDocument, setArchived} from '../../store/documents';
+import {addDocument, deleteDocument, setArchived} from '../../store/documents';
 import {selectDocuments, selectProfile, selectScans} from '../../store/logbook';
 import {setLockEnabled} from '../../store/owner/checkOwner';
 import {finishOnboarding} from '../../store/profile';
@@ -104,6 +105,90 @@ describe.each(BOTH_STORES)('two devices on %s', (_name, createCloud) => {
     expect([imagesOn(phone), phone.notifier.scheduled()]).toMatchObject([
       [imageOf(page)],
       [{title: 'Still needed'}],
+    ]);
+  });
+
+  it('revive it whole even when the deletion has been purged', async () => {
+    tablet.clock.move(DAY);
+    await offline(cloud, async () => {
+      await phone.run(deleteDocument(passport.id));
+      await retitle(tablet, passport, 'Still needed');
+    });
+
+    await phone.stayAway(40 * DAY);
+    await visit(tablet, phone);
+
+    expect([imagesOn(phone), phone.notifier.scheduled()]).toMatchObject([
+      [imageOf(page)],
+      [{title: 'Still needed'}],
+    ]);
+  });
+
+  it('keep a restored image that iCloud never received', async () => {
+    await phone.syncStore.delete([`scans/${page.id}`]);
+    const newPhone = await openStore({cloud, pro: 'active'});
+    await importFile(
+      newPhone,
+      await backupOf({documents: [passport], scans: [page]}),
+      'replace',
+    );
+
+    await newPhone.run(setSyncEnabled(true));
+
+    expect([...newPhone.files.contents]).toEqual([
+      [`/app/${page.filePath}`, imageOf(page)],
+    ]);
+  });
+
+  it('fetch newer records again after a restore over a corrupt store', async () => {
+    await retitle(tablet, passport, 'After the backup');
+    await visit(phone);
+    phone.keyValueStore.state.values.logbook = '{';
+    const recovering = await openStoreOn(phone);
+
+    await importFile(
+      recovering,
+      await backupOf({documents: [passport]}),
+      'replace',
+    );
+
+    expect(titlesOn(recovering)).toEqual(['After the backup']);
+  });
+
+  it('send edits while an image will not download', async () => {
+    tablet.files.contents.clear();
+    jest
+      .spyOn(tablet.syncStore, 'pullImage')
+      .mockRejectedValue(new Error('Stuck'));
+
+    await retitle(tablet, passport, 'Sent anyway');
+    await visit(phone);
+
+    expect(titlesOn(phone)).toEqual(['Sent anyway']);
+  });
+
+  it('fetch an image that reaches iCloud after its record', async () => {
+    await tablet.stayAway(DAY);
+    await phone.syncStore.delete([`scans/${page.id}`]);
+    tablet.files.contents.clear();
+    await visit(tablet, phone);
+
+    tablet.clock.move(15 * SECOND);
+    await settle();
+
+    expect(imagesOn(tablet)).toEqual([imageOf(page)]);
+  });
+
+  it('move a calendar event to a renewal made on the other device', async () => {
+    await phone.run(addToCalendar(passport.id));
+
+    await tablet.run(
+      addDocument({...passport, expiryDate: '2040-01-01'}, [], passport.id),
+    );
+    await visit(phone);
+
+    expect(Object.values(phone.calendar.state.events)).toMatchObject([
+      {day: '2040-01-01'},
     ]);
   });
 

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Spread} from '../../components/Spread';
-import {spoken} from '../../logbook/text';
+import {spoken} from '../../i18n/lists';
 import {space} from '../../theme/sizes';
 
 interface Props extends PropsWithChildren {

@@ -21,7 +21,7 @@ import {
 } from '../../logbook/sea-time/years';
 import type {ScreenParams} from '../../services/navigator';
 import {selectContracts, selectProfile} from '../../store/logbook';
-import {shareStatement} from '../../store/report';
+import {shareStatement} from '../../store/statement';
 import {selectToday} from '../../store/session';
 import {messages} from './messages';
 

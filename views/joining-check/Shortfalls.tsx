@@ -27,7 +27,7 @@ export const Shortfalls: FC<PropsWithChildren<{voyage: Period}>> = ({
   const shortfalls = shortfallsFor(useSelect(selectCurrentDocuments), voyage);
   const count = shortfalls.length;
 
-  const standingOf = ({reason, expiryDate}: Shortfall): Standing => ({
+  const reasonOf = ({reason, expiryDate}: Shortfall): Standing => ({
     tone: REASONS[reason].tone,
     label: t(REASONS[reason].message),
     remark: date(expiryDate),
@@ -40,7 +40,7 @@ export const Shortfalls: FC<PropsWithChildren<{voyage: Period}>> = ({
         data={shortfalls}
         keyExtractor={({document}) => document.id}
         renderItem={({item}) => (
-          <DocumentRow document={item.document} standing={standingOf(item)} />
+          <DocumentRow document={item.document} standing={reasonOf(item)} />
         )}
         ListHeaderComponent={
           <Section note={t(messages.margins)}>

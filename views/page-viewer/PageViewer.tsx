@@ -8,7 +8,7 @@ import {useStoreDispatch} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
 import type {ScreenParams} from '../../services/navigator';
-import {sharePage} from '../../store/scans/scanFiles';
+import {sharePage} from '../../store/scans/sharePage';
 import {messages} from './messages';
 import {ZoomingPage} from './ZoomingPage';
 

@@ -5,7 +5,7 @@ import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Row';
 import {Tappable} from '../../components/Tappable';
 import {useColors} from '../../helpers/theme';
-import {spoken} from '../../logbook/text';
+import {spoken} from '../../i18n/lists';
 import type {PickerOption} from '../../services/navigator';
 import {space} from '../../theme/sizes';
 

@@ -41,6 +41,6 @@ export const messages = defineMessages({
   deleting: {
     id: 'privacy.deleting',
     defaultMessage:
-      'A deleted document’s scans leave the device at once. The rest of a deleted record is erased after 30 days, from iCloud too at each device’s next sync; only a random identifier and the time of deletion remain. Removing the app erases all its data from the device.',
+      'A deleted document’s scans leave the device at once. The rest of a deleted record is erased after 30 days, from iCloud too at each device’s next sync; only a random identifier and the time of deletion remain. Removing the app erases all its data from the device. A device that no longer syncs leaves its last copy in your iCloud until you delete Dittybox’s data there.',
   },
 });

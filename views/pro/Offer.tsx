@@ -30,8 +30,7 @@ const priceText = (
     : regular;
 };
 
-/** Resolves with what the user should be told, if anything. */
-type Request = () => Promise<Message | undefined>;
+type Request = 'buy' | 'restore';
 
 export const Offer: FC = () => {
   const locale = useLocale();
@@ -43,19 +42,20 @@ export const Offer: FC = () => {
     failed?: Request;
   }>({});
 
-  const buy: Request = async () =>
-    (await dispatch(purchasePro())) === 'pending'
-      ? messages.pending
-      : undefined;
-  const restore: Request = async () =>
-    (await dispatch(restorePurchases()))
-      ? undefined
-      : messages.nothingToRestore;
+  /** Resolves with what the user should be told, if anything. */
+  const send = async (request: Request): Promise<Message | undefined> => {
+    if (request === 'buy') {
+      const outcome = await dispatch(purchasePro());
+      return outcome === 'pending' ? messages.pending : undefined;
+    }
+    const hasPro = await dispatch(restorePurchases());
+    return hasPro ? undefined : messages.nothingToRestore;
+  };
 
   const attempt = async (request: Request): Promise<void> => {
     setOutcome({});
     try {
-      setOutcome({notice: await request()});
+      setOutcome({notice: await send(request)});
     } catch {
       setOutcome({failed: request});
     }
@@ -81,7 +81,7 @@ export const Offer: FC = () => {
                 ? messages.startTrial
                 : messages.subscribe,
             )}
-            onPress={() => attempt(buy)}
+            onPress={() => attempt('buy')}
           />
         </>
       )}
@@ -98,7 +98,7 @@ export const Offer: FC = () => {
         look="plain"
         icon="reload"
         label={t(messages.restore)}
-        onPress={() => attempt(restore)}
+        onPress={() => attempt('restore')}
       />
     </>
   );

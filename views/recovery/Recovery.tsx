@@ -9,7 +9,8 @@ import {useLocale} from '../../helpers/locale';
 import {useSelect, useStoreDispatch} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
-import {loadStoredState, resetDeviceSettings} from '../../store/lifecycle';
+import {loadStoredState} from '../../store/lifecycle';
+import {mayReplaceStoredState, resetDeviceSettings} from '../../store/recovery';
 import {selectSession} from '../../store/session';
 import {messages} from './messages';
 
@@ -33,6 +34,12 @@ export const Recovery: FC = () => {
   // Data from a newer version is whole, so nothing here may replace it.
   const mayReplace = cause !== 'newerVersion';
 
+  const restore = async (): Promise<void> => {
+    if (await dispatch(mayReplaceStoredState())) {
+      await navigation.present({screen: 'Restore'});
+    }
+  };
+
   return (
     <ScrollScreen>
       <EmptyState
@@ -50,7 +57,7 @@ export const Recovery: FC = () => {
           <Button
             look="secondary"
             label={t(common.restoreBackup)}
-            onPress={() => navigation.present({screen: 'Restore'})}
+            onPress={restore}
           />
         )}
         {mayReplace && key === 'device' && (

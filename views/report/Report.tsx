@@ -12,13 +12,13 @@ import {useLocale} from '../../helpers/locale';
 import {useSelect, useStoreDispatch} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
+import {dotted} from '../../i18n/lists';
 import {categoryNames, sectionNames} from '../../i18n/messages';
 import {CATEGORIES} from '../../logbook/records/document';
 import {
   REPORT_SECTIONS,
   type ReportChoices,
 } from '../../logbook/records/profile';
-import {dotted} from '../../logbook/text';
 import {selectProfile} from '../../store/logbook';
 import {changeProfile} from '../../store/profile';
 import {messages} from './messages';

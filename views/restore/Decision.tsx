@@ -5,12 +5,13 @@ import {Fact} from '../../components/Fact';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
 import {useSelect, useStoreDispatch} from '../../helpers/store';
-import {countedRecords} from '../../logbook/backup/restore';
+import {countedRecords, mergeRemoves} from '../../logbook/backup/outcome';
 import {dayOf} from '../../logbook/days';
 import type {StagedBackup} from '../../store/backup/readBackup';
 import type {RestoreMode} from '../../store/backup/restoreBackup';
 import {selectDevice} from '../../store/device';
 import {confirmLoss} from '../../store/dialogs/dialogs';
+import {selectLogbook} from '../../store/logbook';
 import {selectIsOnboarded} from '../../store/selectors';
 import {selectSession} from '../../store/session';
 import {messages} from './messages';
@@ -27,9 +28,24 @@ export const Decision: FC<Props> = ({
   const {t, date, number} = useLocale();
   const dispatch = useStoreDispatch();
   const {syncEnabled} = useSelect(selectDevice);
+  const ours = useSelect(selectLogbook);
   const hasLogbook = useSelect(selectIsOnboarded);
   const isFreshInstall = useSelect(selectSession).loaded && !hasLogbook;
   const {documents, contracts, scans} = countedRecords(logbook);
+
+  const merge = async (): Promise<void> => {
+    const question = {
+      title: messages.mergeTitle,
+      message: messages.mergeMessage,
+      confirm: messages.merge,
+    };
+    if (
+      !mergeRemoves(ours, logbook) ||
+      (await dispatch(confirmLoss(question)))
+    ) {
+      await onDecide('merge');
+    }
+  };
 
   const replace = async (): Promise<void> => {
     const question = {
@@ -63,7 +79,7 @@ export const Decision: FC<Props> = ({
       </Section>
       {hasLogbook && (
         <Section note={t(messages.mergeNote)}>
-          <Button label={t(messages.merge)} onPress={() => onDecide('merge')} />
+          <Button label={t(messages.merge)} onPress={merge} />
         </Section>
       )}
       <Section note={t(messages.replaceNote)}>

@@ -4,7 +4,7 @@ import {Card} from '../../components/Card';
 import {Fact} from '../../components/Fact';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
-import type {RestoreOutcome, Tally} from '../../logbook/backup/restore';
+import type {RestoreOutcome, Tally} from '../../logbook/backup/outcome';
 import {messages} from './messages';
 
 const TallyCard: FC<{title: string; tally: Tally}> = ({title, tally}) => {

@@ -5,7 +5,6 @@ import {EmptyState} from '../../components/EmptyState';
 import {common} from '../../components/messages';
 import {ScrollScreen} from '../../components/Screen';
 import {useLocale} from '../../helpers/locale';
-import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
 import {Decision} from './Decision';
 import {Failure} from './Failure';
@@ -15,13 +14,12 @@ import {useRestore} from './useRestore';
 
 export const Restore: FC = () => {
   const {t} = useLocale();
-  const navigation = useNavigation();
-  const {state, chooseFile, restore} = useRestore();
+  const {state, chooseFile, restore, close} = useRestore();
   useTopBar({
     title: t(messages.title),
     left: {
       label: t(common.close),
-      onPress: () => state.step !== 'restoring' && navigation.close(),
+      onPress: close,
     },
   });
 
@@ -29,7 +27,7 @@ export const Restore: FC = () => {
     <ScrollScreen
       footer={
         state.step === 'done' && (
-          <Button grow label={t(messages.done)} onPress={navigation.close} />
+          <Button grow label={t(messages.done)} onPress={close} />
         )
       }>
       {state.step === 'failed' && <Failure error={state.error} />}

@@ -69,6 +69,12 @@ export const messages = defineMessages({
     defaultMessage:
       'Adds what is missing here. Where a record is in both, the newer one stays.',
   },
+  mergeTitle: {id: 'restore.mergeTitle', defaultMessage: 'Merge and delete?'},
+  mergeMessage: {
+    id: 'restore.mergeMessage',
+    defaultMessage:
+      'This backup says that some of your records were deleted later. Merging deletes them here too.',
+  },
   replace: {id: 'restore.replace', defaultMessage: 'Replace all'},
   replaceNote: {
     id: 'restore.replaceNote',

@@ -1,7 +1,8 @@
 import {useEffect, useState} from 'react';
 import {useStoreDispatch} from '../../helpers/store';
+import {useNavigation} from '../../helpers/useNavigation';
 import {useWorkFolders} from '../../helpers/useWorkFolders';
-import type {RestoreOutcome} from '../../logbook/backup/restore';
+import type {RestoreOutcome} from '../../logbook/backup/outcome';
 import {pickBackup, type StagedBackup} from '../../store/backup/readBackup';
 import {
   restoreBackup,
@@ -21,17 +22,19 @@ interface Restoring {
   state: RestoreState;
   chooseFile(): Promise<void>;
   restore(staged: StagedBackup, mode: RestoreMode): Promise<void>;
+  close(): Promise<void>;
 }
 
 export const useRestore = (): Restoring => {
   const dispatch = useStoreDispatch();
+  const navigation = useNavigation();
   const workFolders = useWorkFolders();
   const [state, setState] = useState<RestoreState>({step: 'choose'});
 
   useEffect(() => {
-    dispatch(sessionChanged({restoring: true}));
+    dispatch(sessionChanged({restoreScreenOpen: true}));
     return () => {
-      dispatch(sessionChanged({restoring: false}));
+      dispatch(sessionChanged({restoreScreenOpen: false}));
     };
   }, [dispatch]);
 
@@ -63,5 +66,13 @@ export const useRestore = (): Restoring => {
     workFolders.removeAll();
   };
 
-  return {state, chooseFile, restore};
+  const close: Restoring['close'] = async () => {
+    if (state.step !== 'restoring') {
+      await navigation.close();
+      // iOS may unmount a dismissed screen much later.
+      dispatch(sessionChanged({restoreScreenOpen: false}));
+    }
+  };
+
+  return {state, chooseFile, restore, close};
 };

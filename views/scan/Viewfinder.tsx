@@ -18,7 +18,7 @@ interface Props {
 }
 
 export const Viewfinder: FC<Props> = ({camera, onError}) => {
-  const {t, language} = useLocale();
+  const {t} = useLocale();
   const {Camera} = useNativeViews();
   const isInView = useSelect(
     state => !selectIsLocked(state) && selectLock(state).leftAt === undefined,
@@ -34,7 +34,7 @@ export const Viewfinder: FC<Props> = ({camera, onError}) => {
           centred
           maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
           style={styles.help}>
-          {t(messages.help)} {language === 'ru' && t(messages.latinOnly)}
+          {t(messages.help)} {t(messages.latinOnly)}
         </AppText>
       </OnNavy>
     </View>

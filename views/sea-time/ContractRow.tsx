@@ -7,6 +7,7 @@ import {StatusChip} from '../../components/StatusChip';
 import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
+import {dotted, spoken} from '../../i18n/lists';
 import type {Message} from '../../i18n/locale';
 import {paidStatusNames, terms} from '../../i18n/messages';
 import type {Day} from '../../logbook/days';
@@ -14,7 +15,6 @@ import type {DocumentStatus} from '../../logbook/documents/status';
 import type {Contract} from '../../logbook/records/contract';
 import {phaseOf, progressPercent} from '../../logbook/sea-time/contracts';
 import {totalSeaDays} from '../../logbook/sea-time/seaDays';
-import {dotted, spoken} from '../../logbook/text';
 import {selectToday} from '../../store/session';
 import {messages} from './messages';
 

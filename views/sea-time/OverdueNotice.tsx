@@ -3,7 +3,7 @@ import {Banner} from '../../components/Banner';
 import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
-import {isOverdue} from '../../logbook/sea-time/contracts';
+import {forgottenSignOff} from '../../logbook/sea-time/contracts';
 import {selectContracts} from '../../store/logbook';
 import {selectToday} from '../../store/session';
 import {messages} from './messages';
@@ -12,22 +12,22 @@ export const OverdueNotice: FC = () => {
   const {t, date} = useLocale();
   const navigation = useNavigation();
   const today = useSelect(selectToday);
-  const contract = useSelect(selectContracts).find(each =>
-    isOverdue(each, today),
-  );
+  const contract = forgottenSignOff(useSelect(selectContracts), today);
 
-  if (!contract?.plannedEnd) {
+  if (!contract) {
     return null;
   }
+  const {id, vesselName: vessel, plannedEnd} = contract;
+  const question =
+    plannedEnd && plannedEnd < today
+      ? t(messages.overdue, {vessel, date: date(plannedEnd)})
+      : t(messages.overtaken, {vessel});
   const open = (): Promise<void> =>
-    navigation.present({screen: 'ContractForm', contractId: contract.id});
+    navigation.present({screen: 'ContractForm', contractId: id});
   return (
     <Banner
       kind="warning"
-      text={t(messages.overdue, {
-        vessel: contract.vesselName,
-        date: date(contract.plannedEnd),
-      })}
+      text={question}
       actions={[{label: t(messages.enterSignOff), onPress: open}]}
     />
   );

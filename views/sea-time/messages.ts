@@ -30,6 +30,11 @@ export const messages = defineMessages({
     defaultMessage:
       '{vessel} was planned to end on {date}. Have you signed off?',
   },
+  overtaken: {
+    id: 'seaTime.overtaken',
+    defaultMessage:
+      '{vessel} has no sign-off date, yet a later contract has begun. Have you signed off?',
+  },
   enterSignOff: {
     id: 'seaTime.enterSignOff',
     defaultMessage: 'Enter the sign-off date',

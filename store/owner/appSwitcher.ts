@@ -1,0 +1,7 @@
+import type {Follower} from '../types';
+
+export const appSwitcherFollower: Follower = {
+  watches: ({device}) => [device.lockEnabled],
+  pass: (_dispatch, getState, {authenticator}) =>
+    authenticator.hideFromSwitcher(getState().device.lockEnabled),
+};
