@@ -1,6 +1,6 @@
 import {editDocument} from '../../store/documents';
-import {selectDocuments} from '../../store/logbook';
-import {aLogbook} from '../builders';
+import {selectDocuments, selectScans} from '../../store/logbook';
+import {aDocument, aLogbook, aRule, aScan} from '../builders';
 import {openStore} from '../openStore';
 
 export const openDevice = (cloud, records = {}) =>
@@ -29,3 +29,27 @@ export const retitle = (device, document, title) =>
 
 export const titlesOn = device =>
   device.select(selectDocuments).map(({title}) => title);
+
+export const passport = aDocument({
+  title: 'Passport',
+  number: 'ZS0000177',
+  expiryDate: '2030-01-01',
+});
+export const page = aScan({documentId: passport.id});
+
+export const imagesOn = device =>
+  device
+    .select(selectScans)
+    .map(scan => device.files.contents.get(`/app/${scan.filePath}`));
+
+/** A phone and a tablet that both hold the passport, its page and one rule. */
+export const openSyncedPair = async cloud => {
+  const phone = await openDevice(cloud, {
+    documents: [passport],
+    scans: [page],
+    reminderRules: [aRule({documentId: passport.id})],
+  });
+  const tablet = await openDevice(cloud);
+  await visit(phone, tablet);
+  return [phone, tablet];
+};

@@ -6,6 +6,7 @@ export const createICloudContainer = () => {
   const state = {connection: 'online'};
   const entries = new Map();
   let writeCount = 0;
+  let gate;
 
   const write = (name, content) =>
     entries.set(name, {
@@ -20,6 +21,7 @@ export const createICloudContainer = () => {
   const whenOnline =
     call =>
     async (...args) => {
+      await gate;
       if (state.connection !== 'online') {
         throw Object.assign(new Error('iCloud refused'), {
           code: state.connection,
@@ -48,6 +50,7 @@ export const createICloudContainer = () => {
     state,
     entries,
     storeFor,
+    delay: () => (gate = new Promise(() => {})),
     empty: () => entries.clear(),
     dump: () => JSON.stringify([...entries]),
   };
