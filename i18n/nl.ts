@@ -144,7 +144,7 @@ export const nl: Record<string, string> = {
   'documentField.notes': 'Notities',
   'documentField.scans': 'Scans',
 
-  'documentForm.addTitle': 'Nieuw document',
+  'documentForm.addTitle': 'Document',
   'documentForm.editTitle': 'Bewerken',
   'documentForm.renewTitle': 'Vernieuwen',
   'documentForm.nothingRead': 'Geen tekst herkend; vul de gegevens zelf in',

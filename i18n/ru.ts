@@ -143,7 +143,7 @@ export const ru: Record<string, string> = {
   'documentField.notes': 'Заметки',
   'documentField.scans': 'Сканы',
 
-  'documentForm.addTitle': 'Новый документ',
+  'documentForm.addTitle': 'Документ',
   'documentForm.editTitle': 'Документ',
   'documentForm.renewTitle': 'Обновление',
   'documentForm.nothingRead': 'Текст не распознан, заполните вручную',
@@ -565,7 +565,7 @@ export const ru: Record<string, string> = {
   'wrapper.saveFailedTitle': 'Последнее изменение не сохранено',
   'wrapper.saveFailed':
     'Не закрывая Dittybox, освободите место на устройстве и повторите попытку.',
-  'wrapper.locked': 'Dittybox заблокирован',
+  'wrapper.locked': 'Dittybox под замком',
   'wrapper.lockedHint':
     'Войдите по лицу, отпечатку пальца или код-паролю устройства.',
   'wrapper.unlock': 'Разблокировать',

@@ -80,7 +80,13 @@ const browse = async (
 /** What `npm run dev` serves, on a free port. */
 export const startPreview = async (): Promise<Preview> => {
   const {createServer} = await import('vite');
-  const server = await createServer({...VITE_OPTIONS, server: {hmr: false}});
+  const server = await createServer({
+    ...VITE_OPTIONS,
+    server: {hmr: false},
+    // A stale cache of dependencies would need a reload in mid-test.
+    cacheDir: '../node_modules/.vite-tests',
+    optimizeDeps: {force: true},
+  });
   return browse(await server.listen());
 };
 
