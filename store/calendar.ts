@@ -9,7 +9,7 @@ import {
   selectDevice,
 } from './device';
 import {selectDocument, selectDocuments} from './logbook';
-import {sessionChanged} from './session';
+import {selectSession, sessionChanged} from './session';
 import type {Follower, Thunk} from './types';
 
 export class NoCalendarError extends Error {}
@@ -93,7 +93,10 @@ const bringInLine =
       await dispatch(removeFromCalendar(documentId));
       return dispatch(linkRenewalOf(documentId));
     }
-    if (!isUpToDate(link, document, selectDevice(getState()).calendarId)) {
+    if (
+      !selectSession(getState()).calendarLookedUp ||
+      !isUpToDate(link, document, selectDevice(getState()).calendarId)
+    ) {
       const event = {
         calendarId: await dispatch(settleCalendarId),
         title: document.title,
@@ -129,6 +132,7 @@ export const calendarFollower: Follower = {
       await Promise.allSettled(
         calendarLinks.map(link => dispatch(bringInLine(link))),
       );
+      dispatch(sessionChanged({calendarLookedUp: true}));
     }
   },
 };

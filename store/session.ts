@@ -13,6 +13,8 @@ interface SessionState {
   notificationPermission?: Permission;
   remindersFailed: boolean;
   calendarPermission?: Permission;
+  /** Each event is looked up once a launch: it may be gone, as on a new phone. */
+  calendarLookedUp: boolean;
   /** Goes up when an image file appears for a scan that is already shown. */
   imageArrivals: number;
   /** Goes up when the app store says that a purchase has changed. */
@@ -25,6 +27,7 @@ const initialState: SessionState = {
   saveFailed: false,
   restoreScreenOpen: false,
   remindersFailed: false,
+  calendarLookedUp: false,
   imageArrivals: 0,
   billingNews: 0,
 };

@@ -8,7 +8,7 @@ import {
 } from '../../store/documents';
 import {backupOf, importFile} from '../backups';
 import {aDocument, aLogbook} from '../builders';
-import {openStore} from '../openStore';
+import {openStore, openStoreOn} from '../openStore';
 
 const visa = aDocument({title: 'Visa', expiryDate: '2028-03-12'});
 
@@ -65,6 +65,14 @@ it.each([
   await remove();
 
   expect(events()).toEqual([]);
+});
+
+it('puts back an event that is gone, at the next launch', async () => {
+  app.calendar.state.events = {};
+
+  await openStoreOn(app);
+
+  expect(events()).toMatchObject([{title: 'Visa'}]);
 });
 
 it('catches up once access is given back', async () => {
