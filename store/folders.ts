@@ -22,12 +22,18 @@ export const makeScansFolder = async (files: Files): Promise<string> => {
 
 const workRoot = (files: Files): string => `${files.cacheFolder}/work`;
 
-/** A fresh folder for drafts and staging, gone at the next launch. */
-export const makeWorkFolder = async (files: Files): Promise<string> => {
-  const folder = `${workRoot(files)}/${uuid()}`;
+const makeFreshFolder = async (
+  files: Files,
+  parent: string,
+): Promise<string> => {
+  const folder = `${parent}/${uuid()}`;
   await files.makeFolder(folder);
   return folder;
 };
+
+/** A fresh folder for drafts and staging, gone at the next launch. */
+export const makeWorkFolder = (files: Files): Promise<string> =>
+  makeFreshFolder(files, workRoot(files));
 
 export const withWorkFolder = async <T>(
   files: Files,
@@ -49,8 +55,7 @@ export const makeOutboxPath = async (
   name: string,
   extension: string,
 ): Promise<string> => {
-  const folder = `${outbox(files)}/${uuid()}`;
-  await files.makeFolder(folder);
+  const folder = await makeFreshFolder(files, outbox(files));
   return `${folder}/${safeFileName(name, extension)}`;
 };
 

@@ -63,12 +63,15 @@ const sweepScanFiles: Thunk = async (
     const needed = new Set(
       scans.flatMap(({filePath}) => [filePath, textPathOf(filePath)]),
     );
-    for (const path of await storedScanPaths(files)) {
-      if (!needed.has(path)) {
-        // A page or a report that was shared may hold a copy of it.
-        await clearOutbox(files);
-        await files.remove(inAppFolder(files, path));
-      }
+    const unneeded = [...(await storedScanPaths(files))].filter(
+      path => !needed.has(path),
+    );
+    if (unneeded.length > 0) {
+      // A page or a report that was shared may hold a copy of one.
+      await clearOutbox(files);
+    }
+    for (const path of unneeded) {
+      await files.remove(inAppFolder(files, path));
     }
   });
 };
