@@ -32,18 +32,12 @@ export interface ReminderPlan {
 export const documentIdOfReminder = (id: string): string =>
   id.split(':').slice(0, -2).join(':');
 
-const canArm = (fireAt: Date, now: Date): boolean =>
+export const canArm = (fireAt: Date, now: Date): boolean =>
   fireAt.getTime() > now.getTime() + ARMING_MARGIN_MS;
 
-/** 09:00 on this device's clock, or nothing when that time has passed. */
-export const reminderTime = (
-  expiryDate: Day,
-  daysBefore: number,
-  now: Date,
-): Date | undefined => {
-  const fireAt = subDays(localTimeOn(expiryDate, REMINDER_HOUR), daysBefore);
-  return canArm(fireAt, now) ? fireAt : undefined;
-};
+/** 09:00 on this device's clock. */
+export const reminderTime = (expiryDate: Day, daysBefore: number): Date =>
+  subDays(localTimeOn(expiryDate, REMINDER_HOUR), daysBefore);
 
 export const planReminders = (
   documents: Logbook['documents'],
@@ -61,8 +55,8 @@ export const planReminders = (
         return [];
       }
       const {title, expiryDate} = document;
-      const fireAt = reminderTime(expiryDate, daysBefore, startOfToday);
-      return fireAt
+      const fireAt = reminderTime(expiryDate, daysBefore);
+      return fireAt > startOfToday
         ? [{id: `${id}:${expiryDate}`, fireAt, title, expiryDate, daysBefore}]
         : [];
     })
