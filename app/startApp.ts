@@ -4,14 +4,13 @@ import {clearWorkFolders} from '../store/folders';
 import {loadStoredState} from '../store/lifecycle';
 import {userReturned} from '../store/lock';
 import {promptIfLocked} from '../store/owner/checkOwner';
-import type {AppStore} from '../store/types';
 import {barColors} from './bars';
 import {createStore} from './createStore';
 import {createScreenHost} from './ScreenHost';
 import {screens} from './screens';
 import {createStage} from './stage';
 
-export const startApp = (outside: Outside): AppStore => {
+export const startApp = (outside: Outside): void => {
   const {services, navigator} = outside;
   const store = createStore(services);
   const stage = createStage(store, navigator);
@@ -32,5 +31,4 @@ export const startApp = (outside: Outside): AppStore => {
   });
 
   clearWorkFolders(services.files);
-  return store;
 };
