@@ -1,6 +1,7 @@
 import type {BrowserContextOptions, Locator, Page} from 'playwright-core';
 import type {InlineConfig, PreviewServer, ViteDevServer} from 'vite';
 import {launchChromium} from './chromium';
+import {startingWith} from './startingWith';
 
 const VITE_OPTIONS: InlineConfig = {root: 'dev', logLevel: 'error'};
 
@@ -23,9 +24,6 @@ interface Preview {
   open(options?: BrowserContextOptions): Promise<PreviewTab>;
   close(): Promise<void>;
 }
-
-const startingWith = (label: string): RegExp =>
-  new RegExp(`^${label.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}(,|$)`);
 
 const tabOn = (page: Page): PreviewTab => {
   const phone = page.getByRole('main');

@@ -5,6 +5,8 @@ import {blankProfile, type Profile} from '../logbook/records/profile';
 import {type ReminderRule, ruleId} from '../logbook/records/reminderRule';
 import type {Scan} from '../logbook/records/scan';
 
+export {times} from '../dev/samples/times';
+
 const SAVED_AT = '2026-11-02T10:15:00.000Z';
 
 let count = 0;
@@ -72,6 +74,3 @@ export const aLogbook = (parts: Partial<Logbook> = {}): Logbook => ({
   profile: aProfile(),
   ...parts,
 });
-
-export const times = <T>(length: number, build: (index: number) => T): T[] =>
-  Array.from({length}, (_, index) => build(index));

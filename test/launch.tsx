@@ -9,6 +9,7 @@ import {useImperativeHandle} from 'react';
 import {View} from 'react-native';
 import {startApp} from '../app/startApp';
 import {createNavigator} from '../device/navigation/navigator';
+import {startingWith} from '../scripts/startingWith';
 import {aLogbook} from './builders';
 import {createFakes} from './fakes';
 import {
@@ -59,9 +60,6 @@ export const quit = () => screen.unmount();
 
 /** Hidden tabs stay mounted, so queries go to the one screen in view. */
 export const shown = () => within(screen.getByTestId(VISIBLE_SCREEN_TEST_ID));
-
-const startingWith = label =>
-  new RegExp(`^${label.replace(/[.*+?()[\]\\]/g, '\\$&')}(,|$)`);
 
 export const control = (role, label) =>
   shown().getByRole(role, {name: startingWith(label)});

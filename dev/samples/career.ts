@@ -12,6 +12,7 @@ import {blankProfile} from '../../logbook/records/profile';
 import {type Scan, scanPath} from '../../logbook/records/scan';
 import {ruleChanges} from '../../logbook/reminders/rules';
 import {SHIPS} from './ships';
+import {times} from './times';
 
 export interface CareerSize {
   documents: number;
@@ -58,9 +59,6 @@ const PAPERS = CATEGORIES.flatMap(category =>
 const FIRST_DAYS_LEFT = [820, 38, 205, -12, 2400];
 
 const idOf = (name: string): string => namedUuid(name, namedUuid.URL);
-
-const times = <T>(length: number, build: (index: number) => T): T[] =>
-  Array.from({length}, (_, index) => build(index));
 
 const sampleDocument = (index: number, today: Day): Document => {
   const {category, title} = PAPERS[index % PAPERS.length];
