@@ -5,10 +5,10 @@ import {Provider} from 'react-redux';
 import {ErrorBoundary} from '../components/wrapper/ErrorBoundary';
 import {LockGate} from '../components/wrapper/LockGate';
 import {SaveFailure} from '../components/wrapper/SaveFailure';
-import {SurroundingsContext} from '../helpers/screen';
+import {ScreenContext} from '../helpers/screen';
 import {ColorsContext} from '../helpers/theme';
+import type {AppDependencies} from '../services/appDependencies';
 import type {Route, ScreenHostProps} from '../services/navigator';
-import type {Outside} from '../services/outside';
 import type {AppStore} from '../store/types';
 import {darkColors, lightColors} from '../theme/colors';
 import {rootScreens, screens} from './screens';
@@ -22,15 +22,15 @@ const UNMEASURED: Metrics = {
 /** The one wrapper that goes around every screen. */
 export const createScreenHost = (
   store: AppStore,
-  outside: Outside,
+  dependencies: AppDependencies,
 ): FC<ScreenHostProps> =>
   function ScreenHost({screenId, route}) {
     const colors = useColorScheme() === 'dark' ? darkColors : lightColors;
-    const surroundings = useMemo(() => ({...outside, screenId}), [screenId]);
+    const context = useMemo(() => ({...dependencies, screenId}), [screenId]);
     const Screen = screens[route.screen] as FC<Route>;
     return (
       <Provider store={store}>
-        <SurroundingsContext value={surroundings}>
+        <ScreenContext value={context}>
           <ColorsContext value={colors}>
             <SafeAreaProvider
               initialMetrics={UNMEASURED}
@@ -43,7 +43,7 @@ export const createScreenHost = (
               </LockGate>
             </SafeAreaProvider>
           </ColorsContext>
-        </SurroundingsContext>
+        </ScreenContext>
       </Provider>
     );
   };

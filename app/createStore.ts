@@ -1,5 +1,5 @@
 import {configureStore} from '@reduxjs/toolkit';
-import {createQueue} from '../logbook/turns';
+import {createQueue} from '../logbook/queue';
 import type {Services} from '../services/services';
 import {
   enterBackground,
@@ -10,18 +10,18 @@ import {createListeners} from '../store/listeners';
 import {createPersistence} from '../store/persistence/persistence';
 import {createRootReducer} from '../store/rootReducer';
 import {billingChanged} from '../store/session';
-import type {AppStore, ThunkTools} from '../store/types';
+import type {AppStore, ThunkExtra} from '../store/types';
 
 export const createStore = (services: Services): AppStore => {
   const persistence = createPersistence(services.keyValueStore, () => store);
-  const tools: ThunkTools = {...services, persistence, inTurn: createQueue()};
+  const extra: ThunkExtra = {...services, persistence, enqueue: createQueue()};
 
   const store: AppStore = configureStore({
     reducer: createRootReducer(persistence),
     middleware: defaults =>
       // Both checks would walk a whole career at every action of a debug build.
       defaults({
-        thunk: {extraArgument: tools},
+        thunk: {extraArgument: extra},
         immutableCheck: false,
         serializableCheck: false,
       }).concat(createListeners(() => store.dispatch)),

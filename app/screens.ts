@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import type {ScreenName, ScreenParams} from '../services/navigator';
+import {AttachmentViewer} from '../views/attachment-viewer/AttachmentViewer';
 import {Breakdown} from '../views/breakdown/Breakdown';
 import {ContractForm} from '../views/contract-form/ContractForm';
 import {DefaultReminders} from '../views/default-reminders/DefaultReminders';
@@ -9,7 +10,6 @@ import {Documents} from '../views/documents/Documents';
 import {Earnings} from '../views/earnings/Earnings';
 import {JoiningCheck} from '../views/joining-check/JoiningCheck';
 import {Onboarding} from '../views/onboarding/Onboarding';
-import {PageViewer} from '../views/page-viewer/PageViewer';
 import {Picker} from '../views/picker/Picker';
 import {Privacy} from '../views/privacy/Privacy';
 import {Pro} from '../views/pro/Pro';
@@ -34,7 +34,7 @@ export const screens: {[Name in ScreenName]: FC<ScreenParams[Name]>} = {
   // All that it shows is the cover that every screen's gate has.
   Lock: () => null,
   Onboarding,
-  PageViewer,
+  AttachmentViewer,
   Picker,
   Privacy,
   Pro,

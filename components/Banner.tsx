@@ -9,10 +9,10 @@ import {Icon} from './Icon';
 import {Tappable} from './Tappable';
 
 const KINDS = {
-  error: {tone: 'expired', icon: 'close-circle'},
-  warning: {tone: 'expiring', icon: 'warning'},
-  success: {tone: 'valid', icon: 'check-circle'},
-  info: {tone: 'noExpiry', icon: 'info-circle'},
+  error: {tone: 'danger', icon: 'close-circle'},
+  warning: {tone: 'warning', icon: 'warning'},
+  success: {tone: 'success', icon: 'check-circle'},
+  info: {tone: 'neutral', icon: 'info-circle'},
 } as const;
 
 interface BannerProps {
@@ -32,7 +32,7 @@ export const Banner: FC<BannerProps> = ({
   actions,
 }) => {
   const {tone, icon} = KINDS[kind];
-  const {text: color, background} = useColors().status[tone];
+  const {text: color, background} = useColors().tones[tone];
   useAnnouncement(announced ? spoken(title, text) : undefined);
   return (
     <View style={[styles.banner, {backgroundColor: background}]}>

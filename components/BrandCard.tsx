@@ -3,14 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {space} from '../theme/sizes';
 import {AppText} from './AppText';
 import {Card} from './Card';
-import {Mark} from './Mark';
-import {OnNavy} from './OnNavy';
+import {Logo} from './Logo';
+import {NavyTheme} from './NavyTheme';
 
 export const BrandCard: FC<{title: string; text: string}> = ({title, text}) => (
-  <OnNavy>
+  <NavyTheme>
     <Card>
       <View style={styles.content}>
-        <Mark size={56} />
+        <Logo size={56} />
         <AppText role="heading" size="title" bold centred>
           {title}
         </AppText>
@@ -19,7 +19,7 @@ export const BrandCard: FC<{title: string; text: string}> = ({title, text}) => (
         </AppText>
       </View>
     </Card>
-  </OnNavy>
+  </NavyTheme>
 );
 
 const styles = StyleSheet.create({

@@ -6,16 +6,16 @@ import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Tappable} from './Tappable';
 
-const LOOKS = {
-  primary: {ink: 'onAction', ground: 'action'},
-  secondary: {ink: 'action', ground: 'actionTint'},
-  plain: {ink: 'action', ground: undefined},
-  destructive: {ink: 'error', ground: 'card'},
+const VARIANTS = {
+  primary: {color: 'onAction', background: 'action'},
+  secondary: {color: 'action', background: 'actionTint'},
+  plain: {color: 'action', background: undefined},
+  destructive: {color: 'error', background: 'card'},
 } as const;
 
 interface Props {
   label: string;
-  look?: keyof typeof LOOKS;
+  variant?: keyof typeof VARIANTS;
   /** Gives way to a spinner while the action runs. */
   icon?: IconName;
   /** Shares the width of a row with its neighbours. */
@@ -25,13 +25,13 @@ interface Props {
 
 export const Button: FC<Props> = ({
   label,
-  look = 'primary',
+  variant = 'primary',
   icon,
   grow,
   onPress,
 }) => {
   const colors = useColors();
-  const {ink, ground} = LOOKS[look];
+  const {color, background} = VARIANTS[variant];
   return (
     <Tappable
       label={label}
@@ -39,14 +39,14 @@ export const Button: FC<Props> = ({
       style={[
         styles.button,
         grow && styles.grow,
-        ground && {backgroundColor: colors[ground]},
+        background && {backgroundColor: colors[background]},
       ]}>
       {busy => (
         <>
-          {icon && busy && <ActivityIndicator color={colors[ink]} />}
-          {icon && !busy && <Icon name={icon} color={colors[ink]} />}
+          {icon && busy && <ActivityIndicator color={colors[color]} />}
+          {icon && !busy && <Icon name={icon} color={colors[color]} />}
           <AppText
-            color={ink}
+            color={color}
             bold
             centred
             maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}>

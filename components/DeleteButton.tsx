@@ -3,7 +3,7 @@ import {useLocale} from '../helpers/locale';
 import {useStoreDispatch} from '../helpers/store';
 import {useNavigation} from '../helpers/useNavigation';
 import type {Message} from '../i18n/locale';
-import {confirmLoss} from '../store/dialogs/dialogs';
+import {confirmDestructive} from '../store/dialogs/dialogs';
 import {Button} from './Button';
 import {common} from './messages';
 
@@ -20,7 +20,11 @@ export const DeleteButton: FC<Props> = ({title, message, onDelete}) => {
   const navigation = useNavigation();
 
   const askAndDelete = async (): Promise<void> => {
-    if (await dispatch(confirmLoss({title, message, confirm: common.delete}))) {
+    if (
+      await dispatch(
+        confirmDestructive({title, message, confirm: common.delete}),
+      )
+    ) {
       onDelete();
       await navigation.close();
     }
@@ -28,7 +32,7 @@ export const DeleteButton: FC<Props> = ({title, message, onDelete}) => {
 
   return (
     <Button
-      look="destructive"
+      variant="destructive"
       label={t(common.delete)}
       onPress={askAndDelete}
     />

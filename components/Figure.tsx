@@ -9,7 +9,7 @@ interface Props {
   size?: 'title' | 'detail';
 }
 
-/** A total under its label. Two share a line in a Spread. */
+/** A total under its label. Two share a line in a SpaceBetween. */
 export const Figure: FC<Props> = ({label, value, size = 'title'}) => (
   <View
     accessible

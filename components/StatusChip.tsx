@@ -1,15 +1,12 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useColors} from '../helpers/theme';
-import type {DocumentStatus} from '../logbook/documents/status';
+import type {Tone} from '../theme/colors';
 import {radius, space} from '../theme/sizes';
 import {AppText} from './AppText';
 
-export const StatusChip: FC<{tone: DocumentStatus; label: string}> = ({
-  tone,
-  label,
-}) => {
-  const {text, background} = useColors().status[tone];
+export const StatusChip: FC<{tone: Tone; label: string}> = ({tone, label}) => {
+  const {text, background} = useColors().tones[tone];
   return (
     <View style={[styles.chip, {backgroundColor: background}]}>
       <AppText size="caption" bold style={{color: text}}>

@@ -1,16 +1,16 @@
 import {createRoot} from 'react-dom/client';
 import {startApp} from '../app/startApp';
-import {storeRemembered} from './browser/memory';
+import {savePersisted} from './browser/persistence';
 import {nativeViews} from './browser/nativeViews';
-import {hardware, rememberedFiles, standIns} from './browser/standIns';
+import {hardware, persistedFiles, standIns} from './browser/standIns';
 import {Frame} from './frame/Frame';
 import {navigator} from './frame/navigator';
 import {Panel} from './panel/Panel';
 import './preview.css';
 
-await rememberedFiles.load();
+await persistedFiles.load();
 window.addEventListener('beforeunload', standIns.system.goToBackground);
-window.addEventListener('pagehide', storeRemembered);
+window.addEventListener('pagehide', savePersisted);
 
 startApp({services: standIns, nativeViews, navigator});
 

@@ -1,4 +1,4 @@
-import {useImperativeHandle, type ReactElement} from 'react';
+import {type ReactElement, useImperativeHandle} from 'react';
 import {StyleSheet} from 'react-native';
 import {Camera as Viewfinder, usePhotoOutput} from 'react-native-vision-camera';
 import type {CameraProps} from '../services/nativeViews';

@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import {type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {PlatformColor, Pressable, StyleSheet, Text, View} from 'react-native';
 import {dayOf} from '../logbook/days';
 import type {DatePickerProps} from '../services/nativeViews';

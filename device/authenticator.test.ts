@@ -29,7 +29,7 @@ jest.mock('react-native-keychain', () => ({
 const labels = {title: 'Odblokuj', cancel: 'Anuluj'};
 const notOnScreen = {code: 'E_AUTH_INTERACTION_NOT_ALLOWED'};
 
-const check = () => authenticator.checkOwner(labels);
+const check = () => authenticator.authenticate(labels);
 const readBackFrom = storage =>
   getGenericPassword.mockImplementation(async () => ({
     password: setGenericPassword.mock.lastCall[1],

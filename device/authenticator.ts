@@ -12,7 +12,7 @@ import {
 } from 'react-native-keychain';
 import type {
   Authenticator,
-  OwnerCheck,
+  AuthResult,
   PromptLabels,
 } from '../services/authenticator';
 import {codeOf} from './errorCode';
@@ -23,7 +23,9 @@ const service = 'com.dittybox.app.lock';
  * The keychain cannot just ask who this is, so a fresh guarded value is written
  * and read back. Nothing is kept that new fingerprints or a new phone could lose.
  */
-const challengeOwner = async (labels: PromptLabels): Promise<OwnerCheck> => {
+const promptWithKeychain = async (
+  labels: PromptLabels,
+): Promise<AuthResult> => {
   if (!(await isPasscodeAuthAvailable())) {
     return 'noPasscode';
   }
@@ -63,19 +65,19 @@ const untilActive = (): Promise<void> =>
     });
   });
 
-const challengeOnScreen = async (labels: PromptLabels): Promise<OwnerCheck> => {
+const promptWhenActive = async (labels: PromptLabels): Promise<AuthResult> => {
   try {
-    return await challengeOwner(labels);
+    return await promptWithKeychain(labels);
   } catch (error) {
     if (codeOf(error) !== ERROR_CODE.AUTH_INTERACTION_NOT_ALLOWED) {
       throw error;
     }
     await untilActive();
-    return challengeOwner(labels);
+    return promptWithKeychain(labels);
   }
 };
 
-const outcomeOf = (error: unknown): OwnerCheck => {
+const outcomeOf = (error: unknown): AuthResult => {
   switch (codeOf(error)) {
     case ERROR_CODE.AUTH_CANCELED:
       return 'cancelled';
@@ -86,17 +88,17 @@ const outcomeOf = (error: unknown): OwnerCheck => {
   }
 };
 
-let openCheck: Promise<OwnerCheck> | undefined;
+let openPrompt: Promise<AuthResult> | undefined;
 
 export const authenticator: Authenticator = {
   // A second check would reset the value that the open prompt is about to read.
-  checkOwner: (labels: PromptLabels): Promise<OwnerCheck> => {
-    openCheck ??= challengeOnScreen(labels)
+  authenticate: (labels: PromptLabels): Promise<AuthResult> => {
+    openPrompt ??= promptWhenActive(labels)
       .catch(outcomeOf)
       .finally(() => {
-        openCheck = undefined;
+        openPrompt = undefined;
       });
-    return openCheck;
+    return openPrompt;
   },
   // There is no such module on iOS, where the scene delegate covers the app.
   hideFromSwitcher: (hidden: boolean): void => screenPrivacy?.setHidden(hidden),

@@ -4,7 +4,7 @@ import CalendarEvents, {
   type CalendarEventReadable,
   type CalendarEventWritable,
 } from 'react-native-calendar-events';
-import {plusDays, type Day} from '../logbook/days';
+import {type Day, plusDays} from '../logbook/days';
 import type {
   Calendar,
   ExpiryEvent,

@@ -1,5 +1,5 @@
-import {dayOf} from '../logbook/days';
 import timeZone from 'dittybox-time-zone';
+import {dayOf} from '../logbook/days';
 import type {Clock} from '../services/clock';
 
 const CHECK_EVERY_MS = 60_000;

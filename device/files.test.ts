@@ -53,8 +53,8 @@ it('accepts that what it removes is gone already', async () => {
 });
 
 it('rejects when what it removes is still there', async () => {
-  fs.unlink.mockRejectedValue(new Error('Busy'));
+  fs.unlink.mockRejectedValue(new Error('Loading'));
   fs.exists.mockResolvedValue(true);
 
-  await expect(files.remove('/scan')).rejects.toThrow('Busy');
+  await expect(files.remove('/scan')).rejects.toThrow('Loading');
 });

@@ -1,4 +1,4 @@
-import {localTimeOn, type Day} from '../logbook/days';
+import {type Day, localTimeOn} from '../logbook/days';
 
 const NOON = 12;
 

@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import {generatePDF, type PDFOptions} from 'react-native-html-to-pdf';
-import {createQueue} from '../logbook/turns';
+import {createQueue} from '../logbook/queue';
 import {PAGE_MARGIN_POINTS, type PdfMaker} from '../services/pdfMaker';
 import {files} from './files';
 
@@ -37,8 +37,8 @@ const printToCache = async (html: string): Promise<string> => {
 };
 
 // A second job is refused on Android and strands the first on iOS.
-const inTurn = createQueue();
+const enqueue = createQueue();
 
 export const pdfMaker: PdfMaker = {
-  print: (html: string): Promise<string> => inTurn(() => printToCache(html)),
+  print: (html: string): Promise<string> => enqueue(() => printToCache(html)),
 };

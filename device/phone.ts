@@ -1,6 +1,6 @@
 import {AntDesign} from '@react-native-vector-icons/ant-design/static';
 import iCloud from 'dittybox-icloud';
-import type {Outside} from '../services/outside';
+import type {AppDependencies} from '../services/appDependencies';
 import {authenticator} from './authenticator';
 import {billing} from './billing';
 import {calendar} from './calendar';
@@ -10,18 +10,18 @@ import {DatePicker} from './DatePicker';
 import {dialogs} from './dialogs';
 import {filePicker} from './filePicker';
 import {files} from './files';
+import {images} from './images';
 import {keyValueStore} from './keyValueStore';
 import {createNavigator} from './navigation/navigator';
 import {notifier} from './notifier';
 import {pdfMaker} from './pdfMaker';
 import {PdfView} from './PdfView';
-import {pictures} from './pictures';
 import {sharer} from './sharer';
 import {createICloudSyncStore} from './sync/iCloudSyncStore';
 import {system} from './system';
 import {textRecogniser} from './textRecogniser';
 
-export const phone: Outside = {
+export const phone: AppDependencies = {
   services: {
     authenticator,
     billing,
@@ -33,7 +33,7 @@ export const phone: Outside = {
     keyValueStore,
     notifier,
     pdfMaker,
-    pictures,
+    images,
     sharer,
     syncStore: iCloud ? createICloudSyncStore(iCloud) : undefined,
     system,

@@ -1,6 +1,6 @@
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 import fs from 'react-native-fs';
-import type {RecognisedLine} from '../logbook/scan/recognisedLine';
+import type {RecognisedLine} from '../logbook/reader/recognisedLine';
 import type {TextRecogniser} from '../services/textRecogniser';
 import {toFileUri} from './fileUri';
 

@@ -1,24 +1,24 @@
 import {createContext, useContext} from 'react';
+import type {AppDependencies} from '../services/appDependencies';
 import type {NativeViews} from '../services/nativeViews';
-import type {Outside} from '../services/outside';
 import type {Services} from '../services/services';
 
-interface Surroundings extends Outside {
+interface ScreenContextValue extends AppDependencies {
   screenId: string;
 }
 
-export const SurroundingsContext = createContext<Surroundings | undefined>(
+export const ScreenContext = createContext<ScreenContextValue | undefined>(
   undefined,
 );
 
-export const useSurroundings = (): Surroundings => {
-  const surroundings = useContext(SurroundingsContext);
-  if (!surroundings) {
+export const useScreenContext = (): ScreenContextValue => {
+  const context = useContext(ScreenContext);
+  if (!context) {
     throw new Error('A screen was rendered outside its wrapper');
   }
-  return surroundings;
+  return context;
 };
 
-export const useServices = (): Services => useSurroundings().services;
+export const useServices = (): Services => useScreenContext().services;
 
-export const useNativeViews = (): NativeViews => useSurroundings().nativeViews;
+export const useNativeViews = (): NativeViews => useScreenContext().nativeViews;

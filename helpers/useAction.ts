@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {tellFailure} from '../store/dialogs/dialogs';
+import {showError} from '../store/dialogs/dialogs';
 import {useStoreDispatch} from './store';
 
 interface Action {
@@ -25,7 +25,7 @@ export const useAction = (): Action => {
         await result;
       }
     } catch (error) {
-      await dispatch(tellFailure(error));
+      await dispatch(showError(error));
     } finally {
       running.current = false;
       setBusy(false);

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import type {Route} from '../services/navigator';
-import {useSurroundings} from './screen';
+import {useScreenContext} from './screen';
 
 interface Navigation {
   push(route: Route): Promise<void>;
@@ -11,7 +11,7 @@ interface Navigation {
 }
 
 export const useNavigation = (): Navigation => {
-  const {navigator, screenId} = useSurroundings();
+  const {navigator, screenId} = useScreenContext();
   return useMemo(
     () => ({
       push: route => navigator.push(screenId, route),

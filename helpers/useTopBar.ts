@@ -1,12 +1,12 @@
 import {useEffect, useEffectEvent} from 'react';
 import type {TopBar} from '../services/navigator';
 import {selectIsCovered} from '../store/selectors';
-import {useSurroundings} from './screen';
+import {useScreenContext} from './screen';
 import {useAppStore} from './store';
 import {useAction} from './useAction';
 
 export const useTopBar = (topBar: TopBar): void => {
-  const {navigator, screenId} = useSurroundings();
+  const {navigator, screenId} = useScreenContext();
   const store = useAppStore();
   const {run} = useAction();
 

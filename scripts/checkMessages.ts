@@ -72,7 +72,7 @@ const lacksPluralForm = (text: string, tag: string): boolean => {
     .some(({options}) => forms.some(form => !options[form]));
 };
 
-const faultOf = (
+const problemOf = (
   text: string | undefined,
   english: string,
   tag: string,
@@ -94,7 +94,7 @@ const defined = sources
 const used = new Set(sources.flatMap(usedIn));
 const ids = defined.map(({id}) => id);
 
-const faults = [
+const problems = [
   ...defined
     .filter(message => !used.has(message))
     .map(({id}) => `${id} is never used`),
@@ -106,12 +106,12 @@ for (const {tag, messages} of Object.values(languages).filter(
   each => each !== languages.en,
 )) {
   for (const {id, defaultMessage} of defined) {
-    const fault = faultOf(messages[id], defaultMessage, tag);
-    if (fault) {
-      faults.push(`${tag}: ${id} ${fault}`);
+    const problem = problemOf(messages[id], defaultMessage, tag);
+    if (problem) {
+      problems.push(`${tag}: ${id} ${problem}`);
     }
   }
-  faults.push(
+  problems.push(
     ...Object.keys(messages)
       .filter(id => !ids.includes(id))
       .map(id => `${tag}: ${id} is not defined`),
@@ -119,6 +119,7 @@ for (const {tag, messages} of Object.values(languages).filter(
 }
 
 console.log(
-  faults.join('\n') || `${ids.length} messages are complete in every language`,
+  problems.join('\n') ||
+    `${ids.length} messages are complete in every language`,
 );
-process.exitCode = faults.length > 0 ? 1 : 0;
+process.exitCode = problems.length > 0 ? 1 : 0;

@@ -11,7 +11,7 @@ const IOS_ASSETS = 'ios/Dittybox/Images.xcassets';
 const ANDROID_DRAWABLES = 'android/app/src/main/res/drawable';
 const PLAY_IMAGES = 'fastlane/metadata/android/en-GB/images';
 
-interface Picture {
+interface ImageFile {
   path: string;
   width: number;
   height: number;
@@ -19,7 +19,7 @@ interface Picture {
   background: string;
 }
 
-const storeIcon = (path: string, size: number): Picture => ({
+const storeIcon = (path: string, size: number): ImageFile => ({
   path,
   width: size,
   height: size,
@@ -27,7 +27,7 @@ const storeIcon = (path: string, size: number): Picture => ({
   background: brand.navy,
 });
 
-const markAtEachScale = (name: string, points: number): Picture[] =>
+const markAtEachScale = (name: string, points: number): ImageFile[] =>
   [1, 2, 3].map(scale => ({
     path: scale === 1 ? `${name}.png` : `${name}@${scale}x.png`,
     width: points * scale,
@@ -36,7 +36,7 @@ const markAtEachScale = (name: string, points: number): Picture[] =>
     background: 'transparent',
   }));
 
-const pictures: Picture[] = [
+const pictures: ImageFile[] = [
   ...markAtEachScale('components/mark', IN_APP_POINTS),
   ...markAtEachScale(`${IOS_ASSETS}/Mark.imageset/mark`, LAUNCH_POINTS),
   storeIcon(`${IOS_ASSETS}/AppIcon.appiconset/icon.png`, 1024),
@@ -51,7 +51,7 @@ const pictures: Picture[] = [
 ];
 
 // Chromium leaves the alpha channel out of an opaque picture, as Apple demands.
-const drawPicture = async (page: Page, picture: Picture): Promise<void> => {
+const drawPicture = async (page: Page, picture: ImageFile): Promise<void> => {
   const {path, width, height, markSize, background} = picture;
   await page.setViewportSize({width, height});
   await page.setContent(`

@@ -1,4 +1,4 @@
-export type OwnerCheck = 'passed' | 'cancelled' | 'failed' | 'noPasscode';
+export type AuthResult = 'passed' | 'cancelled' | 'failed' | 'noPasscode';
 
 export interface PromptLabels {
   title: string;
@@ -7,7 +7,7 @@ export interface PromptLabels {
 
 export interface Authenticator {
   /** Asks for a face, a fingerprint or the device's passcode. Never rejects. */
-  checkOwner(labels: PromptLabels): Promise<OwnerCheck>;
+  authenticate(labels: PromptLabels): Promise<AuthResult>;
   /** Keeps the app's picture out of the system's app switcher. */
   hideFromSwitcher(hidden: boolean): void;
 }

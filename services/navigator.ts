@@ -1,9 +1,9 @@
 import type {ComponentType} from 'react';
-import type {DraftPage} from '../logbook/documents/edits';
-import type {Suggestions} from '../logbook/scan/suggestFields';
+import type {DraftAttachment} from '../logbook/documents/edits';
+import type {Suggestions} from '../logbook/reader/suggestFields';
 
 export interface Scanned {
-  page: DraftPage;
+  page: DraftAttachment;
   /** Absent when the page was only attached, empty when nothing was read. */
   values?: Suggestions;
 }
@@ -29,7 +29,7 @@ export interface ScreenParams {
   JoiningCheck: {contractId?: string};
   Lock: NoParams;
   Onboarding: NoParams;
-  PageViewer: {paths: string[]; first: number; title: string};
+  AttachmentViewer: {paths: string[]; first: number; title: string};
   Picker: {
     title: string;
     options: PickerOption[];
@@ -100,7 +100,7 @@ export interface Navigator {
   showTabs(tabs: Tab[]): Promise<void>;
   retitleTabs(tabs: Tab[]): void;
   selectTab(tab: TabName): void;
-  showAlone(route: Route): Promise<void>;
+  showRootScreen(route: Route): Promise<void>;
   /** The Lock screen, above everything. No swipe or Back dismisses it. */
   setLocked(locked: boolean): Promise<void>;
   setTopBar(screenId: string, topBar: TopBar): () => void;

@@ -5,10 +5,10 @@ import type {Clock} from './clock';
 import type {Dialogs} from './dialogs';
 import type {FilePicker} from './filePicker';
 import type {Files} from './files';
+import type {Images} from './images';
 import type {KeyValueStore} from './keyValueStore';
 import type {Notifier} from './notifier';
 import type {PdfMaker} from './pdfMaker';
-import type {Pictures} from './pictures';
 import type {Sharer} from './sharer';
 import type {SyncStore} from './syncStore';
 import type {System} from './system';
@@ -26,7 +26,7 @@ export interface Services {
   keyValueStore: KeyValueStore;
   notifier: Notifier;
   pdfMaker: PdfMaker;
-  pictures: Pictures;
+  images: Images;
   sharer: Sharer;
   /** Absent on Android. */
   syncStore?: SyncStore;

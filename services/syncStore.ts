@@ -1,9 +1,9 @@
 import type {SyncRecord} from '../logbook/sync/records';
 
-export type SyncTrouble = 'signedOut' | 'full' | 'unreachable';
+export type SyncErrorReason = 'signedOut' | 'full' | 'unreachable';
 
 export class SyncError extends Error {
-  constructor(readonly trouble: SyncTrouble) {
+  constructor(readonly trouble: SyncErrorReason) {
     super(`iCloud: ${trouble}`);
   }
 }
@@ -18,7 +18,7 @@ export interface Pulled {
   /** The names of the images that the store holds. */
   images: string[];
   /** Why something, in either direction, is still on its way. */
-  trouble?: SyncTrouble;
+  trouble?: SyncErrorReason;
 }
 
 /** The user's own cloud storage. A refusal rejects with a SyncError. */
@@ -28,7 +28,7 @@ export interface SyncStore {
   /** Removes what this device pushed under these keys, images included. */
   delete(ids: string[]): Promise<void>;
   /** An image never changes once it has been written. */
-  pushImage(name: string, fromPath: string): Promise<void>;
+  pushFile(name: string, fromPath: string): Promise<void>;
   /** Resolves with false while the image is still on its way. */
-  pullImage(name: string, toPath: string): Promise<boolean>;
+  pullFile(name: string, toPath: string): Promise<boolean>;
 }

@@ -1,4 +1,4 @@
-import type {RecognisedLine} from '../logbook/scan/recognisedLine';
+import type {RecognisedLine} from '../logbook/reader/recognisedLine';
 
 export interface TextRecogniser {
   recognise(imagePath: string): Promise<RecognisedLine[]>;

@@ -10,7 +10,7 @@ import {
 } from './device';
 import {selectDocument, selectDocuments} from './logbook';
 import {selectSession, sessionChanged} from './session';
-import type {Follower, Thunk} from './types';
+import type {Reconciler, Thunk} from './types';
 
 export class NoCalendarError extends Error {}
 
@@ -36,7 +36,7 @@ export const requestCalendars =
   };
 
 /** The calendar chosen in Settings or, failing that, the system's main one. */
-const settleCalendarId: Thunk<Promise<string>> = async (
+const resolveCalendarId: Thunk<Promise<string>> = async (
   dispatch,
   getState,
   {calendar},
@@ -84,7 +84,7 @@ const linkRenewalOf =
     }
   };
 
-const bringInLine =
+const updateCalendarEvent =
   (link: CalendarLink): Thunk =>
   async (dispatch, getState, {calendar}) => {
     const {documentId} = link;
@@ -98,7 +98,7 @@ const bringInLine =
       !isUpToDate(link, document, selectDevice(getState()).calendarId)
     ) {
       const event = {
-        calendarId: await dispatch(settleCalendarId),
+        calendarId: await dispatch(resolveCalendarId),
         title: document.title,
         day: document.expiryDate,
       };
@@ -112,25 +112,27 @@ export const addToCalendar =
   async (dispatch, getState) => {
     if (await dispatch(requestCalendars())) {
       await dispatch(
-        bringInLine(selectCalendarLink(getState(), documentId) ?? {documentId}),
+        updateCalendarEvent(
+          selectCalendarLink(getState(), documentId) ?? {documentId},
+        ),
       );
     }
   };
 
-export const calendarFollower: Follower = {
+export const calendarReconciler: Reconciler = {
   watches: ({logbook, device}) => [
     logbook.documents,
     device.calendarId,
     device.calendarLinks,
   ],
-  pass: async (dispatch, getState, {calendar}) => {
+  run: async (dispatch, getState, {calendar}) => {
     const calendarPermission = await calendar.permission();
     dispatch(sessionChanged({calendarPermission}));
     if (calendarPermission === 'granted') {
       // A link whose event could not be changed stays as it is for the next pass.
       const {calendarLinks} = selectDevice(getState());
       await Promise.allSettled(
-        calendarLinks.map(link => dispatch(bringInLine(link))),
+        calendarLinks.map(link => dispatch(updateCalendarEvent(link))),
       );
       dispatch(sessionChanged({calendarLookedUp: true}));
     }

@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import {entitlementSchema} from '../logbook/pro/entitlement';
 import {day} from '../logbook/records/fields';
-import {nothingSynced, syncProgressSchema} from '../logbook/sync/queue';
+import {nothingSynced, syncProgressSchema} from '../logbook/sync/progress';
 
 /** A document that is wanted in the calendar, and what was last put there. */
 const calendarLinkSchema = v.object({

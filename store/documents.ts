@@ -1,23 +1,23 @@
 import {v4 as uuid} from 'uuid';
 import {
-  appendedScans,
+  appendedAttachments,
   type DocumentFields,
-  type DraftPage,
+  type DraftAttachment,
   newDocument,
-  removedScans,
+  removedAttachments,
 } from '../logbook/documents/edits';
 import type {Document} from '../logbook/records/document';
 import {edited, latestCopy} from '../logbook/records/stamps';
 import {ruleChanges} from '../logbook/reminders/rules';
+import {withStoredDrafts} from './attachments/attachmentFiles';
 import {applyEdits} from './edits';
 import {
+  selectAttachmentsOf,
   selectDocument,
   selectLogbook,
   selectProfile,
   selectReminderDays,
-  selectScansOf,
 } from './logbook';
-import {withStoredPages} from './scans/scanFiles';
 import type {Thunk} from './types';
 
 /**
@@ -27,13 +27,13 @@ import type {Thunk} from './types';
 export const addDocument =
   (
     fields: DocumentFields,
-    drafts: DraftPage[],
+    drafts: DraftAttachment[],
     renewedId?: string,
   ): Thunk<Promise<string>> =>
   async (dispatch, getState, {clock}) => {
     const id = uuid();
     await dispatch(
-      withStoredPages(drafts, pages => {
+      withStoredDrafts(drafts, pages => {
         const now = clock.now();
         const renewed = selectDocument(getState(), renewedId);
         const reminderDays = renewed
@@ -45,7 +45,7 @@ export const addDocument =
             ...(renewed ? [edited(renewed, {archived: true}, now)] : []),
           ],
           reminderRules: ruleChanges([], id, reminderDays, now),
-          scans: appendedScans(id, [], pages, now),
+          scans: appendedAttachments(id, [], pages, now),
         };
       }),
     );
@@ -56,20 +56,20 @@ export const editDocument =
   (
     shown: Document,
     fields: DocumentFields,
-    drafts: DraftPage[],
-    removedScanIds: string[],
+    drafts: DraftAttachment[],
+    removedAttachmentIds: string[],
   ): Thunk =>
   (dispatch, getState, {clock}) =>
     dispatch(
-      withStoredPages(drafts, pages => {
+      withStoredDrafts(drafts, pages => {
         const now = clock.now();
         const document = latestCopy(shown, selectLogbook(getState()).documents);
-        const scans = selectScansOf(getState(), document.id);
+        const scans = selectAttachmentsOf(getState(), document.id);
         return {
           documents: [edited<Document>(document, fields, now)],
           scans: [
-            ...removedScans(scans, removedScanIds, now),
-            ...appendedScans(document.id, scans, pages, now),
+            ...removedAttachments(scans, removedAttachmentIds, now),
+            ...appendedAttachments(document.id, scans, pages, now),
           ],
         };
       }),

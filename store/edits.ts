@@ -5,7 +5,7 @@ import {duePurges} from '../logbook/records/purge';
 import {assertFits} from '../logbook/records/size';
 import {logbookReplaced, selectLogbook} from './logbook';
 import {selectToday} from './session';
-import type {Follower, Thunk} from './types';
+import type {Reconciler, Thunk} from './types';
 
 const changesSchema = v.partial(logbookSchema);
 
@@ -25,8 +25,8 @@ export const mergeChecked =
 export const applyEdits = (changes: Partial<Logbook>): Thunk<void> =>
   mergeChecked(v.parse(changesSchema, changes));
 
-export const purgeFollower: Follower = {
+export const purgeReconciler: Reconciler = {
   watches: state => [selectToday(state)],
-  pass: (dispatch, getState, {clock}) =>
+  run: (dispatch, getState, {clock}) =>
     dispatch(mergeChecked(duePurges(selectLogbook(getState()), clock.now()))),
 };

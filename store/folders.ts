@@ -1,21 +1,21 @@
 import {v4 as uuid} from 'uuid';
 import {safeFileName} from '../logbook/fileName';
-import {SCANS_FOLDER} from '../logbook/records/scan';
+import {ATTACHMENTS_FOLDER} from '../logbook/records/attachment';
 import type {Files} from '../services/files';
 
 export const inAppFolder = (files: Files, relativePath: string): string =>
   `${files.appFolder}/${relativePath}`;
 
 /** The paths of all that is in the scans folder, relative to the app's folder. */
-export const storedScanPaths = async (files: Files): Promise<Set<string>> => {
-  const folder = await makeScansFolder(files);
+export const storedFilePaths = async (files: Files): Promise<Set<string>> => {
+  const folder = await makeAttachmentsFolder(files);
   return new Set(
-    (await files.list(folder)).map(name => `${SCANS_FOLDER}/${name}`),
+    (await files.list(folder)).map(name => `${ATTACHMENTS_FOLDER}/${name}`),
   );
 };
 
-export const makeScansFolder = async (files: Files): Promise<string> => {
-  const folder = inAppFolder(files, SCANS_FOLDER);
+export const makeAttachmentsFolder = async (files: Files): Promise<string> => {
+  const folder = inAppFolder(files, ATTACHMENTS_FOLDER);
   await files.makeFolder(folder);
   return folder;
 };
@@ -47,20 +47,20 @@ export const withWorkFolder = async <T>(
   }
 };
 
-const outbox = (files: Files): string => `${workRoot(files)}/outbox`;
+const sharedFolder = (files: Files): string => `${workRoot(files)}/shared`;
 
 /** For a file to share. It stays for a while, since on Android the receiver reads it later. */
-export const makeOutboxPath = async (
+export const makeSharePath = async (
   files: Files,
   name: string,
   extension: string,
 ): Promise<string> => {
-  const folder = await makeFreshFolder(files, outbox(files));
+  const folder = await makeFreshFolder(files, sharedFolder(files));
   return `${folder}/${safeFileName(name, extension)}`;
 };
 
-export const clearOutbox = (files: Files): Promise<void> =>
-  files.remove(outbox(files));
+export const clearSharedFiles = (files: Files): Promise<void> =>
+  files.remove(sharedFolder(files));
 
 export const clearWorkFolders = (files: Files): Promise<void> =>
   files.remove(workRoot(files));

@@ -1,9 +1,9 @@
 import {bestLanguage} from '../i18n/languages';
 import {dayOf} from '../logbook/days';
 import {locksOnReturn} from '../logbook/lock';
-import {selectLock, userLeft, userReturned} from './lock';
+import {promptIfLocked} from './lock/authenticate';
+import {selectLock, userLeft, userReturned} from './lock/slice';
 import {languagePreviewed} from './logbook';
-import {promptIfLocked} from './owner/checkOwner';
 import {selectIsOnboarded} from './selectors';
 import {appOpened, sessionChanged} from './session';
 import type {Thunk} from './types';
@@ -19,8 +19,8 @@ export const loadStoredState =
   (): Thunk =>
   async (dispatch, getState, {persistence, system}) => {
     dispatch(refreshToday());
-    const loadFailure = await persistence.load();
-    dispatch(sessionChanged({loaded: !loadFailure, loadFailure}));
+    const loadError = await persistence.load();
+    dispatch(sessionChanged({loaded: !loadError, loadError}));
     if (!selectIsOnboarded(getState())) {
       dispatch(languagePreviewed(bestLanguage(system.preferredLanguages())));
     }

@@ -1,37 +1,37 @@
 import {createListenerMiddleware, type Middleware} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
-import {calendarFollower} from './calendar';
-import {purgeFollower} from './edits';
-import {appSwitcherFollower} from './owner/appSwitcher';
-import {entitlementFollower} from './pro';
-import {remindersFollower} from './reminders/reminders';
+import {oneAtATime} from '../logbook/queue';
+import {attachmentFilesReconciler} from './attachments/attachmentFiles';
+import {calendarReconciler} from './calendar';
+import {purgeReconciler} from './edits';
+import {appSwitcherReconciler} from './lock/appSwitcher';
+import {entitlementReconciler} from './pro';
+import {remindersReconciler} from './reminders/reminders';
 import type {RootState} from './rootReducer';
-import {scanFilesFollower} from './scans/scanFiles';
 import {appOpened} from './session';
-import {syncFollower} from './sync/sync';
-import {oneAtATime} from '../logbook/turns';
+import {syncReconciler} from './sync/sync';
 import type {Dispatch} from './types';
 
-const followers = [
-  appSwitcherFollower,
-  purgeFollower,
-  remindersFollower,
-  calendarFollower,
-  scanFilesFollower,
-  entitlementFollower,
-  syncFollower,
+const reconcilers = [
+  appSwitcherReconciler,
+  purgeReconciler,
+  remindersReconciler,
+  calendarReconciler,
+  attachmentFilesReconciler,
+  entitlementReconciler,
+  syncReconciler,
 ];
 
 /** Keeps the phone in line with the state, but only once the state has loaded. */
 export const createListeners = (getDispatch: () => Dispatch): Middleware => {
   const listeners = createListenerMiddleware<RootState>();
-  for (const {watches, pass} of followers) {
+  for (const {watches, run} of reconcilers) {
     listeners.startListening({
       predicate: (action, state, before) =>
         state.session.loaded &&
         (appOpened.match(action) ||
           !shallowEqual(watches(state), watches(before))),
-      effect: oneAtATime(async () => getDispatch()(pass)),
+      effect: oneAtATime(async () => getDispatch()(run)),
     });
   }
   return listeners.middleware;

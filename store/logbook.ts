@@ -4,7 +4,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import {type Locale, localeFor} from '../i18n/locale';
-import {currentDocuments, keptScans} from '../logbook/documents/current';
+import {currentDocuments, liveAttachments} from '../logbook/documents/current';
 import type {Document} from '../logbook/records/document';
 import {emptyLogbook, type Logbook} from '../logbook/records/logbook';
 import type {Language, Profile} from '../logbook/records/profile';
@@ -74,16 +74,19 @@ export const selectContracts = createSelector(
   contracts => newestFirst(live(contracts)),
 );
 
-export const selectScans = createSelector(
+export const selectAttachments = createSelector(
   [
     (state: State) => state.logbook.scans,
     (state: State) => state.logbook.documents,
   ],
-  keptScans,
+  liveAttachments,
 );
 
-export const selectScansOf = createSelector(
-  [selectScans, (_state: State, documentId: string | undefined) => documentId],
+export const selectAttachmentsOf = createSelector(
+  [
+    selectAttachments,
+    (_state: State, documentId: string | undefined) => documentId,
+  ],
   (scans, documentId) => scans.filter(scan => scan.documentId === documentId),
 );
 

@@ -1,7 +1,7 @@
 import {grantsPro} from '../logbook/pro/entitlement';
 import type {Purchase} from '../services/billing';
 import {deviceChanged, selectDevice} from './device';
-import type {Follower, Thunk} from './types';
+import type {Reconciler, Thunk} from './types';
 
 const refreshEntitlement: Thunk = async (dispatch, getState, {billing}) => {
   const known = selectDevice(getState()).entitlement;
@@ -13,9 +13,9 @@ const refreshEntitlement: Thunk = async (dispatch, getState, {billing}) => {
   }
 };
 
-export const entitlementFollower: Follower = {
+export const entitlementReconciler: Reconciler = {
   watches: ({session}) => [session.billingNews],
-  pass: refreshEntitlement,
+  run: refreshEntitlement,
 };
 
 export const purchasePro =

@@ -1,6 +1,6 @@
 import {deviceSlice} from './device';
 import {loadStoredState} from './lifecycle';
-import {checkOwner} from './owner/checkOwner';
+import {authenticate} from './lock/authenticate';
 import {selectSession} from './session';
 import type {Thunk} from './types';
 
@@ -8,13 +8,13 @@ import type {Thunk} from './types';
  * Stored state is replaced only if one more try fails too, and only for the
  * owner: the settings that could not be read may have had the lock on.
  */
-export const mayReplaceStoredState =
+export const confirmReplace =
   (): Thunk<Promise<boolean>> => async (dispatch, getState) => {
     await dispatch(loadStoredState());
     if (selectSession(getState()).loaded) {
       return false;
     }
-    const check = await dispatch(checkOwner());
+    const check = await dispatch(authenticate());
     return check === 'passed' || check === 'noPasscode';
   };
 
@@ -22,7 +22,7 @@ export const mayReplaceStoredState =
 export const resetDeviceSettings =
   (): Thunk =>
   async (dispatch, _getState, {persistence}) => {
-    if (await dispatch(mayReplaceStoredState())) {
+    if (await dispatch(confirmReplace())) {
       await persistence.overwrite('device', deviceSlice.getInitialState());
       await dispatch(loadStoredState());
     }

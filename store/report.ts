@@ -1,15 +1,15 @@
-import {mimeOf, type Scan} from '../logbook/records/scan';
+import {mimeOf, type Scan} from '../logbook/records/attachment';
 import {MEGABYTE} from '../logbook/records/size';
-import type {ScanCopy} from '../report/career';
-import {reportHtml, reportName} from '../report/report';
-import {scansInReport} from '../report/scans';
+import type {ScanCopy} from '../report/cv/career';
+import {reportHtml, reportName} from '../report/cv/report';
+import {scansInReport} from '../report/cv/scans';
 import type {Files} from '../services/files';
-import {inAppFolder, makeOutboxPath, storedScanPaths} from './folders';
+import {inAppFolder, makeSharePath, storedFilePaths} from './folders';
 import {
+  selectAttachments,
   selectContracts,
   selectCurrentDocuments,
   selectProfile,
-  selectScans,
 } from './logbook';
 import {selectIsPro} from './selectors';
 import {selectToday} from './session';
@@ -31,7 +31,7 @@ export interface PrintedReport {
 }
 
 const copiesOf = async (files: Files, wanted: Scan[]): Promise<ScanCopy[]> => {
-  const here = await storedScanPaths(files);
+  const here = await storedFilePaths(files);
   const scans = wanted.filter(scan => here.has(scan.filePath));
   const sizes = await Promise.all(
     scans.map(scan => files.sizeOf(inAppFolder(files, scan.filePath))),
@@ -59,7 +59,11 @@ export const printReport =
     const state = getState();
     const profile = selectProfile(state);
     const documents = selectCurrentDocuments(state);
-    const scans = scansInReport(selectScans(state), documents, profile.report);
+    const scans = scansInReport(
+      selectAttachments(state),
+      documents,
+      profile.report,
+    );
     const copies = await copiesOf(files, scans);
     const printed = await pdfMaker.print(
       reportHtml({
@@ -71,7 +75,7 @@ export const printReport =
         isPreview: !selectIsPro(state),
       }),
     );
-    const path = await makeOutboxPath(files, reportName(profile), 'pdf');
+    const path = await makeSharePath(files, reportName(profile), 'pdf');
     await files.move(printed, path);
     return {path, missingScans: scans.length - copies.length};
   };

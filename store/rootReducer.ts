@@ -1,10 +1,10 @@
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
 import {deviceSlice} from './device';
-import {lockSlice} from './lock';
+import {lockSlice} from './lock/slice';
 import {logbookSlice} from './logbook';
 import type {Persistence} from './persistence/persistence';
 import {sessionSlice} from './session';
-import {syncStatusSlice} from './syncStatus';
+import {syncStatusSlice} from './sync/slice';
 
 export interface RootState {
   logbook: ReturnType<typeof logbookSlice.reducer>;

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {grantsPro, proStateOn} from '../logbook/pro/entitlement';
 import {isBlank} from '../logbook/records/profile';
-import {waitingRecords} from '../logbook/sync/queue';
+import {waitingRecords} from '../logbook/sync/progress';
 import type {Permission} from '../services/system';
 import {selectLogbook} from './logbook';
 import type {RootState} from './rootReducer';

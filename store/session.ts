@@ -1,12 +1,12 @@
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Day} from '../logbook/days';
 import type {Permission} from '../services/system';
-import type {LoadFailure} from './persistence/storedState';
+import type {LoadError} from './persistence/storedState';
 
 interface SessionState {
   today: Day;
   loaded: boolean;
-  loadFailure?: LoadFailure;
+  loadError?: LoadError;
   saveFailed: boolean;
   /** Holds the root screen still until the user has read how a restore went. */
   restoreScreenOpen: boolean;

@@ -1,7 +1,7 @@
 import {statementRows} from '../logbook/sea-time/statement';
 import {yearName, yearPeriod} from '../logbook/sea-time/years';
 import {statementCsv, statementName} from '../report/statement/statementCsv';
-import {makeOutboxPath} from './folders';
+import {makeSharePath} from './folders';
 import {selectContracts, selectLocale, selectProfile} from './logbook';
 import {selectToday} from './session';
 import type {Thunk} from './types';
@@ -17,7 +17,7 @@ export const shareStatement =
       yearPeriod(year, yearStart),
       selectToday(state),
     );
-    const path = await makeOutboxPath(
+    const path = await makeSharePath(
       files,
       statementName(yearName(year, yearStart), locale),
       'csv',

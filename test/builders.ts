@@ -1,9 +1,9 @@
+import type {Scan} from '../logbook/records/attachment';
 import type {Contract} from '../logbook/records/contract';
 import type {Document} from '../logbook/records/document';
 import {emptyLogbook, type Logbook} from '../logbook/records/logbook';
 import {blankProfile, type Profile} from '../logbook/records/profile';
 import {type ReminderRule, ruleId} from '../logbook/records/reminderRule';
-import type {Scan} from '../logbook/records/scan';
 
 export {times} from '../dev/samples/times';
 
@@ -43,7 +43,7 @@ export const aRule = (fields: Partial<ReminderRule> = {}): ReminderRule => {
   return {...aStamp(), id, documentId, daysBefore, ...fields};
 };
 
-export const aScan = (fields: Partial<Scan> = {}): Scan => {
+export const anAttachment = (fields: Partial<Scan> = {}): Scan => {
   const stamp = aStamp();
   return {
     ...stamp,

@@ -29,7 +29,7 @@ const createAuthenticator = () => {
   const state = {answer: 'passed', prompts: 0, hiddenFromSwitcher: false};
   return {
     state,
-    checkOwner: async () => {
+    authenticate: async () => {
       state.prompts += 1;
       return state.answer;
     },
@@ -70,7 +70,7 @@ const createSharer = files => {
   };
 };
 
-const createPictures = ({contents}) => {
+const createImages = ({contents}) => {
   const state = {camera: 'granted', cancelsCrop: false};
   const store = (path, bytes) => {
     contents.set(path, bytes);
@@ -123,7 +123,7 @@ export const createFakes = ({
     keyValueStore: createKeyValueStore(),
     notifier: createNotifier(),
     pdfMaker: createPdfMaker(files),
-    pictures: createPictures(files),
+    images: createImages(files),
     sharer: createSharer(files),
     syncStore:
       platform === 'ios'

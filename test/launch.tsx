@@ -28,11 +28,11 @@ export const happen = async (event = () => {}) => {
   await act(settle);
 };
 
-const nativeViewsFor = ({pictures}) => ({
+const nativeViewsFor = ({images}) => ({
   DatePicker: props => <View testID="date-picker" {...props} />,
   PdfView: props => <View testID="pdf-view" {...props} />,
   Camera: ({ref, ...props}) => {
-    useImperativeHandle(ref, () => ({capture: pictures.takePhoto}));
+    useImperativeHandle(ref, () => ({capture: images.takePhoto}));
     return <View testID="camera" {...props} />;
   },
 });

@@ -1,6 +1,15 @@
 import type {DocumentStatus} from '../logbook/documents/status';
 
-export interface Tone {
+export type Tone = 'neutral' | 'warning' | 'danger' | 'success';
+
+export const STATUS_TONES: Record<DocumentStatus, Tone> = {
+  expired: 'danger',
+  expiring: 'warning',
+  valid: 'success',
+  noExpiry: 'neutral',
+};
+
+interface ToneColors {
   text: string;
   background: string;
 }
@@ -18,7 +27,7 @@ export interface Colors {
   onAction: string;
   actionTint: string;
   error: string;
-  status: Record<DocumentStatus, Tone>;
+  tones: Record<Tone, ToneColors>;
 }
 
 /** The same by day and by night. Brass is legible only on navy. */
@@ -42,11 +51,11 @@ export const lightColors: Colors = {
   onAction: '#FFFFFF',
   actionTint: '#E3EEFA',
   error: '#A4161A',
-  status: {
-    expired: {text: '#A4161A', background: '#FDE7E7'},
-    expiring: {text: '#7A4A00', background: '#FFEFC7'},
-    valid: {text: '#11643A', background: '#DFF4E7'},
-    noExpiry: {text: '#4A5666', background: '#E8ECF1'},
+  tones: {
+    danger: {text: '#A4161A', background: '#FDE7E7'},
+    warning: {text: '#7A4A00', background: '#FFEFC7'},
+    success: {text: '#11643A', background: '#DFF4E7'},
+    neutral: {text: '#4A5666', background: '#E8ECF1'},
   },
 };
 
@@ -61,11 +70,11 @@ export const darkColors: Colors = {
   onAction: '#0B2545',
   actionTint: '#17324F',
   error: '#FFB3AE',
-  status: {
-    expired: {text: '#FFB3AE', background: '#4A1517'},
-    expiring: {text: '#FFD27A', background: '#43300A'},
-    valid: {text: '#8FE0B0', background: '#103523'},
-    noExpiry: {text: '#C2CCD8', background: '#2A3645'},
+  tones: {
+    danger: {text: '#FFB3AE', background: '#4A1517'},
+    warning: {text: '#FFD27A', background: '#43300A'},
+    success: {text: '#8FE0B0', background: '#103523'},
+    neutral: {text: '#C2CCD8', background: '#2A3645'},
   },
 };
 

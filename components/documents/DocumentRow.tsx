@@ -8,19 +8,19 @@ import type {Document} from '../../logbook/records/document';
 import {selectToday} from '../../store/session';
 import {ListItem} from '../ListItem';
 import {DocumentSummary} from './DocumentSummary';
-import {type Standing, standingOf} from './standing';
+import {type StatusLabel, statusLabelOf} from './statusLabel';
 
 interface Props {
   document: Document;
   /** In place of how the document stands today. */
-  standing?: Standing;
+  status?: StatusLabel;
 }
 
-export const DocumentRow = memo<Props>(({document, standing}) => {
+export const DocumentRow = memo<Props>(({document, status}) => {
   const locale = useLocale();
   const navigation = useNavigation();
   const today = useSelect(selectToday);
-  const shown = standing ?? standingOf(document, today, locale);
+  const shown = status ?? statusLabelOf(document, today, locale);
   const category = locale.t(categoryNames[document.category]);
   return (
     <ListItem
@@ -37,7 +37,7 @@ export const DocumentRow = memo<Props>(({document, standing}) => {
       <DocumentSummary
         document={document}
         detail={dotted(category, document.number)}
-        standing={shown}
+        status={shown}
       />
     </ListItem>
   );

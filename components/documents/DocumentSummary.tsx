@@ -6,7 +6,7 @@ import {radius, space} from '../../theme/sizes';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
 import {StatusChip} from '../StatusChip';
-import type {Standing} from './standing';
+import type {StatusLabel} from './statusLabel';
 
 const CATEGORY_ICONS: Record<Category, IconName> = {
   stcw: 'safety-certificate',
@@ -20,14 +20,14 @@ const CATEGORY_ICONS: Record<Category, IconName> = {
 interface Props {
   document: Document;
   detail: string;
-  standing: Standing;
+  status: StatusLabel;
   size?: 'title' | 'body';
 }
 
 export const DocumentSummary: FC<Props> = ({
   document,
   detail,
-  standing,
+  status,
   size,
 }) => {
   const colors = useColors();
@@ -47,10 +47,10 @@ export const DocumentSummary: FC<Props> = ({
         <AppText size="detail" color="muted">
           {detail}
         </AppText>
-        <View style={styles.standing}>
-          <StatusChip tone={standing.tone} label={standing.label} />
-          {standing.remark ? (
-            <AppText size="detail">{standing.remark}</AppText>
+        <View style={styles.status}>
+          <StatusChip tone={status.tone} label={status.label} />
+          {status.remark ? (
+            <AppText size="detail">{status.remark}</AppText>
           ) : null}
         </View>
       </View>
@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'flex-start', gap: space.m},
   icon: {padding: space.s, borderRadius: radius.field},
   words: {flex: 1, gap: 2},
-  standing: {
+  status: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -1,4 +1,4 @@
-import {type FC, type PropsWithChildren, memo, useState} from 'react';
+import {type FC, memo, type PropsWithChildren, useState} from 'react';
 import {useLocale} from '../../helpers/locale';
 import {useNativeViews} from '../../helpers/screen';
 import {useSelect} from '../../helpers/store';

@@ -32,8 +32,8 @@ const useSheet = themedSheet(colors => ({
     borderRadius: radius.field,
   },
   highlighted: {
-    borderColor: colors.status.expiring.text,
-    backgroundColor: colors.status.expiring.background,
+    borderColor: colors.tones.warning.text,
+    backgroundColor: colors.tones.warning.background,
   },
   active: {borderColor: colors.action},
   wrong: {borderColor: colors.error},

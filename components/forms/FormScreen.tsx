@@ -6,7 +6,7 @@ import {useStoreDispatch} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
 import type {Message} from '../../i18n/locale';
-import {confirmLoss} from '../../store/dialogs/dialogs';
+import {confirmDestructive} from '../../store/dialogs/dialogs';
 import {common} from '../messages';
 import {ScrollScreen} from '../Screen';
 import {messages} from './messages';
@@ -39,7 +39,7 @@ export const FormScreen: FC<Props> = ({
 
   const cancel = async (): Promise<void> => {
     const isChanged = dirty || startsChanged;
-    if (!isChanged || (await dispatch(confirmLoss(DISCARD)))) {
+    if (!isChanged || (await dispatch(confirmDestructive(DISCARD)))) {
       await navigation.close();
     }
   };

@@ -4,9 +4,9 @@ import {themedSheet} from '../../helpers/theme';
 import {fontSize, space, TOUCH_TARGET} from '../../theme/sizes';
 import {FieldBox} from './FieldBox';
 import {FieldFrame} from './FieldFrame';
+import {SuggestionChips} from './SuggestionChips';
 import {type BoundField, type FieldProps, useBoundField} from './useBoundField';
-import {useRaised} from './useRaised';
-import {UsualValues} from './UsualValues';
+import {useScrollAboveKeyboard} from './useScrollAboveKeyboard';
 
 const KEYBOARDS = {
   name: {autoCapitalize: 'words', autoCorrect: false},
@@ -26,28 +26,31 @@ const KEYBOARDS = {
 interface Props {
   kind?: keyof typeof KEYBOARDS;
   /** Offered below the field. Any other value is accepted too. */
-  usual?: string[];
-  onUsualPicked?(value: string): void;
+  suggestions?: string[];
+  onSuggestionPicked?(value: string): void;
   autoFocus?: boolean;
 }
 
 const BoundText = memo<Props & {field: BoundField}>(
-  ({field, kind = 'name', usual, onUsualPicked, autoFocus}) => {
+  ({field, kind = 'name', suggestions, onSuggestionPicked, autoFocus}) => {
     const styles = useSheet();
     const [focused, setFocused] = useState(false);
-    useRaised(field.frame, focused && Boolean(usual || autoFocus));
+    useScrollAboveKeyboard(
+      field.frame,
+      focused && Boolean(suggestions || autoFocus),
+    );
 
     const leave = (): void => {
       setFocused(false);
       field.leave();
     };
 
-    const shortcuts = usual && (
-      <UsualValues
+    const shortcuts = suggestions && (
+      <SuggestionChips
         label={field.label}
         typed={field.value}
-        usual={usual}
-        onPick={onUsualPicked ?? field.type}
+        suggestions={suggestions}
+        onPick={onSuggestionPicked ?? field.type}
       />
     );
 

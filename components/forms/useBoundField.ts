@@ -50,10 +50,10 @@ export const useBoundField = ({
   const {
     value,
     initialValue,
-    error: fault,
+    error: message,
     touched,
   } = getFieldMeta<string>(name);
-  const error = touched ? fault : undefined;
+  const error = touched ? message : undefined;
   const isHighlighted = suggested && value !== '' && value === initialValue;
   const frame = useScrollToError(name);
 

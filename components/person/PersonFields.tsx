@@ -25,7 +25,7 @@ export const PersonFields: FC = () => {
         required
       />
       <TextField name="nationality" label={terms.nationality} />
-      <TextField name="rank" label={terms.rank} usual={USUAL_RANKS} />
+      <TextField name="rank" label={terms.rank} suggestions={USUAL_RANKS} />
     </>
   );
 };

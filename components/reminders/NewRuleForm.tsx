@@ -1,15 +1,15 @@
 import type {FC} from 'react';
 import {type ObjectShape, string} from 'yup';
 import {useLocale} from '../../helpers/locale';
-import {isDaysBefore} from '../../logbook/reminders/rules';
 import {MAX_DAYS_BEFORE} from '../../logbook/records/reminderRule';
+import {isDaysBefore} from '../../logbook/reminders/rules';
 import {Button} from '../Button';
 import {Card} from '../Card';
 import {Form} from '../forms/Form';
 import {SubmitButton} from '../forms/SubmitButton';
 import {TextField} from '../forms/TextField';
 import {common} from '../messages';
-import {Spread} from '../Spread';
+import {SpaceBetween} from '../SpaceBetween';
 import {messages} from './messages';
 
 interface Props {
@@ -42,15 +42,15 @@ export const NewRuleForm: FC<Props> = ({taken, onAdd, onCancel}) => {
       onSubmit={({days}) => onAdd(Number(days))}>
       <Card>
         <TextField name="days" label={messages.days} kind="whole" autoFocus />
-        <Spread>
+        <SpaceBetween>
           <Button
             grow
-            look="plain"
+            variant="plain"
             label={t(common.cancel)}
             onPress={onCancel}
           />
           <SubmitButton label={t(messages.add)} />
-        </Spread>
+        </SpaceBetween>
       </Card>
     </Form>
   );

@@ -17,7 +17,7 @@ interface Props {
   canGoBack: boolean;
 }
 
-const WayBack: FC<Props & {onRetry(): void}> = ({canGoBack, onRetry}) => {
+const ErrorFallback: FC<Props & {onRetry(): void}> = ({canGoBack, onRetry}) => {
   const {t} = useLocale();
   const navigation = useNavigation();
   return (
@@ -29,7 +29,7 @@ const WayBack: FC<Props & {onRetry(): void}> = ({canGoBack, onRetry}) => {
         <Button label={t(common.retry)} onPress={onRetry} />
         {canGoBack && (
           <Button
-            look="secondary"
+            variant="secondary"
             label={t(messages.goBack)}
             onPress={navigation.close}
           />
@@ -48,7 +48,7 @@ export class ErrorBoundary extends Component<PropsWithChildren<Props>> {
 
   render(): ReactNode {
     return this.state.hasThrown ? (
-      <WayBack
+      <ErrorFallback
         canGoBack={this.props.canGoBack}
         onRetry={() => this.setState({hasThrown: false})}
       />

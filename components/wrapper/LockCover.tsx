@@ -2,13 +2,13 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../../helpers/locale';
 import {useSelect, useStoreDispatch} from '../../helpers/store';
-import {selectLock} from '../../store/lock';
-import {checkOwner} from '../../store/owner/checkOwner';
+import {authenticate} from '../../store/lock/authenticate';
+import {selectLock} from '../../store/lock/slice';
 import {space} from '../../theme/sizes';
 import {AppText} from '../AppText';
 import {Banner} from '../Banner';
 import {Button} from '../Button';
-import {Mark} from '../Mark';
+import {Logo} from '../Logo';
 import {common} from '../messages';
 import {ScrollScreen} from '../Screen';
 import {messages} from './messages';
@@ -16,8 +16,8 @@ import {messages} from './messages';
 export const LockCover: FC = () => {
   const {t} = useLocale();
   const dispatch = useStoreDispatch();
-  const {unlocked, lastCheck} = useSelect(selectLock);
-  const hasFailed = lastCheck !== undefined && lastCheck !== 'passed';
+  const {unlocked, lastResult} = useSelect(selectLock);
+  const hasFailed = lastResult !== undefined && lastResult !== 'passed';
 
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -28,12 +28,12 @@ export const LockCover: FC = () => {
               grow
               icon="unlock"
               label={t(hasFailed ? common.retry : messages.unlock)}
-              onPress={() => dispatch(checkOwner())}
+              onPress={() => dispatch(authenticate())}
             />
           )
         }>
         <View style={styles.centre}>
-          <Mark size={96} />
+          <Logo size={96} />
           {!unlocked && (
             <>
               <AppText role="heading" size="title" bold centred>
@@ -45,10 +45,10 @@ export const LockCover: FC = () => {
             </>
           )}
         </View>
-        {!unlocked && lastCheck === 'failed' && (
+        {!unlocked && lastResult === 'failed' && (
           <Banner kind="error" text={t(messages.unlockFailed)} />
         )}
-        {!unlocked && lastCheck === 'noPasscode' && (
+        {!unlocked && lastResult === 'noPasscode' && (
           <Banner kind="error" text={t(common.noPasscode)} />
         )}
       </ScrollScreen>

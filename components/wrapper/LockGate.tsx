@@ -2,7 +2,7 @@ import {type FC, type PropsWithChildren, useEffect} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSelect} from '../../helpers/store';
 import {selectIsCovered} from '../../store/selectors';
-import {OnNavy} from '../OnNavy';
+import {NavyTheme} from '../NavyTheme';
 import {LockCover} from './LockCover';
 
 /** Keeps its children mounted, so that drafts survive, but out of sight and hearing. */
@@ -24,9 +24,9 @@ export const LockGate: FC<PropsWithChildren> = ({children}) => {
         {children}
       </View>
       {isCovered && (
-        <OnNavy>
+        <NavyTheme>
           <LockCover />
-        </OnNavy>
+        </NavyTheme>
       )}
     </>
   );

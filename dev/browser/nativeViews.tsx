@@ -44,7 +44,7 @@ const DatePicker: FC<DatePickerProps> = ({
 const Camera: FC<CameraProps> = ({ref, active}) => {
   const [certificate] = useState(drawSampleCertificate);
   useImperativeHandle(ref, () => ({
-    capture: async () => (await standIns.pictures.store(certificate)).path,
+    capture: async () => (await standIns.images.store(certificate)).path,
   }));
   return active ? (
     <img className="camera" alt="" src={certificate.toDataURL('image/jpeg')} />

@@ -38,7 +38,7 @@ export const dialogs: Dialogs = {
 };
 
 export const authenticator: Authenticator = {
-  checkOwner: ({title, cancel}) =>
+  authenticate: ({title, cancel}) =>
     prompt(title, 'Stand-in for the face, fingerprint or passcode check.', [
       ['Recognise', 'passed'],
       ['Fail', 'failed'],

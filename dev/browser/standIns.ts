@@ -9,8 +9,8 @@ import {createKeyValueStore} from '../stand-ins/keyValueStore';
 import {createNotifier} from '../stand-ins/notifier';
 import {createPdfMaker} from '../stand-ins/pdfMaker';
 import {createSystem} from '../stand-ins/system';
-import {remember, RememberedFiles} from './memory';
-import {createPictures} from './pictures';
+import {createImages} from './images';
+import {persist, PersistedFiles} from './persistence';
 import {authenticator, dialogs} from './prompts';
 import {createTextRecogniser} from './textRecogniser';
 import {createFilePicker, createSharer} from './transfers';
@@ -20,29 +20,29 @@ interface Hardware {
   size: 'phone' | 'small' | 'tablet';
 }
 
-export const hardware = remember<{state: Hardware}>('hardware', {
+export const hardware = persist<{state: Hardware}>('hardware', {
   state: {platform: 'ios', size: 'phone'},
 }).state;
 
-export const cloud = remember('cloud', createCloud());
+export const cloud = persist('cloud', createCloud());
 
-export const rememberedFiles = new RememberedFiles();
+export const persistedFiles = new PersistedFiles();
 
-const files = createFiles(rememberedFiles);
-const clock = remember('clock', createClock(Date.now));
+const files = createFiles(persistedFiles);
+const clock = persist('clock', createClock(Date.now));
 
 export const standIns = {
   authenticator,
-  billing: remember('billing', createBilling(clock)),
-  calendar: remember('calendar', createCalendar()),
+  billing: persist('billing', createBilling(clock)),
+  calendar: persist('calendar', createCalendar()),
   clock,
   dialogs,
   filePicker: createFilePicker(files),
   files,
-  keyValueStore: remember('storage', createKeyValueStore()),
-  notifier: remember('notifier', createNotifier()),
+  keyValueStore: persist('storage', createKeyValueStore()),
+  notifier: persist('notifier', createNotifier()),
   pdfMaker: createPdfMaker(files),
-  pictures: remember('pictures', createPictures(files)),
+  images: persist('images', createImages(files)),
   sharer: createSharer(files),
   syncStore:
     hardware.platform === 'ios' ? cloud.storeFor('preview', files) : undefined,

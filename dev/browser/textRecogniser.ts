@@ -1,7 +1,7 @@
 import trainedData from '@tesseract.js-data/eng/4.0.0_best_int/eng.traineddata.gz?url';
-import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
-import workerPath from 'tesseract.js/dist/worker.min.js?url';
 import {createWorker, OEM} from 'tesseract.js';
+import workerPath from 'tesseract.js/dist/worker.min.js?url';
+import corePath from 'tesseract.js-core/tesseract-core-simd-lstm.wasm.js?url';
 import type {Files} from '../../services/files';
 import type {TextRecogniser} from '../../services/textRecogniser';
 

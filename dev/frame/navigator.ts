@@ -67,7 +67,7 @@ export const navigator: Navigator = {
     ),
   retitleTabs: tabs => change(() => ({tabs})),
   selectTab,
-  showAlone: route =>
+  showRootScreen: route =>
     change(() => ({
       ...NOTHING_SHOWN,
       rootStack: 'alone',

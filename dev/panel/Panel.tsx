@@ -5,7 +5,7 @@ import {CAREER_SIZES} from '../samples/career';
 import {loadCareer, relaunch, reset, stayAway} from './actions';
 import {Choice} from './Choice';
 
-const {billing, calendar, clock, keyValueStore, notifier, pictures, system} =
+const {billing, calendar, clock, keyValueStore, notifier, images, system} =
   standIns;
 
 const SECOND = 1000;
@@ -97,7 +97,7 @@ export const Panel: FC = () => {
       />
       <Choice
         label="Camera"
-        state={pictures.state}
+        state={images.state}
         field="camera"
         options={['granted', 'denied', 'absent']}
       />

@@ -3,7 +3,7 @@ import {dayOf} from '../../logbook/days';
 import {live} from '../../logbook/records/stamps';
 import {inAppFolder} from '../../store/folders';
 import {withVersion} from '../../store/persistence/storedState';
-import {forgetEverything} from '../browser/memory';
+import {clearPersisted} from '../browser/persistence';
 import {standIns} from '../browser/standIns';
 import {type CareerSize, sampleCareer} from '../samples/career';
 import {drawSampleCertificate, jpegBase64Of} from '../samples/certificate';
@@ -12,7 +12,7 @@ const {clock, files, keyValueStore, system} = standIns;
 
 export const relaunch = (): void => window.location.reload();
 
-export const reset = (): Promise<void> => forgetEverything().then(relaunch);
+export const reset = (): Promise<void> => clearPersisted().then(relaunch);
 
 export const loadCareer = async (size: CareerSize): Promise<void> => {
   const logbook = sampleCareer(size, dayOf(clock.now()));

@@ -1,6 +1,7 @@
 import {v5 as namedUuid} from 'uuid';
 import {type Day, plusDays, plusMonths} from '../../logbook/days';
 import {usualTitles} from '../../logbook/documents/usualTitles';
+import {attachmentPath, type Scan} from '../../logbook/records/attachment';
 import type {Contract} from '../../logbook/records/contract';
 import {
   CATEGORIES,
@@ -9,7 +10,6 @@ import {
 } from '../../logbook/records/document';
 import type {Logbook} from '../../logbook/records/logbook';
 import {blankProfile} from '../../logbook/records/profile';
-import {type Scan, scanPath} from '../../logbook/records/scan';
 import {ruleChanges} from '../../logbook/reminders/rules';
 import {SHIPS} from './ships';
 import {times} from './times';
@@ -112,10 +112,10 @@ const sampleContract = (index: number, count: number, today: Day): Contract => {
   };
 };
 
-const sampleScan = (index: number, documents: Document[]): Scan => ({
+const sampleAttachment = (index: number, documents: Document[]): Scan => ({
   id: idOf(`scan ${index}`),
   documentId: documents[Math.floor(index / 2) % documents.length].id,
-  filePath: scanPath(idOf(`scan ${index}`), 'image/jpeg'),
+  filePath: attachmentPath(idOf(`scan ${index}`), 'image/jpeg'),
   width: 1240,
   height: 1754,
   deleted: false,
@@ -150,6 +150,6 @@ export const sampleCareer = (size: CareerSize, today: Day): Logbook => {
       ruleChanges([], id, [90, 30, 7], new Date(SAVED_AT)),
     ),
     contracts,
-    scans: times(size.scans, index => sampleScan(index, documents)),
+    scans: times(size.scans, index => sampleAttachment(index, documents)),
   };
 };

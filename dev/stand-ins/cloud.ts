@@ -1,19 +1,19 @@
+import type {SyncRecord} from '../../logbook/sync/records';
 import {
-  imagesDropped,
+  droppedFiles,
   withoutKeys,
   withPushed,
-} from '../../logbook/sync/holdings';
-import type {SyncRecord} from '../../logbook/sync/records';
+} from '../../logbook/sync/storedRecords';
 import type {Files} from '../../services/files';
 import {
   SyncError,
+  type SyncErrorReason,
   type SyncStore,
-  type SyncTrouble,
 } from '../../services/syncStore';
 
 /** One iCloud account in memory, which any number of devices can share. */
 interface FakeCloud {
-  state: {connection: 'online' | SyncTrouble};
+  state: {connection: 'online' | SyncErrorReason};
   /** What each device has pushed, by its name. */
   records: Map<string, SyncRecord[]>;
   images: Map<string, string>;
@@ -44,7 +44,7 @@ export const createCloud = (): FakeCloud => {
     await reach();
     const before = records.get(device) ?? [];
     const after = edit(before);
-    imagesDropped(before, after).forEach(name => images.delete(name));
+    droppedFiles(before, after).forEach(name => images.delete(name));
     records.set(device, after);
     lastWrites.set(device, ++writeCount);
   };
@@ -66,11 +66,11 @@ export const createCloud = (): FakeCloud => {
     },
     push: pushed => change(device, held => withPushed(held, pushed)),
     delete: ids => change(device, held => withoutKeys(held, ids)),
-    pushImage: async (name, fromPath) => {
+    pushFile: async (name, fromPath) => {
       await reach();
       images.set(name, await files.readBase64(fromPath));
     },
-    pullImage: async (name, toPath) => {
+    pullFile: async (name, toPath) => {
       await reach();
       const image = images.get(name);
       if (image !== undefined) {

@@ -1,5 +1,5 @@
 import {type Bytes, textOf, utf8Of} from '../../logbook/backup/bytes';
-import {mimeOf} from '../../logbook/records/scan';
+import {mimeOf} from '../../logbook/records/attachment';
 import type {Files} from '../../services/files';
 
 interface MemoryFiles extends Files {

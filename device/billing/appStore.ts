@@ -1,8 +1,8 @@
 import type {StoreKit, StoreKitSubscription} from 'dittybox-billing';
 import {
+  type Entitlement,
   grantsPro,
   PRO_PRODUCT_ID,
-  type Entitlement,
   type ProState,
 } from '../../logbook/pro/entitlement';
 import type {Billing, Product, Purchase} from '../../services/billing';

@@ -1,6 +1,6 @@
 import {
-  PRO_PRODUCT_ID,
   type Entitlement,
+  PRO_PRODUCT_ID,
   type ProState,
 } from '../../logbook/pro/entitlement';
 

@@ -1,5 +1,5 @@
 import type {PlayBilling, PlayOffer, PlayPurchase} from 'dittybox-billing';
-import {PRO_PRODUCT_ID, type Entitlement} from '../../logbook/pro/entitlement';
+import {type Entitlement, PRO_PRODUCT_ID} from '../../logbook/pro/entitlement';
 import type {Billing, Product, Purchase} from '../../services/billing';
 import {checkedNow, nothingOwned} from './entitlements';
 import {daysIn, periodOf} from './periods';

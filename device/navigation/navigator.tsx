@@ -115,7 +115,7 @@ export const createNavigator = (
         bottomTabs: {currentTabId: stackIdOf(tab)},
       }),
 
-    showAlone: route => setRoot({stack: {children: [layoutOf(route)]}}),
+    showRootScreen: route => setRoot({stack: {children: [layoutOf(route)]}}),
 
     // A modal, since an overlay never appears in an iOS app that uses scenes.
     setLocked: async locked => {

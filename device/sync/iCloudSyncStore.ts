@@ -1,15 +1,15 @@
 import type {CloudFile, Spec as ICloud} from 'dittybox-icloud';
+import {type SyncRecord, validSyncRecords} from '../../logbook/sync/records';
 import {
-  imagesDropped,
+  droppedFiles,
   withoutKeys,
   withPushed,
-} from '../../logbook/sync/holdings';
-import {type SyncRecord, validSyncRecords} from '../../logbook/sync/records';
+} from '../../logbook/sync/storedRecords';
 import {
   type Pulled,
   SyncError,
+  type SyncErrorReason,
   type SyncStore,
-  type SyncTrouble,
 } from '../../services/syncStore';
 import {codeOf} from '../errorCode';
 import {
@@ -26,7 +26,7 @@ const asSyncError = (error: unknown): never => {
   );
 };
 
-const uploadTrouble = (files: CloudFile[]): SyncTrouble | undefined => {
+const uploadErrorOf = (files: CloudFile[]): SyncErrorReason | undefined => {
   if (files.some(file => file.uploadError === 'full')) {
     return 'full';
   }
@@ -60,7 +60,7 @@ export const createICloudSyncStore = (iCloud: ICloud): SyncStore => {
     const seen = since?.split('\n');
     const editions: string[] = [];
     let records: unknown[] = [];
-    let trouble = uploadTrouble(files);
+    let trouble = uploadErrorOf(files);
 
     // This device's own file is news only at first, as after a reinstall.
     for (const file of files.filter(
@@ -117,13 +117,13 @@ export const createICloudSyncStore = (iCloud: ICloud): SyncStore => {
     const name = await ownFileName();
     const before = await readOwnRecords(name);
     const after = change(before);
-    for (const image of imagesDropped(before, after)) {
+    for (const image of droppedFiles(before, after)) {
       await iCloud.remove(image);
     }
     await iCloud.writeText(name, writeRecordFile(after));
   };
 
-  const pullImage = async (name: string, toPath: string): Promise<boolean> => {
+  const pullFile = async (name: string, toPath: string): Promise<boolean> => {
     const file = await findFile(name);
     if (!file || !(await isHereOrFetch(file))) {
       return false;
@@ -138,8 +138,8 @@ export const createICloudSyncStore = (iCloud: ICloud): SyncStore => {
       changeOwnRecords(held => withPushed(held, records)).catch(asSyncError),
     delete: ids =>
       changeOwnRecords(held => withoutKeys(held, ids)).catch(asSyncError),
-    pushImage: (name, fromPath) =>
+    pushFile: (name, fromPath) =>
       iCloud.copyIn(fromPath, name).catch(asSyncError),
-    pullImage: (name, toPath) => pullImage(name, toPath).catch(asSyncError),
+    pullFile: (name, toPath) => pullFile(name, toPath).catch(asSyncError),
   };
 };

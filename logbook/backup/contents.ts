@@ -1,8 +1,8 @@
+import {attachmentPath, type Scan} from '../records/attachment';
 import type {Instant} from '../records/fields';
 import {emptyLogbook, type Logbook} from '../records/logbook';
 import {mergeLogbooks} from '../records/merge';
 import {ruleId} from '../records/reminderRule';
-import {type Scan, scanPath} from '../records/scan';
 import {tombstoneOf} from '../records/stamps';
 import {BackupError} from './format';
 import type {BackupFile} from './schema';
@@ -47,7 +47,7 @@ export const contentsOf = (
       if (!name) {
         throw new BackupError('badValue', `scans.${index}.base64`);
       }
-      const filePath = scanPath(entry.id, mime);
+      const filePath = attachmentPath(entry.id, mime);
       images.set(entry.id, {name, ocrText});
       return {
         ...entry,

@@ -1,7 +1,7 @@
 export const BACKUP_FORMAT = 'seafarer-log';
 export const BACKUP_VERSION = 1;
 
-export type BackupFault =
+export type BackupErrorReason =
   | 'empty'
   | 'notUtf8'
   | 'notJson'
@@ -14,7 +14,7 @@ export type BackupFault =
 
 export class BackupError extends Error {
   /** `place` names a bad value the way the file has it: documents.3.title. */
-  constructor(readonly fault: BackupFault, readonly place: string = '') {
-    super(`Not a valid backup: ${fault} ${place}`.trim());
+  constructor(readonly reason: BackupErrorReason, readonly place: string = '') {
+    super(`Not a valid backup: ${reason} ${place}`.trim());
   }
 }

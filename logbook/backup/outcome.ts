@@ -1,4 +1,4 @@
-import {keptScans} from '../documents/current';
+import {liveAttachments} from '../documents/current';
 import type {Logbook} from '../records/logbook';
 import {live, type Stamped} from '../records/stamps';
 import {mergedWithBackup} from './restore';
@@ -6,23 +6,26 @@ import {mergedWithBackup} from './restore';
 /** The kinds of record that users count. */
 type Counted = 'documents' | 'contracts' | 'scans';
 
-export type Tally = Record<'added' | 'updated' | 'skipped' | 'removed', number>;
+export type RecordCounts = Record<
+  'added' | 'updated' | 'skipped' | 'removed',
+  number
+>;
 
-export type RestoreOutcome = Record<Counted, Tally>;
+export type RestoreOutcome = Record<Counted, RecordCounts>;
 
 export const countedRecords = (
   logbook: Logbook,
 ): Record<Counted, Stamped[]> => ({
   documents: live(logbook.documents),
   contracts: live(logbook.contracts),
-  scans: keptScans(logbook.scans, logbook.documents),
+  scans: liveAttachments(logbook.scans, logbook.documents),
 });
 
-const tally = (
+const counts = (
   before: Stamped[],
   offered: Stamped[],
   after: Stamped[],
-): Tally => {
+): RecordCounts => {
   const known = new Map(before.map(record => [record.id, record]));
   const changed = after.filter(record => known.get(record.id) !== record);
   const changedIds = new Set(changed.map(({id}) => id));
@@ -42,9 +45,9 @@ export const restoreOutcome = (
 ): RestoreOutcome => {
   const [before, offered, after] = [ours, backup, result].map(countedRecords);
   return {
-    documents: tally(before.documents, offered.documents, after.documents),
-    contracts: tally(before.contracts, offered.contracts, after.contracts),
-    scans: tally(before.scans, offered.scans, after.scans),
+    documents: counts(before.documents, offered.documents, after.documents),
+    contracts: counts(before.contracts, offered.contracts, after.contracts),
+    scans: counts(before.scans, offered.scans, after.scans),
   };
 };
 

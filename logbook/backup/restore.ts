@@ -14,7 +14,7 @@ export const mergedWithBackup = (ours: Logbook, backup: Logbook): Logbook => {
   return mergeLogbooks(ours, {...backup, scans});
 };
 
-const outranking = <T extends Stamped>(
+const stampedAfter = <T extends Stamped>(
   rival: T | undefined,
   record: T,
   now: Date,
@@ -30,7 +30,7 @@ const revived = <T extends Stamped>(ours: T[], backup: T[], now: Date): T[] => {
   return backup.map(record => {
     const deletion = deletions.get(record.id);
     return deletion && !record.deleted
-      ? outranking(deletion, record, now)
+      ? stampedAfter(deletion, record, now)
       : record;
   });
 };
@@ -60,7 +60,7 @@ const overruled = <T extends Stamped>(
     ]),
   );
   for (const record of live(backup)) {
-    byId.set(record.id, outranking(byId.get(record.id), record, now));
+    byId.set(record.id, stampedAfter(byId.get(record.id), record, now));
   }
   return [...byId.values()];
 };

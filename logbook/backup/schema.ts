@@ -1,11 +1,11 @@
 import * as v from 'valibot';
 import {inOrder} from '../days';
+import {attachmentSchema} from '../records/attachment';
 import {contractSchema} from '../records/contract';
 import {documentSchema} from '../records/document';
 import {id, instant} from '../records/fields';
 import {profileSchema} from '../records/profile';
 import {reminderRuleSchema} from '../records/reminderRule';
-import {scanSchema} from '../records/scan';
 import {BACKUP_VERSION} from './format';
 
 const documentEntry = v.pipe(
@@ -30,7 +30,7 @@ const ruleEntry = v.object({
 });
 
 const scanEntry = v.object({
-  ...v.omit(scanSchema, ['filePath']).entries,
+  ...v.omit(attachmentSchema, ['filePath']).entries,
   createdAt: v.optional(instant),
   updatedAt: v.optional(instant),
   mime: v.pipe(

@@ -1,6 +1,6 @@
 import {v5 as namedUuid} from 'uuid';
+import {mimeOf, type Scan} from '../records/attachment';
 import type {Logbook} from '../records/logbook';
-import {mimeOf, type Scan} from '../records/scan';
 import {live, type Stamped} from '../records/stamps';
 import {type Bytes, utf8Of} from './bytes';
 import {BACKUP_FORMAT, BACKUP_VERSION} from './format';
@@ -39,7 +39,7 @@ export const backupOpening = (logbook: Logbook, now: Date): Bytes => {
   return `${records},"scans":[`;
 };
 
-export const backupScan = (
+export const backupAttachment = (
   {filePath, ...scan}: Scan,
   ocrText: string,
   base64: string,

@@ -1,6 +1,6 @@
+import type {Scan} from '../records/attachment';
 import type {Document} from '../records/document';
 import type {Logbook} from '../records/logbook';
-import type {Scan} from '../records/scan';
 import {live} from '../records/stamps';
 import {compareText} from '../text';
 
@@ -9,7 +9,7 @@ export const currentDocuments = (documents: Logbook['documents']): Document[] =>
   live(documents).filter(document => !document.archived);
 
 /** The pages of every document that is not deleted, in page order. */
-export const keptScans = (
+export const liveAttachments = (
   scans: Logbook['scans'],
   documents: Logbook['documents'],
 ): Scan[] => {

@@ -1,5 +1,5 @@
+import type {Scan} from '../records/attachment';
 import type {Document} from '../records/document';
-import type {Scan} from '../records/scan';
 import {edited, stampAfter} from '../records/stamps';
 
 /** What the user types about a document. */
@@ -9,7 +9,7 @@ export type DocumentFields = Omit<
 >;
 
 /** A page that has been scanned but not saved, in a work folder of its own. */
-export interface DraftPage {
+export interface DraftAttachment {
   folder: string;
   path: string;
   width: number;
@@ -18,7 +18,7 @@ export interface DraftPage {
   lines: string[];
 }
 
-export type NewPage = Pick<Scan, 'id' | 'filePath' | 'width' | 'height'>;
+export type NewAttachment = Pick<Scan, 'id' | 'filePath' | 'width' | 'height'>;
 
 export const newDocument = (
   id: string,
@@ -34,10 +34,10 @@ export const newDocument = (
 });
 
 /** Scans for pages that follow the document's present ones, in this order. */
-export const appendedScans = (
+export const appendedAttachments = (
   documentId: string,
   present: Scan[],
-  pages: NewPage[],
+  pages: NewAttachment[],
   now: Date,
 ): Scan[] => {
   let previous = present.at(-1)?.createdAt;
@@ -54,7 +54,7 @@ export const appendedScans = (
   });
 };
 
-export const removedScans = (
+export const removedAttachments = (
   present: Scan[],
   ids: string[],
   now: Date,

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
+import {attachmentSchema} from './attachment';
 import {contractSchema} from './contract';
 import {documentSchema} from './document';
 import {blankProfile, profileSchema} from './profile';
 import {reminderRuleSchema} from './reminderRule';
-import {scanSchema} from './scan';
 import {tombstoneSchema} from './stamps';
 
 export const COLLECTIONS = [
@@ -17,7 +17,7 @@ export const storedRecordSchemas = {
   documents: v.union([documentSchema, tombstoneSchema]),
   reminderRules: v.union([reminderRuleSchema, tombstoneSchema]),
   contracts: v.union([contractSchema, tombstoneSchema]),
-  scans: v.union([scanSchema, tombstoneSchema]),
+  scans: v.union([attachmentSchema, tombstoneSchema]),
 };
 
 export const logbookSchema = v.object({

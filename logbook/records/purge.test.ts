@@ -1,4 +1,4 @@
-import {aDocument, aLogbook, aRule, aScan} from '../../test/builders';
+import {aDocument, aLogbook, anAttachment, aRule} from '../../test/builders';
 import {mergeLogbooks} from './merge';
 import {duePurges} from './purge';
 
@@ -10,7 +10,7 @@ const deleted = aDocument({
 const logbook = aLogbook({
   documents: [deleted, aDocument()],
   reminderRules: [aRule({documentId: 'd'})],
-  scans: [aScan({documentId: 'd'})],
+  scans: [anAttachment({documentId: 'd'})],
 });
 
 it('keeps a deleted record for 29 days', () => {

@@ -25,22 +25,22 @@ it.each([
 });
 
 it('refuses to guess at "4.250" in a currency with three decimals', () => {
-  expect(readAmount('4.250', 3)).toEqual({fault: 'ambiguous'});
+  expect(readAmount('4.250', 3)).toEqual({error: 'ambiguous'});
 });
 
 it.each(['', '.', 'abc', '-5', '1e3', '4,25,0', '1.2.3'])(
   'finds no number in "%s"',
   typed => {
-    expect(readAmount(typed, 2)).toEqual({fault: 'notANumber'});
+    expect(readAmount(typed, 2)).toEqual({error: 'notANumber'});
   },
 );
 
 it('refuses decimals that the currency does not have', () => {
-  expect(readAmount('4250.5', 0)).toEqual({fault: 'tooManyDecimals'});
+  expect(readAmount('4250.5', 0)).toEqual({error: 'tooManyDecimals'});
 });
 
 it('refuses an amount beyond any wage', () => {
-  expect(readAmount('99999999999', 2)).toEqual({fault: 'tooLarge'});
+  expect(readAmount('99999999999', 2)).toEqual({error: 'tooLarge'});
 });
 
 it('reads back whatever it writes into a field', () => {

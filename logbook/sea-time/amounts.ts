@@ -1,14 +1,14 @@
 import {MAX_AMOUNT} from '../records/contract';
 
-export type AmountFault =
+export type AmountError =
   | 'notANumber'
   | 'ambiguous'
   | 'tooManyDecimals'
   | 'tooLarge';
 
 type ReadAmount =
-  | {amount: number; fault?: undefined}
-  | {amount?: undefined; fault: AmountFault};
+  | {amount: number; error?: undefined}
+  | {amount?: undefined; error: AmountError};
 
 // Thousands may also be grouped the Indian way: 1,25,000.
 const WITH_DECIMAL_POINT =
@@ -29,18 +29,18 @@ export const readAmount = (typed: string, maxDecimals: number): ReadAmount => {
   if (THOUSANDS_OR_DECIMALS.test(text)) {
     return maxDecimals < DIGITS_IN_GROUP
       ? {amount: Number(withoutSeparators(text))}
-      : {fault: 'ambiguous'};
+      : {error: 'ambiguous'};
   }
   const match = WITH_DECIMAL_POINT.exec(text) ?? WITH_DECIMAL_COMMA.exec(text);
   if (!match || !/\d/.test(text)) {
-    return {fault: 'notANumber'};
+    return {error: 'notANumber'};
   }
   const [, whole, decimals = ''] = match;
   if (/[1-9]/.test(decimals.slice(maxDecimals))) {
-    return {fault: 'tooManyDecimals'};
+    return {error: 'tooManyDecimals'};
   }
   const amount = Number(`${withoutSeparators(whole)}.${decimals}`);
-  return amount > MAX_AMOUNT ? {fault: 'tooLarge'} : {amount};
+  return amount > MAX_AMOUNT ? {error: 'tooLarge'} : {amount};
 };
 
 /** Text for a field that `readAmount` reads back as the same amount. */

@@ -1,6 +1,6 @@
+import {XMLValidator} from 'fast-xml-parser';
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {XMLValidator} from 'fast-xml-parser';
 
 export const readText = (path: string): string => readFileSync(path, 'utf8');
 

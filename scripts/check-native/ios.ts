@@ -1,6 +1,6 @@
+import {PBXFileReference, XcodeProject} from '@bacons/xcode';
 import {existsSync} from 'node:fs';
 import {join} from 'node:path';
-import {PBXFileReference, XcodeProject} from '@bacons/xcode';
 import {parse, parseOpenStep} from 'plist';
 import {LANGUAGES} from '../../logbook/records/profile';
 import {version} from '../../package.json';

@@ -1,13 +1,13 @@
 import {
   BACKUP_CLOSING,
+  backupAttachment,
   backupOpening,
-  backupScan,
 } from '../../logbook/backup/write';
 import {dayOf} from '../../logbook/days';
-import {textPathOf} from '../../logbook/records/scan';
+import {textPathOf} from '../../logbook/records/attachment';
 import {deviceChanged} from '../device';
-import {inAppFolder, storedScanPaths, withWorkFolder} from '../folders';
-import {selectLogbook, selectScans} from '../logbook';
+import {inAppFolder, storedFilePaths, withWorkFolder} from '../folders';
+import {selectAttachments, selectLogbook} from '../logbook';
 import {selectIsCovered} from '../selectors';
 import type {Thunk} from '../types';
 
@@ -24,8 +24,10 @@ const writeBackup =
   (path: string, onProgress: OnProgress): Thunk<Promise<Exported>> =>
   async (_dispatch, getState, {clock, files}) => {
     const state = getState();
-    const here = await storedScanPaths(files);
-    const scans = selectScans(state).filter(scan => here.has(scan.filePath));
+    const here = await storedFilePaths(files);
+    const scans = selectAttachments(state).filter(scan =>
+      here.has(scan.filePath),
+    );
 
     await files.writeBase64(
       path,
@@ -40,22 +42,22 @@ const writeBackup =
       const separator = index > 0 ? ',' : '';
       await files.appendBase64(
         path,
-        btoa(separator + backupScan(scan, ocrText, image)),
+        btoa(separator + backupAttachment(scan, ocrText, image)),
       );
       onProgress((index + 1) / scans.length);
     }
     await files.appendBase64(path, btoa(BACKUP_CLOSING));
-    return {missingScans: selectScans(state).length - scans.length};
+    return {missingScans: selectAttachments(state).length - scans.length};
   };
 
 /** Resolves with nothing when the user cancels. */
 export const exportBackup =
   (onProgress: OnProgress): Thunk<Promise<Exported | undefined>> =>
-  (dispatch, getState, {clock, filePicker, files, inTurn}) =>
+  (dispatch, getState, {clock, filePicker, files, enqueue}) =>
     withWorkFolder(files, async folder => {
       const today = dayOf(clock.now());
       const path = `${folder}/dittybox-backup-${today}.json`;
-      const exported = await inTurn(() =>
+      const exported = await enqueue(() =>
         dispatch(writeBackup(path, onProgress)),
       );
       // The system's picker would open above the lock.

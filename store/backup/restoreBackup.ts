@@ -9,7 +9,7 @@ import {
 } from '../../logbook/backup/restore';
 import type {Logbook} from '../../logbook/records/logbook';
 import {assertFits} from '../../logbook/records/size';
-import {nothingSynced} from '../../logbook/sync/queue';
+import {nothingSynced} from '../../logbook/sync/progress';
 import {deviceChanged, selectDevice} from '../device';
 import {loadStoredState} from '../lifecycle';
 import {logbookReplaced, selectLogbook} from '../logbook';
@@ -17,7 +17,7 @@ import type {RootState} from '../rootReducer';
 import {imageArrived, selectSession} from '../session';
 import type {Thunk} from '../types';
 import type {StagedBackup} from './readBackup';
-import {placeImages, withFreePaths} from './restoredImages';
+import {placeFiles, withFreePaths} from './restoredFiles';
 
 export type RestoreMode = 'replace' | 'merge';
 
@@ -38,7 +38,7 @@ const restored = (
 };
 
 /** Sync starts afresh too, since its progress described the old logbook. */
-const storeAndTakeUp =
+const saveRestoredLogbook =
   (logbook: Logbook): Thunk =>
   async (dispatch, getState, {persistence}) => {
     const restartSync = deviceChanged({syncProgress: nothingSynced()});
@@ -59,14 +59,14 @@ const storeAndTakeUp =
  */
 export const restoreBackup =
   (staged: StagedBackup, mode: RestoreMode): Thunk<Promise<RestoreOutcome>> =>
-  (dispatch, getState, {clock, files, inTurn}) =>
-    inTurn(async () => {
+  (dispatch, getState, {clock, files, enqueue}) =>
+    enqueue(async () => {
       const backup = await withFreePaths(files, staged);
       const before = selectLogbook(getState());
       const after = restored(getState(), backup, mode, clock.now());
       assertFits(after);
-      await placeImages(files, staged, after);
-      await dispatch(storeAndTakeUp(after));
+      await placeFiles(files, staged, after);
+      await dispatch(saveRestoredLogbook(after));
       dispatch(imageArrived());
       return restoreOutcome(before, backup, after);
     });

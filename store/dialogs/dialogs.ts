@@ -18,7 +18,7 @@ interface Confirmation {
 }
 
 /** Asks before something is lost. An answer given over the lock counts as no. */
-export const confirmLoss =
+export const confirmDestructive =
   ({
     title,
     message,
@@ -37,10 +37,7 @@ export const confirmLoss =
     return confirmed && !selectIsLocked(getState());
   };
 
-export const describeFailure = (
-  error: unknown,
-  {t, number}: Locale,
-): string => {
+export const describeError = (error: unknown, {t, number}: Locale): string => {
   if (error instanceof LogbookFullError) {
     return t(messages.logbookFull, {
       megabytes: number(MAX_LOGBOOK_BYTES / MEGABYTE),
@@ -51,13 +48,13 @@ export const describeFailure = (
   );
 };
 
-export const tellFailure =
+export const showError =
   (error: unknown): Thunk =>
   (_dispatch, getState, {dialogs}) => {
     const locale = selectLocale(getState());
     return dialogs.tell({
       title: locale.t(messages.failedTitle),
-      message: describeFailure(error, locale),
+      message: describeError(error, locale),
       dismissLabel: locale.t(messages.ok),
     });
   };

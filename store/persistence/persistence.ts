@@ -6,11 +6,11 @@ import {
   persistStore,
   type Storage,
 } from 'redux-persist';
+import {oneAtATime} from '../../logbook/queue';
 import type {KeyValueStore} from '../../services/keyValueStore';
 import {sessionChanged} from '../session';
-import {oneAtATime} from '../../logbook/turns';
 import {
-  type LoadFailure,
+  type LoadError,
   readStoredState,
   STORED_VERSION,
   type StoredKey,
@@ -21,7 +21,7 @@ import {createWriter} from './writer';
 export interface Persistence {
   persisted<State>(key: StoredKey, reducer: Reducer<State>): Reducer<State>;
   /** Nothing is written until this has resolved without a failure. */
-  load(): Promise<LoadFailure | undefined>;
+  load(): Promise<LoadError | undefined>;
   /** Writes what is waiting, and tells whether the state is really stored. */
   save(): Promise<boolean>;
   /** Stores a state before the app takes it up. Rejects if it could not. */
@@ -73,7 +73,7 @@ export const createPersistence = (
     }
     for (const key of ['logbook', 'device'] as const) {
       const loaded = await readStoredState(keyValueStore, key);
-      if ('cause' in loaded) {
+      if ('reason' in loaded) {
         return loaded;
       }
       checkedStates.set(key, loaded.state);

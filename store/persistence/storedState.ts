@@ -11,12 +11,12 @@ const schemas = {logbook: logbookSchema, device: deviceSchema};
 
 export type StoredKey = keyof typeof schemas;
 
-export interface LoadFailure {
+export interface LoadError {
   key: StoredKey;
-  cause: 'unreadable' | 'corrupt' | 'newerVersion';
+  reason: 'unreadable' | 'corrupt' | 'newerVersion';
 }
 
-type Loaded = {state: PersistedState} | LoadFailure;
+type Loaded = {state: PersistedState} | LoadError;
 
 const versionSchema = v.object({_persist: v.object({version: v.number()})});
 
@@ -29,11 +29,11 @@ const decode = (key: StoredKey, text: string): Loaded => {
   try {
     const json: unknown = JSON.parse(text);
     if (v.parse(versionSchema, json)._persist.version > STORED_VERSION) {
-      return {key, cause: 'newerVersion'};
+      return {key, reason: 'newerVersion'};
     }
     return {state: withVersion(v.parse(schemas[key], json))};
   } catch {
-    return {key, cause: 'corrupt'};
+    return {key, reason: 'corrupt'};
   }
 };
 
@@ -45,6 +45,6 @@ export const readStoredState = async (
     const text = await keyValueStore.read(key);
     return text === null ? {state: undefined} : decode(key, text);
   } catch {
-    return {key, cause: 'unreadable'};
+    return {key, reason: 'unreadable'};
   }
 };

@@ -1,5 +1,5 @@
+import {oneAtATime} from '../../logbook/queue';
 import type {KeyValueStore} from '../../services/keyValueStore';
-import {oneAtATime} from '../../logbook/turns';
 
 /** Both calls resolve with whether everything is now really stored. */
 interface Writer {

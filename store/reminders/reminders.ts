@@ -3,7 +3,7 @@ import {planReminders, type ReminderPlan} from '../../logbook/reminders/plan';
 import {deviceChanged} from '../device';
 import {selectLocale, selectLogbook} from '../logbook';
 import {sessionChanged} from '../session';
-import type {Follower, Thunk} from '../types';
+import type {Reconciler, Thunk} from '../types';
 import {messages} from './messages';
 
 const NOTICE_ID = 'open-dittybox';
@@ -72,7 +72,7 @@ const armReminders: Thunk = async (dispatch, getState, {clock, notifier}) => {
   );
 };
 
-export const remindersFollower: Follower = {
+export const remindersReconciler: Reconciler = {
   watches: ({logbook, session, device}) => [
     logbook.documents,
     logbook.reminderRules,
@@ -80,7 +80,7 @@ export const remindersFollower: Follower = {
     session.today,
     device.notificationsAsked,
   ],
-  pass: async dispatch => {
+  run: async dispatch => {
     try {
       await dispatch(armReminders);
     } catch {

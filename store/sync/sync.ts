@@ -1,15 +1,10 @@
-import {nothingSynced} from '../../logbook/sync/queue';
+import {nothingSynced} from '../../logbook/sync/progress';
 import {deviceChanged} from '../device';
 import {selectLogbook} from '../logbook';
 import {selectIsSyncing} from '../selectors';
-import {
-  passEnded,
-  recheckDue,
-  recheckPlanned,
-  selectSyncStatus,
-} from '../syncStatus';
-import type {Follower, Thunk} from '../types';
-import {syncPass} from './pass';
+import type {Reconciler, Thunk} from '../types';
+import {runSync} from './runSync';
+import {passEnded, recheckDue, recheckPlanned, selectSyncStatus} from './slice';
 
 const RECHECK_AFTER_MS = 15_000;
 
@@ -21,18 +16,18 @@ const planRecheck: Thunk<void> = (dispatch, getState, {clock}) => {
   }
 };
 
-export const syncFollower: Follower = {
+export const syncReconciler: Reconciler = {
   watches: state => [
     selectIsSyncing(state),
     selectLogbook(state),
     state.syncStatus.rechecks,
     state.device.syncProgress.marker === undefined,
   ],
-  pass: async (dispatch, getState, {clock, syncStore}) => {
+  run: async (dispatch, getState, {clock, syncStore}) => {
     if (!syncStore || !selectIsSyncing(getState())) {
       return;
     }
-    const {holdUp, isSettled} = await dispatch(syncPass(syncStore));
+    const {holdUp, isSettled} = await dispatch(runSync(syncStore));
     dispatch(passEnded({holdUp, at: clock.now().toISOString()}));
     if (holdUp || !isSettled) {
       dispatch(planRecheck);

@@ -1,4 +1,5 @@
-import {aContract, aDocument, aRule, aScan} from '../builders';
+import {screen} from '@testing-library/react-native';
+import {aContract, aDocument, anAttachment, aRule} from '../builders';
 import {createFakes, held, imageOf, storedLogbook} from '../fakes';
 import {
   control,
@@ -13,11 +14,10 @@ import {
 } from '../launch';
 import {SECOND} from '../openStore';
 import {chooseBackup} from '../steps';
-import {screen} from '@testing-library/react-native';
 
 it('check 9: a backup restores every record and scan after a reinstall', async () => {
   const passport = aDocument({title: 'Passport', expiryDate: '2031-06-30'});
-  const scan = aScan({documentId: passport.id});
+  const scan = anAttachment({documentId: passport.id});
   const old = await launch({
     documents: [passport],
     reminderRules: [aRule({documentId: passport.id})],

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {before, it} from 'node:test';
 import {extractText, getDocumentProxy} from 'unpdf';
 import {CAREER_SIZES, sampleCareer} from '../../dev/samples/career';
-import {reportHtml} from '../../report/report';
+import {reportHtml} from '../../report/cv/report';
 import {launchChromium} from '../../scripts/chromium';
 import {PAGE_MARGIN_POINTS} from '../../services/pdfMaker';
 

@@ -1,11 +1,11 @@
-import {aDocument, aScan} from '../builders';
+import {aDocument, anAttachment} from '../builders';
 import {control, launch, tap} from '../launch';
 
 it('shows a way back from a screen that throws', async () => {
   const visa = aDocument({title: 'Visa'});
   const {files} = await launch({
     documents: [visa],
-    scans: [aScan({documentId: visa.id})],
+    scans: [anAttachment({documentId: visa.id})],
   });
   // React logs every error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {aDocument, aLogbook, aRule, aScan} from '../builders';
+import {aDocument, aLogbook, anAttachment, aRule} from '../builders';
 import {createFakes, held, storedLogbook} from '../fakes';
 import {
   control,
@@ -22,7 +22,7 @@ const notificationId = `${rule.id}:2027-01-07`;
 const logbook = aLogbook({
   documents: [passport],
   reminderRules: [rule],
-  scans: [aScan({documentId: passport.id})],
+  scans: [anAttachment({documentId: passport.id})],
 });
 
 let fakes;

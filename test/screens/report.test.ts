@@ -1,4 +1,4 @@
-import {aDocument, aProfile, aScan} from '../builders';
+import {aDocument, anAttachment, aProfile} from '../builders';
 import {
   control,
   launch,
@@ -13,8 +13,8 @@ import {
 const passport = aDocument({category: 'passport', title: 'Polish passport'});
 const course = aDocument({category: 'stcw'});
 const scans = [
-  aScan({documentId: passport.id}),
-  aScan({documentId: course.id}),
+  anAttachment({documentId: passport.id}),
+  anAttachment({documentId: course.id}),
 ];
 
 let fakes;

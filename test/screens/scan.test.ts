@@ -1,5 +1,5 @@
 import {fireEvent, within} from '@testing-library/react-native';
-import {aDocument, aScan} from '../builders';
+import {aDocument, anAttachment} from '../builders';
 import {filePaths, held, imageOf, storedLogbook} from '../fakes';
 import {control, field, happen, launch, shown, tap} from '../launch';
 import {photographPage} from '../steps';
@@ -76,7 +76,7 @@ describe('scanning a new document', () => {
   );
 
   it('links to the settings when the camera is denied', async () => {
-    fakes.pictures.state.camera = 'denied';
+    fakes.images.state.camera = 'denied';
     await tap('Scan');
 
     await tap('Open settings');
@@ -87,7 +87,7 @@ describe('scanning a new document', () => {
   it.each(['denied', 'absent'])(
     'leads to manual entry when the camera is %s',
     async camera => {
-      fakes.pictures.state.camera = camera;
+      fakes.images.state.camera = camera;
       await tap('Scan');
 
       await tap('Enter by hand');
@@ -106,7 +106,7 @@ describe('scanning a new document', () => {
 
   describe('leaves no file behind when cancelled', () => {
     it('at the crop', async () => {
-      fakes.pictures.state.cancelsCrop = true;
+      fakes.images.state.cancelsCrop = true;
 
       await photographPage(fakes, PAGE);
 
@@ -145,7 +145,7 @@ describe('scanning a new document', () => {
 
 describe('the pages of a saved document', () => {
   const visa = aDocument({title: 'US C1/D', number: 'K-1'});
-  const page = aScan({documentId: visa.id});
+  const page = anAttachment({documentId: visa.id});
 
   const openDetail = async options => {
     fakes = await launch({documents: [visa], scans: [page]}, options);

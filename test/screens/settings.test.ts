@@ -180,7 +180,7 @@ describe('importing a backup', () => {
     expect(shown().getByLabelText('Updated, 1')).toBeVisible();
   });
 
-  it('gives the cause beneath "Not a valid backup"', async () => {
+  it('gives the reason beneath "Not a valid backup"', async () => {
     await chooseBackup(await launch(), backup.slice(0, 200));
 
     expect(shown().getByText(/The file is cut off/)).toBeVisible();

@@ -111,8 +111,8 @@ it.each([
   ['otherFormat', '[1, 2]'],
   ['otherFormat', 'null'],
   ['newerVersion', bytesOf({format: 'seafarer-log', version: 2})],
-])('refuses a file as %s', async (fault, bytes) => {
-  await expect(checkFile(app, bytes)).rejects.toMatchObject({fault});
+])('refuses a file as %s', async (reason, bytes) => {
+  await expect(checkFile(app, bytes)).rejects.toMatchObject({reason});
 });
 
 it.each([
@@ -139,7 +139,7 @@ it.each([
 ])('names the bad value at %s', async (place, parts) => {
   await expect(
     checkFile(app, bytesOf(aMinimalFile(parts))),
-  ).rejects.toMatchObject({fault: 'badValue', place});
+  ).rejects.toMatchObject({reason: 'badValue', place});
 });
 
 it('refuses a file whose records could not be read back from storage', async () => {

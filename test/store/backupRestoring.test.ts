@@ -1,7 +1,7 @@
 import {restoreBackup} from '../../store/backup/restoreBackup';
-import {selectDocuments, selectScans} from '../../store/logbook';
+import {selectAttachments, selectDocuments} from '../../store/logbook';
 import {backupOf, checkFile, importFile} from '../backups';
-import {aDocument, aLogbook, aRule, aScan, times} from '../builders';
+import {aDocument, aLogbook, anAttachment, aRule, times} from '../builders';
 import {createFakes, imageOf} from '../fakes';
 import {openStore, openStoreOn} from '../openStore';
 
@@ -9,13 +9,13 @@ const OLDER = '2026-01-01T00:00:00.000Z';
 const NEWER = '2026-12-01T00:00:00.000Z';
 
 const passport = aDocument({title: 'Passport', expiryDate: '2030-01-01'});
-const page = aScan({documentId: passport.id});
+const page = anAttachment({documentId: passport.id});
 const here = {documents: [passport], scans: [page]};
 
 const titlesIn = app => app.select(selectDocuments).map(({title}) => title);
 const imagesIn = app =>
   app
-    .select(selectScans)
+    .select(selectAttachments)
     .map(scan => app.files.contents.get(`/app/${scan.filePath}`));
 
 let app;
@@ -75,7 +75,7 @@ describe('Merge', () => {
 
 describe('Replace all', () => {
   it('leaves only the backup’s files', async () => {
-    const otherPage = aScan({documentId: passport.id});
+    const otherPage = anAttachment({documentId: passport.id});
 
     await restore('replace', {documents: [passport], scans: [otherPage]});
 
@@ -144,7 +144,7 @@ it.each(['replace', 'merge'])(
     const visa = aDocument({title: 'Visa'});
     const backup = await backupOf({
       documents: [visa],
-      scans: times(2, () => aScan({documentId: visa.id})),
+      scans: times(2, () => anAttachment({documentId: visa.id})),
     });
     const afterEachFailure = [];
 

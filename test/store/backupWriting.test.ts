@@ -9,9 +9,9 @@ import {
   aContract,
   aDocument,
   aLogbook,
+  anAttachment,
   aProfile,
   aRule,
-  aScan,
 } from '../builders';
 import {filePaths, storedLogbook} from '../fakes';
 import {openStore} from '../openStore';
@@ -20,7 +20,7 @@ import {anyContractDates, anyDay, SEEDED} from '../properties';
 const ignoreProgress = () => {};
 
 const passport = aDocument();
-const page = aScan({documentId: passport.id});
+const page = anAttachment({documentId: passport.id});
 const openWithPage = () =>
   openStore({logbook: aLogbook({documents: [passport], scans: [page]})});
 
@@ -153,7 +153,7 @@ it('round-trips any logbook at any chunk size', async () => {
     anyChunkSize,
     async ({images, ...records}, chunkBytes) => {
       const documentId = records.documents[0].id;
-      const scans = images.map(() => aScan({documentId}));
+      const scans = images.map(() => anAttachment({documentId}));
       const from = await openStore({
         logbook: aLogbook({
           ...records,

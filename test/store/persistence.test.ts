@@ -7,12 +7,12 @@ import {selectContracts, selectDocuments} from '../../store/logbook';
 import {resetDeviceSettings} from '../../store/recovery';
 import {selectSession} from '../../store/session';
 import {backupOf, importFile} from '../backups';
-import {aContract, aDocument, aLogbook, aScan, times} from '../builders';
+import {aContract, aDocument, aLogbook, anAttachment, times} from '../builders';
 import {createFakes, filePaths, held, storedLogbook} from '../fakes';
 import {openStoreOn, SECOND, settle} from '../openStore';
 
 const passport = aDocument();
-const scan = aScan({documentId: passport.id});
+const scan = anAttachment({documentId: passport.id});
 
 let fakes;
 let storage;
@@ -53,15 +53,15 @@ describe.each([
     () =>
       rewrite('logbook', text => text.replace('"version":1', '"version":2')),
   ],
-])('a store that %s', (_fault, cause, spoil) => {
+])('a store that %s', (_fault, reason, spoil) => {
   beforeEach(() => {
     spoil();
   });
 
-  it(`is reported as ${cause}`, async () => {
+  it(`is reported as ${reason}`, async () => {
     const app = await openStoreOn(fakes);
 
-    expect(app.select(selectSession).loadFailure).toMatchObject({cause});
+    expect(app.select(selectSession).loadError).toMatchObject({reason});
   });
 
   it('stays whole, scans included, whatever the app then does', async () => {

@@ -1,7 +1,7 @@
+import {shareAttachment} from '../../store/attachments/share';
 import {deleteDocument, setArchived} from '../../store/documents';
 import {retrySave} from '../../store/lifecycle';
-import {sharePage} from '../../store/scans/sharePage';
-import {aDocument, aLogbook, aScan} from '../builders';
+import {aDocument, aLogbook, anAttachment} from '../builders';
 import {filePaths} from '../fakes';
 import {openStore} from '../openStore';
 
@@ -13,7 +13,7 @@ beforeEach(async () => {
   app = await openStore({
     logbook: aLogbook({
       documents: [passport],
-      scans: [aScan({documentId: passport.id})],
+      scans: [anAttachment({documentId: passport.id})],
     }),
   });
 });
@@ -25,7 +25,7 @@ it('deletes a document’s files with it', async () => {
 });
 
 it('deletes the shared copy of a page too', async () => {
-  await app.run(sharePage(filePaths(app)[0], 'Passport'));
+  await app.run(shareAttachment(filePaths(app)[0], 'Passport'));
 
   await app.run(deleteDocument(passport.id));
 

@@ -8,7 +8,7 @@ import {
 } from '../../store/documents';
 import {selectContracts, selectDocuments} from '../../store/logbook';
 import {saveProfileDetails} from '../../store/profile';
-import {aContract, aDocument, aScan, times} from '../builders';
+import {aContract, aDocument, anAttachment, times} from '../builders';
 import {storedLogbook} from '../fakes';
 import {DAY} from '../openStore';
 import {SEEDED} from '../properties';
@@ -74,7 +74,7 @@ it.each(BOTH_STORES)(
       const documents = times(3, () => aDocument());
       const phone = await openDevice(cloud, {
         documents,
-        scans: documents.map(({id}) => aScan({documentId: id})),
+        scans: documents.map(({id}) => anAttachment({documentId: id})),
       });
       const tablet = await openDevice(cloud);
 

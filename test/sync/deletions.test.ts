@@ -1,4 +1,4 @@
-import {imageNameOf} from '../../logbook/records/scan';
+import {fileNameOf} from '../../logbook/records/attachment';
 import {deleteDocument} from '../../store/documents';
 import {imageOf} from '../fakes';
 import {DAY, SECOND} from '../openStore';
@@ -49,7 +49,7 @@ describe.each(BOTH_STORES)(
           [phone, tablet].map(device => device.keyValueStore.state),
         );
       expect(everywhere).not.toMatch(
-        new RegExp(`ZS0000177|${imageNameOf(page)}`),
+        new RegExp(`ZS0000177|${fileNameOf(page)}`),
       );
     });
 

@@ -1,6 +1,6 @@
 import {editDocument} from '../../store/documents';
-import {selectDocuments, selectScans} from '../../store/logbook';
-import {aDocument, aLogbook, aRule, aScan} from '../builders';
+import {selectAttachments, selectDocuments} from '../../store/logbook';
+import {aDocument, aLogbook, anAttachment, aRule} from '../builders';
 import {openStore} from '../openStore';
 
 export const openDevice = (cloud, records = {}) =>
@@ -35,11 +35,11 @@ export const passport = aDocument({
   number: 'ZS0000177',
   expiryDate: '2030-01-01',
 });
-export const page = aScan({documentId: passport.id});
+export const page = anAttachment({documentId: passport.id});
 
 export const imagesOn = device =>
   device
-    .select(selectScans)
+    .select(selectAttachments)
     .map(scan => device.files.contents.get(`/app/${scan.filePath}`));
 
 /** A phone and a tablet that both hold the passport, its page and one rule. */

@@ -37,7 +37,7 @@ describe.each(BOTH_STORES)(
     it('send edits while an image will not download', async () => {
       tablet.files.contents.clear();
       jest
-        .spyOn(tablet.syncStore, 'pullImage')
+        .spyOn(tablet.syncStore, 'pullFile')
         .mockRejectedValue(new Error('Stuck'));
 
       await retitle(tablet, passport, 'Sent anyway');

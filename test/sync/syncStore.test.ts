@@ -1,15 +1,15 @@
 import {createFiles} from '../../dev/stand-ins/files';
-import {imageNameOf} from '../../logbook/records/scan';
+import {fileNameOf} from '../../logbook/records/attachment';
 import {syncKeyOf} from '../../logbook/sync/records';
-import {aDocument, aScan} from '../builders';
+import {aDocument, anAttachment} from '../builders';
 import {BOTH_STORES, createICloudContainer} from './iCloudContainer';
 
 const passport = {
   kind: 'documents',
   record: aDocument({updatedAt: '2026-06-01T00:00:00.000Z'}),
 };
-const page = {kind: 'scans', record: aScan()};
-const image = imageNameOf(page.record);
+const page = {kind: 'scans', record: anAttachment()};
+const image = fileNameOf(page.record);
 
 let cloud;
 let files;
@@ -62,20 +62,20 @@ describe.each(BOTH_STORES)('%s', (_name, createCloud) => {
   });
 
   it('carries an image byte for byte', async () => {
-    await phone.pushImage(image, '/app/page.jpg');
+    await phone.pushFile(image, '/app/page.jpg');
 
-    await tablet.pullImage(image, '/cache/page.jpg');
+    await tablet.pullFile(image, '/cache/page.jpg');
 
     expect(files.contents.get('/cache/page.jpg')).toBe('\xff\xd8');
   });
 
   it('says that an image has not arrived', async () => {
-    expect(await tablet.pullImage(image, '/cache/page.jpg')).toBe(false);
+    expect(await tablet.pullFile(image, '/cache/page.jpg')).toBe(false);
   });
 
   it('deletes a scan’s image with its record', async () => {
     await phone.push([passport, page]);
-    await phone.pushImage(image, '/app/page.jpg');
+    await phone.pushFile(image, '/app/page.jpg');
 
     await phone.delete([syncKeyOf(page)]);
 

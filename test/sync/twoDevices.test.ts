@@ -1,8 +1,8 @@
 import {addToCalendar} from '../../store/calendar';
 import {selectDevice} from '../../store/device';
 import {addDocument, setArchived} from '../../store/documents';
+import {setLockEnabled} from '../../store/lock/authenticate';
 import {selectDocuments, selectProfile} from '../../store/logbook';
-import {setLockEnabled} from '../../store/owner/checkOwner';
 import {finishOnboarding} from '../../store/profile';
 import {setSyncEnabled} from '../../store/sync/sync';
 import {aDocument} from '../builders';
@@ -127,7 +127,7 @@ describe.each(BOTH_STORES)('two devices on %s', (_name, createCloud) => {
   it('write nothing and move no image when nothing has changed', async () => {
     const writes = [
       jest.spyOn(phone.keyValueStore, 'write'),
-      ...['push', 'delete', 'pushImage', 'pullImage'].map(name =>
+      ...['push', 'delete', 'pushFile', 'pullFile'].map(name =>
         jest.spyOn(phone.syncStore, name),
       ),
     ];

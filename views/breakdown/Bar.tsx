@@ -2,7 +2,7 @@ import type {FC, PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {ProgressBar} from '../../components/ProgressBar';
-import {Spread} from '../../components/Spread';
+import {SpaceBetween} from '../../components/SpaceBetween';
 import {spoken} from '../../i18n/lists';
 import {space} from '../../theme/sizes';
 
@@ -25,10 +25,10 @@ export const Bar: FC<Props> = ({
     accessible
     aria-label={spoken(name, spokenValue, note)}
     style={styles.bar}>
-    <Spread>
+    <SpaceBetween>
       <AppText size="detail">{name}</AppText>
       {children}
-    </Spread>
+    </SpaceBetween>
     <View aria-hidden>
       <ProgressBar label={name} percent={percent} />
     </View>

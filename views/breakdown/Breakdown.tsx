@@ -2,7 +2,7 @@ import type {FC} from 'react';
 import {Card} from '../../components/Card';
 import {ChipChoice} from '../../components/Chips';
 import {Figure} from '../../components/Figure';
-import {OnNavy} from '../../components/OnNavy';
+import {NavyTheme} from '../../components/NavyTheme';
 import {ScrollScreen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
@@ -35,14 +35,14 @@ export const Breakdown: FC = () => {
   return (
     <ScrollScreen>
       <Section note={t(METHODS[method].note)}>
-        <OnNavy>
+        <NavyTheme>
           <Card>
             <Figure
               label={t(terms.totalSeaTime)}
               value={duration(seaTimeOf(contracts, method, today).length)}
             />
           </Card>
-        </OnNavy>
+        </NavyTheme>
         <ChipChoice
           label={t(messages.method)}
           values={COUNTING_METHODS}

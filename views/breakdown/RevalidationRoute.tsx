@@ -19,7 +19,7 @@ export const RevalidationRoute: FC<{name: string; progress: RouteProgress}> = ({
       spokenValue={verdict}
       percent={percent}
       note={t(messages.served, {length: duration(served)})}>
-      <StatusChip tone={isMet ? 'valid' : 'noExpiry'} label={verdict} />
+      <StatusChip tone={isMet ? 'success' : 'neutral'} label={verdict} />
     </Bar>
   );
 };

@@ -30,7 +30,7 @@ export const ServiceSection: FC<{others: Contract[]}> = ({others}) => {
   return (
     <Section title={t(messages.service)}>
       <Card>
-        <TextField name="rank" label={terms.rank} usual={USUAL_RANKS} />
+        <TextField name="rank" label={terms.rank} suggestions={USUAL_RANKS} />
         <DateField name="signOn" label={messages.signOn} required />
         <DateField
           name="plannedEnd"

@@ -53,8 +53,8 @@ export const VesselSection: FC<{others: Contract[]}> = ({others}) => {
         <TextField
           name="vesselName"
           label={messages.vesselName}
-          usual={shipNames}
-          onUsualPicked={fillInShip}
+          suggestions={shipNames}
+          onSuggestionPicked={fillInShip}
           required
         />
         <TextField
@@ -72,7 +72,7 @@ export const VesselSection: FC<{others: Contract[]}> = ({others}) => {
         <TextField
           name="vesselType"
           label={messages.vesselType}
-          usual={USUAL_VESSEL_TYPES}
+          suggestions={USUAL_VESSEL_TYPES}
         />
       </Card>
     </Section>

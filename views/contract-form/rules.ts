@@ -6,13 +6,13 @@ import {
 } from '../../components/forms/rules';
 import type {Locale, Message} from '../../i18n/locale';
 import {MAX_NOTES_LENGTH} from '../../logbook/records/fields';
-import {type AmountFault, readAmount} from '../../logbook/sea-time/amounts';
+import {type AmountError, readAmount} from '../../logbook/sea-time/amounts';
 import {minorUnitDigits} from '../../logbook/sea-time/currencies';
 import {bareImo, isSevenDigits} from '../../logbook/sea-time/imo';
 import {messages} from './messages';
 import {type ContractValues, MEASURE_DECIMALS} from './values';
 
-const AMOUNT_FAULTS: Record<AmountFault, Message> = {
+const AMOUNT_ERRORS: Record<AmountError, Message> = {
   notANumber: messages.notANumber,
   ambiguous: messages.ambiguous,
   tooManyDecimals: messages.tooManyDecimals,
@@ -27,9 +27,9 @@ const amountRule = (
     .trim()
     .test('amount', (typed, {parent, createError}) => {
       const digits = digitsFor(parent);
-      const fault = typed && readAmount(typed, digits).fault;
-      return fault
-        ? createError({message: t(AMOUNT_FAULTS[fault], {digits})})
+      const error = typed && readAmount(typed, digits).error;
+      return error
+        ? createError({message: t(AMOUNT_ERRORS[error], {digits})})
         : true;
     });
 

@@ -7,12 +7,12 @@ import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
 import type {ScreenParams} from '../../services/navigator';
 import {selectDocument} from '../../store/logbook';
+import {ArchiveAndDelete} from './ArchiveAndDelete';
 import {CalendarAction} from './CalendarAction';
-import {Facts} from './Facts';
+import {Details} from './Details';
 import {MainAction} from './MainAction';
 import {messages} from './messages';
 import {Pages} from './Pages';
-import {PutAway} from './PutAway';
 import {Reminders} from './Reminders';
 
 export const DocumentDetail: FC<ScreenParams['DocumentDetail']> = ({
@@ -42,13 +42,13 @@ export const DocumentDetail: FC<ScreenParams['DocumentDetail']> = ({
   }
   return (
     <ScrollScreen footer={<MainAction document={document} />}>
-      <Facts document={document} />
+      <Details document={document} />
       <Pages document={document} />
       {!document.archived && <Reminders document={document} />}
       {!document.archived && document.expiryDate !== undefined && (
         <CalendarAction documentId={documentId} />
       )}
-      <PutAway document={document} />
+      <ArchiveAndDelete document={document} />
     </ScrollScreen>
   );
 };

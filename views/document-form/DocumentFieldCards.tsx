@@ -28,7 +28,7 @@ export const DocumentFieldCards: FC = () => {
         <TextField
           name="title"
           label={fieldNames.title}
-          usual={titles}
+          suggestions={titles}
           required
         />
         <TextField name="number" label={fieldNames.number} kind="code" />

@@ -49,7 +49,7 @@ export const DocumentForm: FC<ScreenParams['DocumentForm']> = ({
           document,
           fieldsOf(values),
           values.drafts,
-          values.removedScanIds,
+          values.removedAttachmentIds,
         ),
       );
       await navigation.close();

@@ -1,10 +1,10 @@
 import {useFormikContext} from 'formik';
 import {type FC, useEffect} from 'react';
+import {Thumbnails} from '../../components/attachments/Thumbnails';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {fieldNames} from '../../components/documents/messages';
-import {Thumbnails} from '../../components/documents/Thumbnails';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
 import {useServices} from '../../helpers/screen';
@@ -12,7 +12,7 @@ import {useSelect} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useWorkFolders} from '../../helpers/useWorkFolders';
 import {inAppFolder} from '../../store/folders';
-import {selectScansOf} from '../../store/logbook';
+import {selectAttachmentsOf} from '../../store/logbook';
 import {messages} from './messages';
 import {type DocumentValues, withScan} from './values';
 
@@ -22,9 +22,9 @@ export const PagesField: FC<{documentId?: string}> = ({documentId}) => {
   const navigation = useNavigation();
   const workFolders = useWorkFolders();
   const {values, setValues} = useFormikContext<DocumentValues>();
-  const {drafts, removedScanIds} = values;
-  const stored = useSelect(state => selectScansOf(state, documentId))
-    .filter(({id}) => !removedScanIds.includes(id))
+  const {drafts, removedAttachmentIds} = values;
+  const stored = useSelect(state => selectAttachmentsOf(state, documentId))
+    .filter(({id}) => !removedAttachmentIds.includes(id))
     .map(({id, filePath}) => ({id, path: inAppFolder(files, filePath)}));
   const paths = [...stored, ...drafts].map(({path}) => path);
 
@@ -45,8 +45,8 @@ export const PagesField: FC<{documentId?: string}> = ({documentId}) => {
     setValues({
       ...values,
       drafts: drafts.filter(({path}) => path !== removed),
-      removedScanIds: [
-        ...removedScanIds,
+      removedAttachmentIds: [
+        ...removedAttachmentIds,
         ...stored.filter(({path}) => path === removed).map(({id}) => id),
       ],
     });
@@ -54,7 +54,7 @@ export const PagesField: FC<{documentId?: string}> = ({documentId}) => {
   if (paths.length === 0) {
     return (
       <Button
-        look="secondary"
+        variant="secondary"
         icon="scan"
         label={t(messages.scanPage)}
         onPress={scan}
@@ -73,7 +73,7 @@ export const PagesField: FC<{documentId?: string}> = ({documentId}) => {
           onRemove={remove}
         />
         <Button
-          look="secondary"
+          variant="secondary"
           icon="plus"
           label={t(messages.addPage)}
           onPress={scan}

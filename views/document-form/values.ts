@@ -2,15 +2,18 @@ import type {ObjectShape} from 'yup';
 import {scannedFieldRules} from '../../components/documents/rules';
 import {optionalText, requiredText} from '../../components/forms/rules';
 import type {Locale} from '../../i18n/locale';
-import type {DocumentFields, DraftPage} from '../../logbook/documents/edits';
+import type {
+  DocumentFields,
+  DraftAttachment,
+} from '../../logbook/documents/edits';
 import {type Document, MAX_TITLE_LENGTH} from '../../logbook/records/document';
 import {MAX_NOTES_LENGTH} from '../../logbook/records/fields';
 import type {Scanned} from '../../services/navigator';
 
 /** A date that is not set is an empty string. */
 export interface DocumentValues extends Required<DocumentFields> {
-  drafts: DraftPage[];
-  removedScanIds: string[];
+  drafts: DraftAttachment[];
+  removedAttachmentIds: string[];
   nothingRead: boolean;
 }
 
@@ -31,7 +34,7 @@ export const valuesOf = (fields: Partial<DocumentFields>): DocumentValues => ({
   issuer: fields.issuer ?? '',
   notes: fields.notes ?? '',
   drafts: [],
-  removedScanIds: [],
+  removedAttachmentIds: [],
   nothingRead: false,
 });
 

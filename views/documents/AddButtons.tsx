@@ -30,7 +30,7 @@ export const AddButtons: FC = () => {
       <Button
         grow
         icon="plus"
-        look="secondary"
+        variant="secondary"
         label={t(messages.add)}
         onPress={() => open({screen: 'DocumentForm'})}
       />

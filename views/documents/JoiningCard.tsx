@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {RowCard} from '../../components/Card';
-import {OnNavy} from '../../components/OnNavy';
+import {NavyTheme} from '../../components/NavyTheme';
 import {ButtonRow} from '../../components/Row';
 import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
@@ -37,7 +37,7 @@ export const JoiningCard = memo(() => {
   }
   const {voyage, shortfalls: count} = outlook;
   return (
-    <OnNavy>
+    <NavyTheme>
       <RowCard>
         <ButtonRow
           icon={count > 0 ? 'warning' : 'check-circle'}
@@ -51,6 +51,6 @@ export const JoiningCard = memo(() => {
           onPress={open}
         />
       </RowCard>
-    </OnNavy>
+    </NavyTheme>
   );
 });

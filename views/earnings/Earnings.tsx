@@ -3,7 +3,7 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card, RowCard} from '../../components/Card';
 import {ChipChoice} from '../../components/Chips';
-import {Fact} from '../../components/Fact';
+import {LabelledValue} from '../../components/LabelledValue';
 import {ScrollScreen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {YearStartRow} from '../../components/YearStartRow';
@@ -21,8 +21,8 @@ import {
 } from '../../logbook/sea-time/years';
 import type {ScreenParams} from '../../services/navigator';
 import {selectContracts, selectProfile} from '../../store/logbook';
-import {shareStatement} from '../../store/statement';
 import {selectToday} from '../../store/session';
+import {shareStatement} from '../../store/statement';
 import {messages} from './messages';
 
 export const Earnings: FC<ScreenParams['Earnings']> = props => {
@@ -69,16 +69,25 @@ export const Earnings: FC<ScreenParams['Earnings']> = props => {
         title={dates(period.from, period.to)}
         note={t(terms.earningsFormula)}>
         <Card>
-          <Fact
+          <LabelledValue
             label={t(messages.seaDays)}
             value={number(totalSeaDays(contracts, today, period))}
           />
         </Card>
         {earnings.map(({currency, earned, paid, unpaid}) => (
           <Card key={currency}>
-            <Fact label={t(terms.earned)} value={money(earned, currency)} />
-            <Fact label={t(terms.paid)} value={money(paid, currency)} />
-            <Fact label={t(terms.unpaid)} value={money(unpaid, currency)} />
+            <LabelledValue
+              label={t(terms.earned)}
+              value={money(earned, currency)}
+            />
+            <LabelledValue
+              label={t(terms.paid)}
+              value={money(paid, currency)}
+            />
+            <LabelledValue
+              label={t(terms.unpaid)}
+              value={money(unpaid, currency)}
+            />
           </Card>
         ))}
         {earnings.length === 0 && (

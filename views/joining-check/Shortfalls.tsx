@@ -2,7 +2,7 @@ import type {FC, PropsWithChildren} from 'react';
 import {FlatList} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {DocumentRow} from '../../components/documents/DocumentRow';
-import type {Standing} from '../../components/documents/standing';
+import type {StatusLabel} from '../../components/documents/statusLabel';
 import {listProps, Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
@@ -13,9 +13,9 @@ import {selectCurrentDocuments} from '../../store/logbook';
 import {messages} from './messages';
 
 const REASONS = {
-  beforeJoining: {tone: 'expired', message: messages.beforeJoining},
-  onBoard: {tone: 'expired', message: messages.onBoard},
-  tooSoonAfter: {tone: 'expiring', message: messages.tooSoonAfter},
+  beforeJoining: {tone: 'danger', message: messages.beforeJoining},
+  onBoard: {tone: 'danger', message: messages.onBoard},
+  tooSoonAfter: {tone: 'warning', message: messages.tooSoonAfter},
 } as const;
 
 /** Its children stand above the verdict and the list. */
@@ -27,7 +27,7 @@ export const Shortfalls: FC<PropsWithChildren<{voyage: Period}>> = ({
   const shortfalls = shortfallsFor(useSelect(selectCurrentDocuments), voyage);
   const count = shortfalls.length;
 
-  const reasonOf = ({reason, expiryDate}: Shortfall): Standing => ({
+  const reasonOf = ({reason, expiryDate}: Shortfall): StatusLabel => ({
     tone: REASONS[reason].tone,
     label: t(REASONS[reason].message),
     remark: date(expiryDate),
@@ -40,7 +40,7 @@ export const Shortfalls: FC<PropsWithChildren<{voyage: Period}>> = ({
         data={shortfalls}
         keyExtractor={({document}) => document.id}
         renderItem={({item}) => (
-          <DocumentRow document={item.document} standing={reasonOf(item)} />
+          <DocumentRow document={item.document} status={reasonOf(item)} />
         )}
         ListHeaderComponent={
           <Section note={t(messages.margins)}>

@@ -5,8 +5,8 @@ import {Card, RowCard} from '../../components/Card';
 import {Form} from '../../components/forms/Form';
 import {SubmitButton} from '../../components/forms/SubmitButton';
 import {LanguageRow} from '../../components/LanguageRow';
-import {PersonFields, personRules} from '../../components/person/PersonFields';
 import {common} from '../../components/messages';
+import {PersonFields, personRules} from '../../components/person/PersonFields';
 import {ButtonRow, SwitchRow} from '../../components/Row';
 import {ScrollScreen} from '../../components/Screen';
 import {Section} from '../../components/Section';
@@ -19,7 +19,7 @@ import {finishOnboarding} from '../../store/profile';
 import {askForNotifications} from '../../store/reminders/reminders';
 import {messages} from './messages';
 
-const NOBODY = {fullName: '', nationality: '', rank: ''};
+const EMPTY_VALUES = {fullName: '', nationality: '', rank: ''};
 
 export const Onboarding: FC = () => {
   const {t, language} = useLocale();
@@ -28,7 +28,7 @@ export const Onboarding: FC = () => {
   const [wantsReminders, setWantsReminders] = useState(true);
   useTopBar({title: displayName});
 
-  const finish = async (person: typeof NOBODY): Promise<void> => {
+  const finish = async (person: typeof EMPTY_VALUES): Promise<void> => {
     dispatch(finishOnboarding(person));
     if (wantsReminders) {
       await dispatch(askForNotifications());
@@ -36,7 +36,7 @@ export const Onboarding: FC = () => {
   };
 
   return (
-    <Form initialValues={NOBODY} rules={personRules} onSubmit={finish}>
+    <Form initialValues={EMPTY_VALUES} rules={personRules} onSubmit={finish}>
       <ScrollScreen footer={<SubmitButton label={t(messages.start)} />}>
         <BrandCard title={t(messages.welcome)} text={t(messages.promise)} />
         <RowCard>

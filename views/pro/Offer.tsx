@@ -1,8 +1,8 @@
 import {type FC, useState} from 'react';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
-import {Busy} from '../../components/Busy';
 import {Button} from '../../components/Button';
+import {Loading} from '../../components/Loading';
 import {common} from '../../components/messages';
 import {useLocale} from '../../helpers/locale';
 import {useServices} from '../../helpers/screen';
@@ -68,7 +68,9 @@ export const Offer: FC = () => {
 
   return (
     <>
-      {product.status === 'loading' && <Busy label={t(messages.contacting)} />}
+      {product.status === 'loading' && (
+        <Loading label={t(messages.contacting)} />
+      )}
       {product.status === 'ready' && (
         <>
           <AppText bold centred>
@@ -95,7 +97,7 @@ export const Offer: FC = () => {
       )}
       {notice && <Banner announced kind="info" text={t(notice)} />}
       <Button
-        look="plain"
+        variant="plain"
         icon="reload"
         label={t(messages.restore)}
         onPress={() => attempt('restore')}

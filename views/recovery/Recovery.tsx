@@ -10,11 +10,11 @@ import {useSelect, useStoreDispatch} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
 import {loadStoredState} from '../../store/lifecycle';
-import {mayReplaceStoredState, resetDeviceSettings} from '../../store/recovery';
+import {confirmReplace, resetDeviceSettings} from '../../store/recovery';
 import {selectSession} from '../../store/session';
 import {messages} from './messages';
 
-const CAUSES = {
+const REASONS = {
   unreadable: messages.unreadable,
   corrupt: messages.corrupt,
   newerVersion: messages.newerVersion,
@@ -24,18 +24,18 @@ export const Recovery: FC = () => {
   const {t} = useLocale();
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
-  const {loadFailure} = useSelect(selectSession);
+  const {loadError} = useSelect(selectSession);
   useTopBar({title: displayName});
 
-  if (!loadFailure) {
+  if (!loadError) {
     return null;
   }
-  const {key, cause} = loadFailure;
+  const {key, reason} = loadError;
   // Data from a newer version is whole, so nothing here may replace it.
-  const mayReplace = cause !== 'newerVersion';
+  const mayReplace = reason !== 'newerVersion';
 
   const restore = async (): Promise<void> => {
-    if (await dispatch(mayReplaceStoredState())) {
+    if (await dispatch(confirmReplace())) {
       await navigation.present({screen: 'Restore'});
     }
   };
@@ -47,7 +47,7 @@ export const Recovery: FC = () => {
         title={t(
           key === 'logbook' ? messages.logbookTitle : messages.deviceTitle,
         )}
-        text={t(CAUSES[cause])}>
+        text={t(REASONS[reason])}>
         <Button
           icon="reload"
           label={t(common.retry)}
@@ -55,7 +55,7 @@ export const Recovery: FC = () => {
         />
         {mayReplace && key === 'logbook' && (
           <Button
-            look="secondary"
+            variant="secondary"
             label={t(common.restoreBackup)}
             onPress={restore}
           />
@@ -63,7 +63,7 @@ export const Recovery: FC = () => {
         {mayReplace && key === 'device' && (
           <Section note={t(messages.resetNote)}>
             <Button
-              look="secondary"
+              variant="secondary"
               label={t(messages.reset)}
               onPress={() => dispatch(resetDeviceSettings())}
             />

@@ -1,9 +1,9 @@
 import {type FC, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {MissingFiles} from '../../components/attachments/MissingFiles';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {MissingScans} from '../../components/documents/MissingScans';
 import {Screen} from '../../components/Screen';
 import {useLocale} from '../../helpers/locale';
 import {useNativeViews, useServices} from '../../helpers/screen';
@@ -56,7 +56,7 @@ export const PrintedPages: FC<{report: PrintedReport}> = ({
           />
         </>
       }>
-      <MissingScans count={missingScans} />
+      <MissingFiles count={missingScans} />
       {!isShown && <Banner kind="error" text={t(messages.notShown)} />}
       <View accessible role="img" aria-label={summary} style={styles.pages}>
         <PdfView path={path} onError={() => setShown(false)} />

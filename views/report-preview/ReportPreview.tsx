@@ -1,7 +1,7 @@
 import {type FC, useCallback} from 'react';
-import {Busy} from '../../components/Busy';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {Loading} from '../../components/Loading';
 import {common} from '../../components/messages';
 import {Screen, ScrollScreen} from '../../components/Screen';
 import {useLocale} from '../../helpers/locale';
@@ -32,7 +32,7 @@ const Printing: FC = () => {
   if (report.status === 'loading') {
     return (
       <Screen>
-        <Busy label={t(messages.making)} />
+        <Loading label={t(messages.making)} />
       </Screen>
     );
   }

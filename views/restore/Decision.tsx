@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Fact} from '../../components/Fact';
+import {LabelledValue} from '../../components/LabelledValue';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
 import {useSelect, useStoreDispatch} from '../../helpers/store';
@@ -10,7 +10,7 @@ import {dayOf} from '../../logbook/days';
 import type {StagedBackup} from '../../store/backup/readBackup';
 import type {RestoreMode} from '../../store/backup/restoreBackup';
 import {selectDevice} from '../../store/device';
-import {confirmLoss} from '../../store/dialogs/dialogs';
+import {confirmDestructive} from '../../store/dialogs/dialogs';
 import {selectLogbook} from '../../store/logbook';
 import {selectIsOnboarded} from '../../store/selectors';
 import {selectSession} from '../../store/session';
@@ -41,7 +41,7 @@ export const Decision: FC<Props> = ({
     };
     if (
       !mergeRemoves(ours, logbook) ||
-      (await dispatch(confirmLoss(question)))
+      (await dispatch(confirmDestructive(question)))
     ) {
       await onDecide('merge');
     }
@@ -55,7 +55,7 @@ export const Decision: FC<Props> = ({
         : messages.replaceMessage,
       confirm: messages.replace,
     };
-    if (isFreshInstall || (await dispatch(confirmLoss(question)))) {
+    if (isFreshInstall || (await dispatch(confirmDestructive(question)))) {
       await onDecide('replace');
     }
   };
@@ -65,16 +65,22 @@ export const Decision: FC<Props> = ({
       <Section
         title={t(messages.madeOn, {date: date(dayOf(new Date(exportedAt)))})}>
         <Card>
-          <Fact label={t(messages.owner)} value={logbook.profile.fullName} />
-          <Fact
+          <LabelledValue
+            label={t(messages.owner)}
+            value={logbook.profile.fullName}
+          />
+          <LabelledValue
             label={t(messages.documents)}
             value={number(documents.length)}
           />
-          <Fact
+          <LabelledValue
             label={t(messages.contracts)}
             value={number(contracts.length)}
           />
-          <Fact label={t(messages.scans)} value={number(scans.length)} />
+          <LabelledValue
+            label={t(messages.scans)}
+            value={number(scans.length)}
+          />
         </Card>
       </Section>
       {hasLogbook && (
@@ -84,7 +90,7 @@ export const Decision: FC<Props> = ({
       )}
       <Section note={t(messages.replaceNote)}>
         <Button
-          look={hasLogbook ? 'destructive' : 'primary'}
+          variant={hasLogbook ? 'destructive' : 'primary'}
           label={t(messages.replace)}
           onPress={replace}
         />

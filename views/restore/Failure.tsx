@@ -2,15 +2,15 @@ import type {FC} from 'react';
 import {Banner} from '../../components/Banner';
 import {useLocale} from '../../helpers/locale';
 import type {Message} from '../../i18n/locale';
-import {BackupError, type BackupFault} from '../../logbook/backup/format';
+import {BackupError, type BackupErrorReason} from '../../logbook/backup/format';
 import {
   MAX_SCAN_MEGABYTES,
   MAX_TEXT_MEGABYTES,
 } from '../../logbook/backup/split';
-import {describeFailure} from '../../store/dialogs/dialogs';
+import {describeError} from '../../store/dialogs/dialogs';
 import {messages} from './messages';
 
-const CAUSES: Record<BackupFault, Message> = {
+const REASONS: Record<BackupErrorReason, Message> = {
   empty: messages.empty,
   notUtf8: messages.notUtf8,
   notJson: messages.notJson,
@@ -30,7 +30,7 @@ export const Failure: FC<{error: unknown}> = ({error}) => {
       <Banner
         kind="error"
         title={t(messages.failed)}
-        text={describeFailure(error, locale)}
+        text={describeError(error, locale)}
       />
     );
   }
@@ -38,11 +38,11 @@ export const Failure: FC<{error: unknown}> = ({error}) => {
     <Banner
       kind="error"
       title={t(
-        error.fault === 'newerVersion'
+        error.reason === 'newerVersion'
           ? messages.updateTitle
           : messages.invalid,
       )}
-      text={t(CAUSES[error.fault], {
+      text={t(REASONS[error.reason], {
         place: error.place,
         textLimit: MAX_TEXT_MEGABYTES,
         scanLimit: MAX_SCAN_MEGABYTES,

@@ -1,22 +1,34 @@
 import type {FC} from 'react';
 import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
-import {Fact} from '../../components/Fact';
+import {LabelledValue} from '../../components/LabelledValue';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
-import type {RestoreOutcome, Tally} from '../../logbook/backup/outcome';
+import type {RecordCounts, RestoreOutcome} from '../../logbook/backup/outcome';
 import {messages} from './messages';
 
-const TallyCard: FC<{title: string; tally: Tally}> = ({title, tally}) => {
+const CountsCard: FC<{title: string; counts: RecordCounts}> = ({
+  title,
+  counts,
+}) => {
   const {t, number} = useLocale();
   return (
     <Section title={title}>
       <Card>
-        <Fact label={t(messages.added)} value={number(tally.added)} />
-        <Fact label={t(messages.updated)} value={number(tally.updated)} />
-        <Fact label={t(messages.skipped)} value={number(tally.skipped)} />
-        {tally.removed > 0 && (
-          <Fact label={t(messages.removed)} value={number(tally.removed)} />
+        <LabelledValue label={t(messages.added)} value={number(counts.added)} />
+        <LabelledValue
+          label={t(messages.updated)}
+          value={number(counts.updated)}
+        />
+        <LabelledValue
+          label={t(messages.skipped)}
+          value={number(counts.skipped)}
+        />
+        {counts.removed > 0 && (
+          <LabelledValue
+            label={t(messages.removed)}
+            value={number(counts.removed)}
+          />
         )}
       </Card>
     </Section>
@@ -34,9 +46,9 @@ export const Outcome: FC<{outcome: RestoreOutcome}> = ({outcome}) => {
         title={t(messages.restored)}
         text={hasSkipped ? t(messages.skippedNote) : undefined}
       />
-      <TallyCard title={t(messages.documents)} tally={outcome.documents} />
-      <TallyCard title={t(messages.contracts)} tally={outcome.contracts} />
-      <TallyCard title={t(messages.scans)} tally={outcome.scans} />
+      <CountsCard title={t(messages.documents)} counts={outcome.documents} />
+      <CountsCard title={t(messages.contracts)} counts={outcome.contracts} />
+      <CountsCard title={t(messages.scans)} counts={outcome.scans} />
     </>
   );
 };

@@ -1,7 +1,7 @@
 import type {FC} from 'react';
-import {Busy} from '../../components/Busy';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {Loading} from '../../components/Loading';
 import {common} from '../../components/messages';
 import {ScrollScreen} from '../../components/Screen';
 import {useLocale} from '../../helpers/locale';
@@ -44,7 +44,7 @@ export const Restore: FC = () => {
         </EmptyState>
       )}
       {state.step === 'checking' && (
-        <Busy label={t(messages.checking)} share={state.share} />
+        <Loading label={t(messages.checking)} share={state.share} />
       )}
       {state.step === 'decide' && (
         <Decision
@@ -52,7 +52,7 @@ export const Restore: FC = () => {
           onDecide={mode => restore(state.staged, mode)}
         />
       )}
-      {state.step === 'restoring' && <Busy label={t(messages.restoring)} />}
+      {state.step === 'restoring' && <Loading label={t(messages.restoring)} />}
       {state.step === 'done' && <Outcome outcome={state.outcome} />}
     </ScrollScreen>
   );

@@ -1,7 +1,7 @@
 import {type FC, useState} from 'react';
 import {Banner} from '../../components/Banner';
-import {Busy} from '../../components/Busy';
 import {Button} from '../../components/Button';
+import {Loading} from '../../components/Loading';
 import {common} from '../../components/messages';
 import {Screen} from '../../components/Screen';
 import {useLocale} from '../../helpers/locale';
@@ -9,22 +9,22 @@ import {useServices} from '../../helpers/screen';
 import {useLoaded} from '../../helpers/useLoaded';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
-import type {DraftPage} from '../../logbook/documents/edits';
+import type {DraftAttachment} from '../../logbook/documents/edits';
 import {messages} from './messages';
 import {NoCamera} from './NoCamera';
 import {useCapture} from './useCapture';
 import {Viewfinder} from './Viewfinder';
 
 interface Props {
-  onPage(page: DraftPage): Promise<void>;
+  onPage(page: DraftAttachment): Promise<void>;
   onSkip(): unknown;
 }
 
 export const Capture: FC<Props> = ({onPage, onSkip}) => {
   const {t} = useLocale();
-  const {pictures, system} = useServices();
+  const {images, system} = useServices();
   const navigation = useNavigation();
-  const request = useLoaded(pictures.requestCamera);
+  const request = useLoaded(images.requestCamera);
   const [hasFailed, setFailed] = useState(false);
   const {camera, isReading, isLibraryDenied, takePhoto, choosePhoto} =
     useCapture(onPage);
@@ -36,7 +36,7 @@ export const Capture: FC<Props> = ({onPage, onSkip}) => {
   if (isReading || request.status === 'loading') {
     return (
       <Screen>
-        <Busy label={t(isReading ? messages.reading : messages.starting)} />
+        <Loading label={t(isReading ? messages.reading : messages.starting)} />
       </Screen>
     );
   }
@@ -62,7 +62,7 @@ export const Capture: FC<Props> = ({onPage, onSkip}) => {
           )}
           <Button
             grow
-            look="secondary"
+            variant="secondary"
             icon="picture"
             label={t(messages.fromLibrary)}
             onPress={choosePhoto}

@@ -30,11 +30,11 @@ export const NoCamera: FC<Props> = ({isDenied, onRetry, onSkip}) => {
           />
         )}
         <Button
-          look="secondary"
+          variant="secondary"
           label={t(messages.enterByHand)}
           onPress={onSkip}
         />
-        <Button look="plain" label={t(common.retry)} onPress={onRetry} />
+        <Button variant="plain" label={t(common.retry)} onPress={onRetry} />
       </EmptyState>
     </ScrollView>
   );

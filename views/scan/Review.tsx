@@ -1,19 +1,19 @@
 import {type FC, useMemo} from 'react';
+import {Thumbnails} from '../../components/attachments/Thumbnails';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {fieldNames} from '../../components/documents/messages';
 import {scannedFieldRules} from '../../components/documents/rules';
-import {Thumbnails} from '../../components/documents/Thumbnails';
 import {Form} from '../../components/forms/Form';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {TextField} from '../../components/forms/TextField';
 import {Section} from '../../components/Section';
-import {Spread} from '../../components/Spread';
+import {SpaceBetween} from '../../components/SpaceBetween';
 import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
-import {datesOnPage} from '../../logbook/scan/datesOnPage';
-import type {Suggestions} from '../../logbook/scan/suggestFields';
+import {datesOnPage} from '../../logbook/reader/datesOnPage';
+import type {Suggestions} from '../../logbook/reader/suggestFields';
 import type {Scanned} from '../../services/navigator';
 import {selectToday} from '../../store/session';
 import {messages} from './messages';
@@ -86,18 +86,18 @@ export const Review: FC<Props> = ({
           </Card>
         </Section>
         <Card>
-          <Spread>
+          <SpaceBetween>
             <Thumbnails
               paths={[page.path]}
               title={values.title ?? t(fieldNames.scans)}
             />
             <Button
-              look="plain"
+              variant="plain"
               icon="camera"
               label={t(messages.retake)}
               onPress={onRetake}
             />
-          </Spread>
+          </SpaceBetween>
         </Card>
       </FormScreen>
     </Form>

@@ -2,11 +2,11 @@ import {type FC, useState} from 'react';
 import {useSelect} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useWorkFolders} from '../../helpers/useWorkFolders';
-import type {DraftPage} from '../../logbook/documents/edits';
+import type {DraftAttachment} from '../../logbook/documents/edits';
 import {
   suggestFields,
   type Suggestions,
-} from '../../logbook/scan/suggestFields';
+} from '../../logbook/reader/suggestFields';
 import {isSameName} from '../../logbook/text';
 import type {Scanned, ScreenParams} from '../../services/navigator';
 import {selectProfile} from '../../store/logbook';
@@ -31,13 +31,13 @@ export const Scan: FC<ScreenParams['Scan']> = ({attachOnly, onScanned}) => {
       : navigation.replace({screen: 'DocumentForm', scanned});
   };
 
-  const readValues = (page: DraftPage): Suggestions => {
+  const readValues = (page: DraftAttachment): Suggestions => {
     const values = suggestFields(page.lines, today);
     const isOwn = values.holderName && isSameName(values.holderName, fullName);
     return isOwn ? {...values, holderName: fullName} : values;
   };
 
-  const takePage = async (page: DraftPage): Promise<void> => {
+  const takePage = async (page: DraftAttachment): Promise<void> => {
     workFolders.hold(page.folder);
     if (!workFolders.isOpen) {
       return;

@@ -1,12 +1,12 @@
 import type {FC, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
-import {OnNavy} from '../../components/OnNavy';
+import {NavyTheme} from '../../components/NavyTheme';
 import {useLocale} from '../../helpers/locale';
 import {useNativeViews} from '../../helpers/screen';
 import {useSelect} from '../../helpers/store';
 import type {CameraHandle} from '../../services/nativeViews';
-import {selectLock} from '../../store/lock';
+import {selectLock} from '../../store/lock/slice';
 import {selectIsLocked} from '../../store/selectors';
 import {brand} from '../../theme/colors';
 import {MAX_PINNED_TEXT_SCALE, space} from '../../theme/sizes';
@@ -28,7 +28,7 @@ export const Viewfinder: FC<Props> = ({camera, onError}) => {
       <View style={styles.viewfinder}>
         <Camera ref={camera} active={isInView} onError={onError} />
       </View>
-      <OnNavy>
+      <NavyTheme>
         <AppText
           size="caption"
           centred
@@ -36,7 +36,7 @@ export const Viewfinder: FC<Props> = ({camera, onError}) => {
           style={styles.help}>
           {t(messages.help)} {t(messages.latinOnly)}
         </AppText>
-      </OnNavy>
+      </NavyTheme>
     </View>
   );
 };

@@ -1,10 +1,13 @@
 import {type RefObject, useRef, useState} from 'react';
 import {useStoreDispatch} from '../../helpers/store';
 import {useAction} from '../../helpers/useAction';
-import type {DraftPage} from '../../logbook/documents/edits';
+import type {DraftAttachment} from '../../logbook/documents/edits';
+import {LibraryDeniedError} from '../../services/images';
 import type {CameraHandle} from '../../services/nativeViews';
-import {LibraryDeniedError} from '../../services/pictures';
-import {pageFromLibrary, pageFromPhoto} from '../../store/scans/draftPages';
+import {
+  draftFromCamera,
+  draftFromLibrary,
+} from '../../store/attachments/drafts';
 
 interface Capturing {
   camera: RefObject<CameraHandle | null>;
@@ -16,7 +19,7 @@ interface Capturing {
 }
 
 export const useCapture = (
-  onPage: (page: DraftPage) => Promise<void>,
+  onPage: (page: DraftAttachment) => Promise<void>,
 ): Capturing => {
   const dispatch = useStoreDispatch();
   const {run} = useAction();
@@ -25,7 +28,7 @@ export const useCapture = (
   const [isLibraryDenied, setLibraryDenied] = useState(false);
 
   const read = async (
-    reading: Promise<DraftPage | undefined>,
+    reading: Promise<DraftAttachment | undefined>,
   ): Promise<void> => {
     setReading(true);
     setLibraryDenied(false);
@@ -47,7 +50,7 @@ export const useCapture = (
   const takePhoto = async (): Promise<void> => {
     const photo = await camera.current?.capture();
     if (photo) {
-      await read(dispatch(pageFromPhoto(photo)));
+      await read(dispatch(draftFromCamera(photo)));
     }
   };
 
@@ -56,6 +59,6 @@ export const useCapture = (
     isReading,
     isLibraryDenied,
     takePhoto: () => run(takePhoto),
-    choosePhoto: () => run(() => read(dispatch(pageFromLibrary()))),
+    choosePhoto: () => run(() => read(dispatch(draftFromLibrary()))),
   };
 };

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {AppText} from '../../components/AppText';
 import {ListItem} from '../../components/ListItem';
 import {ProgressBar} from '../../components/ProgressBar';
-import {Spread} from '../../components/Spread';
+import {SpaceBetween} from '../../components/SpaceBetween';
 import {StatusChip} from '../../components/StatusChip';
 import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
@@ -11,26 +11,26 @@ import {dotted, spoken} from '../../i18n/lists';
 import type {Message} from '../../i18n/locale';
 import {paidStatusNames, terms} from '../../i18n/messages';
 import type {Day} from '../../logbook/days';
-import type {DocumentStatus} from '../../logbook/documents/status';
 import type {Contract} from '../../logbook/records/contract';
 import {phaseOf, progressPercent} from '../../logbook/sea-time/contracts';
 import {totalSeaDays} from '../../logbook/sea-time/seaDays';
 import {selectToday} from '../../store/session';
+import type {Tone} from '../../theme/colors';
 import {messages} from './messages';
 
 const chipFor = (
   contract: Contract,
   today: Day,
-): {tone: DocumentStatus; message: Message} | undefined => {
+): {tone: Tone; message: Message} | undefined => {
   const phase = phaseOf(contract, today);
   if (phase !== 'finished') {
     return phase === 'ongoing'
-      ? {tone: 'valid', message: terms.onBoard}
-      : {tone: 'noExpiry', message: terms.planned};
+      ? {tone: 'success', message: terms.onBoard}
+      : {tone: 'neutral', message: terms.planned};
   }
   const isOwed = contract.monthlyWage && contract.paidStatus !== 'paid';
   return isOwed
-    ? {tone: 'expiring', message: paidStatusNames[contract.paidStatus]}
+    ? {tone: 'warning', message: paidStatusNames[contract.paidStatus]}
     : undefined;
 };
 
@@ -61,21 +61,21 @@ export const ContractRow = memo<{contract: Contract}>(({contract}) => {
       onPress={() =>
         navigation.present({screen: 'ContractForm', contractId: id})
       }>
-      <Spread>
+      <SpaceBetween>
         <AppText bold>{vesselName}</AppText>
         {chip && <StatusChip tone={chip.tone} label={t(chip.message)} />}
-      </Spread>
+      </SpaceBetween>
       {rank || vesselType || flag ? (
         <AppText size="detail" color="muted">
           {dotted(rank, vesselType, country(flag))}
         </AppText>
       ) : null}
-      <Spread>
+      <SpaceBetween>
         <AppText size="detail">{period}</AppText>
         <AppText size="detail" bold>
           {dotted(length, progress)}
         </AppText>
-      </Spread>
+      </SpaceBetween>
       {percent !== undefined && (
         <ProgressBar label={t(messages.progress)} percent={percent} />
       )}

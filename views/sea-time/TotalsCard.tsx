@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {Card, RowCard} from '../../components/Card';
 import {Figure} from '../../components/Figure';
-import {OnNavy} from '../../components/OnNavy';
+import {NavyTheme} from '../../components/NavyTheme';
 import {ButtonRow} from '../../components/Row';
 import {Section} from '../../components/Section';
-import {Spread} from '../../components/Spread';
+import {SpaceBetween} from '../../components/SpaceBetween';
 import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
@@ -36,10 +36,10 @@ export const TotalsCard = memo<{year?: number}>(({year}) => {
 
   return (
     <Section note={earnings.length > 0 ? t(terms.earningsFormula) : undefined}>
-      <OnNavy>
+      <NavyTheme>
         <RowCard>
           <Card>
-            <Spread>
+            <SpaceBetween>
               {!year && (
                 <Figure
                   label={t(messages.totalDays)}
@@ -56,9 +56,9 @@ export const TotalsCard = memo<{year?: number}>(({year}) => {
                 }
                 value={number(totalSeaDays(contracts, today, period))}
               />
-            </Spread>
+            </SpaceBetween>
             {earnings.length > 0 && (
-              <Spread>
+              <SpaceBetween>
                 <Figure
                   size="detail"
                   label={t(terms.paid)}
@@ -69,7 +69,7 @@ export const TotalsCard = memo<{year?: number}>(({year}) => {
                   label={t(terms.unpaid)}
                   value={amounts('unpaid')}
                 />
-              </Spread>
+              </SpaceBetween>
             )}
           </Card>
           <ButtonRow
@@ -83,7 +83,7 @@ export const TotalsCard = memo<{year?: number}>(({year}) => {
             onPress={() => navigation.push({screen: 'Earnings', year})}
           />
         </RowCard>
-      </OnNavy>
+      </NavyTheme>
     </Section>
   );
 });

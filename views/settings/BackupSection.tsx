@@ -1,8 +1,8 @@
 import {type FC, useState} from 'react';
+import {MissingFiles} from '../../components/attachments/MissingFiles';
 import {Banner} from '../../components/Banner';
-import {Busy} from '../../components/Busy';
 import {RowCard} from '../../components/Card';
-import {MissingScans} from '../../components/documents/MissingScans';
+import {Loading} from '../../components/Loading';
 import {ButtonRow} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
@@ -50,7 +50,7 @@ export const BackupSection: FC = () => {
           onPress={runExport}
         />
         {state.step === 'writing' && (
-          <Busy label={t(messages.exporting)} share={state.share} />
+          <Loading label={t(messages.exporting)} share={state.share} />
         )}
         <ButtonRow
           icon="import"
@@ -61,7 +61,7 @@ export const BackupSection: FC = () => {
       {state.step === 'saved' && (
         <Banner announced kind="success" title={t(messages.exported)} />
       )}
-      {state.step === 'saved' && <MissingScans count={state.missingScans} />}
+      {state.step === 'saved' && <MissingFiles count={state.missingScans} />}
       {state.step === 'failed' && (
         <Banner
           kind="error"

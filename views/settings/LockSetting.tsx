@@ -5,16 +5,16 @@ import {common} from '../../components/messages';
 import {SwitchRow} from '../../components/Row';
 import {useLocale} from '../../helpers/locale';
 import {useSelect, useStoreDispatch} from '../../helpers/store';
-import type {OwnerCheck} from '../../services/authenticator';
+import type {AuthResult} from '../../services/authenticator';
 import {selectDevice} from '../../store/device';
-import {setLockEnabled} from '../../store/owner/checkOwner';
+import {setLockEnabled} from '../../store/lock/authenticate';
 import {messages} from './messages';
 
 export const LockSetting: FC = () => {
   const {t} = useLocale();
   const dispatch = useStoreDispatch();
   const {lockEnabled} = useSelect(selectDevice);
-  const [check, setCheck] = useState<OwnerCheck>();
+  const [check, setCheck] = useState<AuthResult>();
   return (
     <>
       <RowCard>

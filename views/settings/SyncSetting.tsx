@@ -14,8 +14,8 @@ import {
   selectIsSyncing,
   selectIsSyncPending,
 } from '../../store/selectors';
+import {selectSyncStatus, type SyncHoldUp} from '../../store/sync/slice';
 import {setSyncEnabled} from '../../store/sync/sync';
-import {selectSyncStatus, type SyncHoldUp} from '../../store/syncStatus';
 import {messages} from './messages';
 
 const REASONS: Record<SyncHoldUp, Message> = {

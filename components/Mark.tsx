@@ -1,7 +1,0 @@
-import type {FC} from 'react';
-import {Image} from 'react-native';
-import mark from './mark.png';
-
-export const Mark: FC<{size: number}> = ({size}) => (
-  <Image source={mark} style={{width: size, height: size}} aria-hidden />
-);
