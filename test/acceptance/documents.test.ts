@@ -45,7 +45,7 @@ describe('check 2: a passport that expires in 45 days', () => {
     expect(control('heading', 'Expiring (1)')).toBeVisible();
     expect(control('button', 'Passport, Expiring, 45 days left')).toBeVisible();
     expect(shown().getByText('Expiring')).toHaveStyle({
-      color: lightColors.status.expiring.text,
+      color: lightColors.tones.warning.text,
     });
   });
 
