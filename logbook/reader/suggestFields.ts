@@ -14,6 +14,7 @@ export interface Suggestions {
   issueDate?: Day;
   expiryDate?: Day;
   title?: string;
+  issuer?: string;
   category?: Category;
 }
 
@@ -21,7 +22,11 @@ export interface Suggestions {
  * What a recognised page says about its document. A value in doubt is left out:
  * a wrong expiry date would silence the reminders.
  */
-export const suggestFields = (lines: string[], today: Day): Suggestions => {
+export const suggestFields = (
+  lines: string[],
+  today: Day,
+  _ownerName?: string,
+): Suggestions => {
   const zone = readZone(lines, today);
   const cells = cellsOf(lines, today);
   const kind = documentKind(cells, zone.category);
