@@ -1,13 +1,10 @@
-const dependencies = {
-  'dittybox-icloud': {platforms: {android: null}},
-  'dittybox-screen-privacy': {platforms: {ios: null}},
+module.exports = {
+  dependencies: {
+    // ML Kit sends Google metrics wherever it can reach a network.
+    '@react-native-ml-kit/text-recognition': {platforms: {ios: null}},
+    'dittybox-icloud': {platforms: {android: null}},
+    'dittybox-incoming-files': {platforms: {ios: null}},
+    'dittybox-screen-privacy': {platforms: {ios: null}},
+    'dittybox-vision': {platforms: {android: null}},
+  },
 };
-
-// ML Kit has no build for the iOS simulator on Apple silicon.
-if (process.env.DITTYBOX_SIMULATOR === '1') {
-  dependencies['@react-native-ml-kit/text-recognition'] = {
-    platforms: {ios: null},
-  };
-}
-
-module.exports = {dependencies};

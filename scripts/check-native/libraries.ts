@@ -7,8 +7,11 @@ const PLATFORMS = ['ios', 'android'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
 const ONLY_ON: Record<string, Platform> = {
+  '@react-native-ml-kit/text-recognition': 'android',
   'dittybox-icloud': 'ios',
+  'dittybox-incoming-files': 'android',
   'dittybox-screen-privacy': 'android',
+  'dittybox-vision': 'ios',
 };
 
 const CODEGEN_OUTPUT = 'build/codegen';
