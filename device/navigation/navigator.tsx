@@ -1,47 +1,32 @@
-import {BackHandler, type ImageURISource} from 'react-native';
+import {useEffect} from 'react';
+import {BackHandler, Keyboard, type ImageURISource} from 'react-native';
 import {
   type Layout,
   Navigation,
   type NavigationProps,
+  type Options,
   type OptionsBottomTab,
-  type OptionsTopBarButton,
 } from 'react-native-navigation';
-import type {
-  Navigator,
-  Route,
-  Tab,
-  TabName,
-  TopBarButton,
-} from '../../services/navigator';
+import type {Navigator, Route, Tab} from '../../services/navigator';
 import {defaultOptions, lockOptions, modalOptions} from './options';
+import {withTimeLimit} from './timeLimit';
+import {setTopBar} from './topBar';
 
 const TABS_ID = 'tabs';
 const TAB_ICON_SIZE = 24;
-const ANDROID_BACK_ID = 'RNN.hardwareBackButton';
 
 let idCount = 0;
 const newId = (): string => `screen.${++idCount}`;
 
-const stackIdOf = (tab: TabName): string => `stack.${tab}`;
+const stackIdOf = (tabOrModalId: string): string => `stack.${tabOrModalId}`;
 
 const layoutOf = (
   route: Route,
   id: string = newId(),
+  options: Options = {},
 ): Pick<Layout, 'component'> => ({
-  component: {id, name: route.screen, passProps: {route}},
+  component: {id, name: route.screen, passProps: {route}, options},
 });
-
-const buttonsOf = (id: string, button?: TopBarButton): OptionsTopBarButton[] =>
-  button
-    ? [
-        {
-          id,
-          text: button.label,
-          accessibilityLabel: button.label,
-          allCaps: false,
-        },
-      ]
-    : [];
 
 export const createNavigator = (
   drawIcon: (icon: Tab['icon'], size: number) => ImageURISource,
@@ -59,26 +44,45 @@ export const createNavigator = (
     testID: `tab.${screen}`,
   });
 
-  const setRoot = async (root: Layout): Promise<void> => {
+  const forgetModal = (goneId: string): void => {
+    modalIds = modalIds.filter(id => id !== goneId && stackIdOf(id) !== goneId);
+    if (lockId === goneId) {
+      lockId = undefined;
+    }
+  };
+
+  // The event names a modal's outermost layout: its stack, or the lock itself.
+  Navigation.events().registerModalDismissedListener(({componentId}) =>
+    forgetModal(componentId),
+  );
+
+  const closeModals = async (): Promise<void> => {
     if (modalIds.length > 0 || lockId) {
       modalIds = [];
       lockId = undefined;
-      await Navigation.dismissAllModals();
+      await withTimeLimit(Navigation.dismissAllModals());
     }
-    await Navigation.setRoot({root});
   };
 
-  const push: Navigator['push'] = async (screenId, route) => {
-    await Navigation.push(screenId, layoutOf(route));
+  const setRoot = async (root: Layout): Promise<void> => {
+    await closeModals();
+    await withTimeLimit(Navigation.setRoot({root}));
   };
+
+  const push: Navigator['push'] = (screenId, route) =>
+    withTimeLimit(Navigation.push(screenId, layoutOf(route)));
 
   return {
     register: (name, Host) => {
-      Navigation.registerComponent(
-        name,
-        () => (props: NavigationProps & {route: Route}) =>
-          <Host screenId={props.componentId} route={props.route} />,
-      );
+      const Screen = ({
+        componentId,
+        route,
+      }: NavigationProps & {route: Route}) => {
+        // No event comes when iOS closes a sheet and takes the modals above it along.
+        useEffect(() => () => forgetModal(componentId), [componentId]);
+        return <Host screenId={componentId} route={route} />;
+      };
+      Navigation.registerComponent(name, () => Screen);
     },
 
     onLaunch: listener => {
@@ -121,55 +125,33 @@ export const createNavigator = (
     setLocked: async locked => {
       if (locked && !lockId) {
         lockId = newId();
-        await Navigation.showModal({
-          component: {
-            id: lockId,
-            name: 'Lock',
-            passProps: {route: {screen: 'Lock'}},
-            options: lockOptions(),
-          },
-        });
+        await withTimeLimit(
+          Navigation.showModal(
+            layoutOf({screen: 'Lock'}, lockId, lockOptions()),
+          ),
+        );
       } else if (!locked && lockId) {
-        const dismissal = Navigation.dismissModal(lockId);
-        // Cleared at once, since a sheet beneath the lock may have taken it along.
-        lockId = undefined;
-        await dismissal;
+        const id = lockId;
+        forgetModal(id);
+        await withTimeLimit(Navigation.dismissModal(id));
       }
     },
 
-    setTopBar: (screenId, {title, left, right}) => {
-      Navigation.mergeOptions(screenId, {
-        topBar: {
-          title: {text: title},
-          rightButtons: buttonsOf('right', right),
-          // An empty list would take away a pushed screen's back button.
-          ...(left && {leftButtons: buttonsOf('left', left)}),
-        },
-      });
-      const buttons: Record<string, TopBarButton | undefined> = {
-        left,
-        right,
-        [ANDROID_BACK_ID]: left,
-      };
-      const subscription =
-        Navigation.events().registerNavigationButtonPressedListener(
-          ({componentId, buttonId}) => {
-            if (componentId === screenId) {
-              buttons[buttonId]?.onPress();
-            }
-          },
-        );
-      return () => subscription.remove();
-    },
+    setTopBar,
 
     push,
 
     present: async route => {
       const id = newId();
       modalIds.push(id);
-      await Navigation.showModal({
-        stack: {children: [layoutOf(route, id)], options: modalOptions()},
-      });
+      // On iOS the screen beneath stays in the window, with its focused field.
+      Keyboard.dismiss();
+      const children = [layoutOf(route, id)];
+      await withTimeLimit(
+        Navigation.showModal({
+          stack: {id: stackIdOf(id), children, options: modalOptions()},
+        }),
+      );
     },
 
     replace: async (screenId, route) =>
@@ -178,18 +160,20 @@ export const createNavigator = (
     reveal: async (tab, route) => {
       const modalId = modalIds.at(-1);
       if (!modalId) {
-        await Navigation.popToRoot(stackIdOf(tab));
+        await withTimeLimit(Navigation.popToRoot(stackIdOf(tab)));
       }
       await push(modalId ?? stackIdOf(tab), route);
     },
 
     close: async screenId => {
       if (modalIds.includes(screenId)) {
-        modalIds = modalIds.filter(id => id !== screenId);
-        await Navigation.dismissModal(screenId);
+        forgetModal(screenId);
+        await withTimeLimit(Navigation.dismissModal(screenId));
       } else {
-        await Navigation.pop(screenId);
+        await withTimeLimit(Navigation.pop(screenId));
       }
     },
+
+    closeModals,
   };
 };

@@ -11,7 +11,7 @@ export const defaultOptions = (colors: BarColors): Options => ({
   topBar: {
     background: {color: colors.topBar},
     title: {color: colors.onTopBar},
-    backButton: {color: colors.onTopBar, showTitle: false},
+    backButton: {color: colors.onTopBar, showTitle: false, testID: 'back'},
     leftButtonColor: colors.onTopBar,
     rightButtonColor: colors.onTopBar,
     noBorder: true,
@@ -34,12 +34,16 @@ export const defaultOptions = (colors: BarColors): Options => ({
 });
 
 export const modalOptions = (): Options => ({
-  modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
+  // `fullScreen` takes the root out of the window, and iOS 18.2 then cannot show
+  // the purchase sheet. That holds for any modal beneath the Pro screen too.
+  modalPresentationStyle: OptionsModalPresentationStyle.overFullScreen,
   modal: {swipeToDismiss: false},
   hardwareBackButton: {dismissModalOnPress: false},
 });
 
 export const lockOptions = (): Options => ({
   ...modalOptions(),
+  // Nothing stays in the window beneath the lock.
+  modalPresentationStyle: OptionsModalPresentationStyle.fullScreen,
   animations: {showModal: {enabled: false}, dismissModal: {enabled: false}},
 });
