@@ -14,10 +14,13 @@ jest.mock('@react-native-documents/picker', () => ({
   saveDocuments: jest.fn(),
 }));
 jest.mock('react-native-fs', () => ({
+  CachesDirectoryPath: '/cache',
   exists: jest.fn(),
+  mkdir: jest.fn(),
   moveFile: jest.fn(),
   unlink: jest.fn(),
 }));
+jest.mock('./logger');
 
 const cancelled = {code: 'OPERATION_CANCELED'};
 
@@ -60,10 +63,60 @@ describe('picking', () => {
     await expect(pickBackup()).rejects.toThrow('Offline');
   });
 
-  it('answers false when cancelled', async () => {
+  it('gives false when cancelled', async () => {
     pick.mockRejectedValue(cancelled);
 
     expect(await pickBackup()).toBe(false);
+  });
+});
+
+describe('picking many', () => {
+  const ourPath = expect.stringMatching(/^\/cache\/incoming\/[0-9a-f-]{36}$/);
+
+  beforeEach(() => {
+    pick.mockResolvedValue([
+      {uri: 'content://downloads/7', name: '../GMDSS.pdf'},
+      {uri: 'content://downloads/8', name: 'Visa.pdf'},
+    ]);
+  });
+
+  it('allows any number of files of any kind', async () => {
+    await filePicker.pickMany();
+
+    expect(pick).toHaveBeenCalledWith({type: '*/*', allowMultiSelection: true});
+  });
+
+  it("keeps each file's name out of its copy's path", async () => {
+    expect(await filePicker.pickMany()).toEqual([
+      {name: '../GMDSS.pdf', path: ourPath},
+      {name: 'Visa.pdf', path: ourPath},
+    ]);
+  });
+
+  it('gives two files of one name a path each', async () => {
+    const file = {uri: 'content://downloads/7', name: 'Scan.pdf'};
+    pick.mockResolvedValue([file, file]);
+
+    const [first, second] = await filePicker.pickMany();
+
+    expect(first.path).not.toBe(second.path);
+  });
+
+  it('names a file that could not be copied, and goes on', async () => {
+    keepLocalCopy.mockResolvedValueOnce([
+      {status: 'error', copyError: 'Offline'},
+    ]);
+
+    expect(await filePicker.pickMany()).toEqual([
+      {name: '../GMDSS.pdf'},
+      {name: 'Visa.pdf', path: ourPath},
+    ]);
+  });
+
+  it('gives none when cancelled', async () => {
+    pick.mockRejectedValue(cancelled);
+
+    expect(await filePicker.pickMany()).toEqual([]);
   });
 });
 
@@ -87,7 +140,7 @@ describe('saving', () => {
     await expect(saveBackup()).rejects.toThrow('No space');
   });
 
-  it('answers false when cancelled', async () => {
+  it('gives false when cancelled', async () => {
     saveDocuments.mockRejectedValue(cancelled);
 
     expect(await saveBackup()).toBe(false);

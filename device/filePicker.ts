@@ -5,26 +5,28 @@ import {
   saveDocuments,
   types,
 } from '@react-native-documents/picker';
+import {codeOf} from '../logbook/errorSummary';
 import type {FilePicker} from '../services/filePicker';
-import {codeOf} from './errorCode';
+import type {IncomingFile} from '../services/incomingFiles';
 import {files} from './files';
-import {fromFileUri, toFileUri} from './fileUri';
+import {fileNameOf, fromFileUri, toFileUri} from './fileUri';
+import {receiveFile} from './incoming/folder';
 
-const unlessCancelled = async (work: Promise<void>): Promise<boolean> => {
+const unlessCancelled = async <T>(
+  work: Promise<T>,
+  whenCancelled: T,
+): Promise<T> => {
   try {
-    await work;
-    return true;
+    return await work;
   } catch (error) {
     if (codeOf(error) === errorCodes.OPERATION_CANCELED) {
-      return false;
+      return whenCancelled;
     }
     throw error;
   }
 };
 
-const pickInto = async (path: string): Promise<void> => {
-  // Android may take JSON for a generic binary and grey it out.
-  const [{uri}] = await pick({type: types.allFiles});
+const copyPicked = async (uri: string, path: string): Promise<void> => {
   const [copy] = await keepLocalCopy({
     files: [{uri, fileName: 'picked'}],
     destination: 'cachesDirectory',
@@ -42,20 +44,39 @@ const pickInto = async (path: string): Promise<void> => {
   }
 };
 
-const saveCopy = async (path: string, mime: string): Promise<void> => {
+const pickInto = async (path: string): Promise<boolean> => {
+  // Android may take JSON for a generic binary and grey it out.
+  const [{uri}] = await pick({type: types.allFiles});
+  await copyPicked(uri, path);
+  return true;
+};
+
+const pickMany = async (): Promise<IncomingFile[]> => {
+  const picked = await pick({type: types.allFiles, allowMultiSelection: true});
+  const received: IncomingFile[] = [];
+  for (const {name, uri} of picked) {
+    received.push(await receiveFile(name ?? '', path => copyPicked(uri, path)));
+  }
+  return received;
+};
+
+const saveCopy = async (path: string, mime: string): Promise<boolean> => {
   const [{error}] = await saveDocuments({
     sourceUris: [toFileUri(path)],
-    fileName: path.slice(path.lastIndexOf('/') + 1),
+    fileName: fileNameOf(path),
     mimeType: mime,
     copy: true,
   });
   if (error) {
     throw new Error(error);
   }
+  return true;
 };
 
 export const filePicker: FilePicker = {
-  pickInto: (path: string): Promise<boolean> => unlessCancelled(pickInto(path)),
+  pickInto: (path: string): Promise<boolean> =>
+    unlessCancelled(pickInto(path), false),
+  pickMany: (): Promise<IncomingFile[]> => unlessCancelled(pickMany(), []),
   saveCopy: (path: string, mime: string): Promise<boolean> =>
-    unlessCancelled(saveCopy(path, mime)),
+    unlessCancelled(saveCopy(path, mime), false),
 };

@@ -9,3 +9,6 @@ export const withoutScheme = (address: string): string =>
 
 export const fromFileUri = (uri: string): string =>
   decodeURIComponent(withoutScheme(uri));
+
+export const fileNameOf = (path: string): string =>
+  path.slice(path.lastIndexOf('/') + 1);
