@@ -1,36 +1,50 @@
-import {Platform} from 'react-native';
+import imaging from 'dittybox-imaging';
+import {Image, Platform} from 'react-native';
 import fs from 'react-native-fs';
 import ImagePicker from 'react-native-image-crop-picker';
 import {getDefaultCameraDevice, VisionCamera} from 'react-native-vision-camera';
+import {codeOf} from '../logbook/errorSummary';
 import {
   type CameraAccess,
   type CropLabels,
   type ImageFile,
   type Images,
+  type ImageSize,
+  type JpegOptions,
   LibraryDeniedError,
   MAX_PAGE_PIXELS,
 } from '../services/images';
-import {codeOf} from './errorCode';
 import {files} from './files';
 import {toFileUri, withoutScheme} from './fileUri';
 
 // Any quality below 1 makes Android encode even an untouched PNG as a JPEG.
 const JPEG_QUALITY = 0.8;
 
-// iOS fits the crop into this box (200 by 200 by default) and starts with its
-// shape. Android would stretch the crop to fill it.
-const IOS_BOX = {width: (MAX_PAGE_PIXELS * 3) / 4, height: MAX_PAGE_PIXELS};
-const ANDROID_LIMITS = {
+// Android's photo picker refuses to open when asked for more.
+const MAX_PHOTOS = 100;
+
+// At any lower quality, or with a size limit, the picker compresses each photo
+// on the main thread.
+const ORIGINAL_PHOTOS = {mediaType: 'photo', compressImageQuality: 1} as const;
+
+// Given a width and a height, Android would stretch the crop to fill them.
+const ANDROID_CROP_LIMITS = {
   compressImageMaxWidth: MAX_PAGE_PIXELS,
   compressImageMaxHeight: MAX_PAGE_PIXELS,
 };
 
-const unlessCancelled = async (
-  choice: Promise<ImageFile>,
-): Promise<ImageFile | undefined> => {
+/** iOS fits the crop into this box (200 by 200 by default) and starts with its shape. */
+const iosCropBox = async (uri: string): Promise<ImageSize> => {
+  const {width, height} = await Image.getSize(uri);
+  const scale = MAX_PAGE_PIXELS / Math.max(width, height);
+  return {width: Math.round(width * scale), height: Math.round(height * scale)};
+};
+
+const unlessCancelled = async <T>(
+  choice: Promise<T>,
+): Promise<T | undefined> => {
   try {
-    const {path, width, height} = await choice;
-    return {path: withoutScheme(path), width, height};
+    return await choice;
   } catch (error) {
     if (codeOf(error) === 'E_PICKER_CANCELLED') {
       return undefined;
@@ -41,42 +55,75 @@ const unlessCancelled = async (
   }
 };
 
+const isCameraGranted = (): boolean =>
+  VisionCamera.cameraPermissionStatus === 'authorized';
+
+const requestCamera = async (): Promise<CameraAccess> => {
+  if (!(await getDefaultCameraDevice('back'))) {
+    return 'absent';
+  }
+  // The library calls a prompt that was only dismissed "denied", so the system
+  // is always asked. After a real denial it says no without a prompt.
+  const isGranted =
+    isCameraGranted() || (await VisionCamera.requestCameraPermission());
+  return isGranted ? 'granted' : 'denied';
+};
+
+const crop = async (
+  path: string,
+  labels: CropLabels,
+): Promise<ImageFile | undefined> => {
+  const uri = toFileUri(path);
+  const size =
+    Platform.OS === 'ios' ? await iosCropBox(uri) : ANDROID_CROP_LIMITS;
+  const cropped = await unlessCancelled(
+    ImagePicker.openCropper({
+      ...size,
+      path: uri,
+      mediaType: 'photo',
+      freeStyleCropEnabled: true,
+      compressImageQuality: JPEG_QUALITY,
+      cropperToolbarTitle: labels.title,
+      cropperChooseText: labels.confirm,
+      cropperCancelText: labels.cancel,
+    }),
+  );
+  if (!cropped) {
+    return undefined;
+  }
+  const {width, height} = cropped;
+  return {path: withoutScheme(cropped.path), width, height};
+};
+
 export const images: Images = {
-  requestCamera: async (): Promise<CameraAccess> => {
-    if (!(await getDefaultCameraDevice('back'))) {
-      return 'absent';
-    }
-    const status = VisionCamera.cameraPermissionStatus;
-    const isGranted =
-      status === 'not-determined'
-        ? await VisionCamera.requestCameraPermission()
-        : status === 'authorized';
-    return isGranted ? 'granted' : 'denied';
-  },
+  requestCamera,
+  isCameraGranted,
   pickFromLibrary: async (): Promise<string | undefined> => {
-    // Full quality, since cropping compresses the picture again.
-    const picture = await unlessCancelled(
-      ImagePicker.openPicker({mediaType: 'photo', compressImageQuality: 1}),
+    const photo = await unlessCancelled(
+      ImagePicker.openPicker(ORIGINAL_PHOTOS),
     );
-    return picture?.path;
+    return photo && withoutScheme(photo.path);
   },
-  crop: (path: string, labels: CropLabels): Promise<ImageFile | undefined> =>
-    unlessCancelled(
-      ImagePicker.openCropper({
-        ...(Platform.OS === 'ios' ? IOS_BOX : ANDROID_LIMITS),
-        path: toFileUri(path),
-        mediaType: 'photo',
-        freeStyleCropEnabled: true,
-        compressImageQuality: JPEG_QUALITY,
-        cropperToolbarTitle: labels.title,
-        cropperChooseText: labels.confirm,
-        cropperCancelText: labels.cancel,
+  pickManyFromLibrary: async (): Promise<string[]> => {
+    const photos = await unlessCancelled(
+      ImagePicker.openPicker({
+        ...ORIGINAL_PHOTOS,
+        multiple: true,
+        maxFiles: MAX_PHOTOS,
       }),
-    ),
+    );
+    return (photos ?? []).map(({path}) => withoutScheme(path));
+  },
+  crop,
+  resize: (
+    path: string,
+    toPath: string,
+    {maxPixels, quality}: JpegOptions,
+  ): Promise<ImageSize> => imaging.resize(path, maxPixels, quality, toPath),
   cleanUp: async (): Promise<void> => {
     // `clean` misses these two folders of the app's own external storage.
     if (Platform.OS === 'android') {
-      await files.remove(`${fs.ExternalDirectoryPath}/Images`);
+      await files.remove(`${fs.ExternalDirectoryPath}/Pictures`);
       await files.remove(`${fs.ExternalCachesDirectoryPath}/temp`);
     }
     await ImagePicker.clean();
