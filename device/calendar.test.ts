@@ -147,6 +147,7 @@ describe('saving', () => {
     expect(CalendarEvents.fetchAllEvents).toHaveBeenCalledWith(
       '2027-12-30T00:00:00.000Z',
       '2028-01-02T00:00:00.000Z',
+      [],
     );
   });
 
@@ -184,6 +185,16 @@ describe('removing', () => {
     expect(removedIds()).toEqual(['7']);
   });
 
+  it('knows the marker in any letter case', async () => {
+    CalendarEvents.findEventById.mockResolvedValue(
+      anEvent({description: '[Dittybox DOC]'}),
+    );
+
+    await calendar.remove('7', 'doc');
+
+    expect(removedIds()).toEqual(['7']);
+  });
+
   it("leaves alone another document's event", async () => {
     CalendarEvents.findEventById.mockResolvedValue(anEvent());
 
@@ -196,7 +207,7 @@ describe('removing', () => {
     await expect(calendar.remove('7', 'doc')).resolves.toBeUndefined();
   });
 
-  it('rejects when Android answers false', async () => {
+  it('rejects when Android gives false', async () => {
     CalendarEvents.findEventById.mockResolvedValue(anEvent());
     CalendarEvents.removeEvent.mockResolvedValue(false);
 

@@ -1,53 +1,33 @@
-import {Platform} from 'react-native';
 import CalendarEvents, {
   type AuthorizationStatus,
   type CalendarEventReadable,
-  type CalendarEventWritable,
 } from 'react-native-calendar-events';
-import {type Day, plusDays} from '../logbook/days';
+import {type Day, daysBetween, plusDays} from '../logbook/days';
 import type {
   Calendar,
   ExpiryEvent,
   WritableCalendar,
 } from '../services/calendar';
 import type {Permission} from '../services/system';
-import {localNoonOn} from './localNoon';
+import {
+  allDayOn,
+  dayOfEvent,
+  isMarked,
+  markedDocumentId,
+  markingFor,
+  utcMidnightOn,
+} from './calendarEvents';
 
-// The library reads `endTimeZone`, though its types leave it out.
-type EventTimes = CalendarEventWritable & {endTimeZone?: string};
+type FoundEvent = ExpiryEvent & {id: string};
+
+// iOS silently cuts a query short at four years.
+const DAYS_PER_QUERY = 3 * 365;
 
 const permissions: Record<AuthorizationStatus, Permission> = {
   authorized: 'granted',
   undetermined: 'undecided',
   denied: 'denied',
   restricted: 'denied',
-};
-
-const markerOf = (documentId: string): string => `[Dittybox ${documentId}]`;
-
-const markingFor = (documentId: string): Partial<CalendarEventWritable> =>
-  Platform.OS === 'ios'
-    ? {notes: markerOf(documentId)}
-    : {description: markerOf(documentId)};
-
-const isMarked = (event: CalendarEventReadable, documentId: string): boolean =>
-  (event.notes ?? event.description ?? '').includes(markerOf(documentId));
-
-const utcMidnightOn = (day: Day): string => `${day}T00:00:00.000Z`;
-
-// iOS reads an all-day event's dates in the local zone, and Android in UTC.
-const allDayOn = (day: Day): EventTimes => {
-  if (Platform.OS === 'ios') {
-    const noon = localNoonOn(day).toISOString();
-    return {allDay: true, startDate: noon, endDate: noon};
-  }
-  return {
-    allDay: true,
-    startDate: utcMidnightOn(day),
-    endDate: utcMidnightOn(plusDays(day, 1)),
-    timeZone: 'UTC',
-    endTimeZone: 'UTC',
-  };
 };
 
 // Android's ids are row numbers: on a restored phone, another event's.
@@ -59,17 +39,25 @@ const markedEvent = async (
   return event && isMarked(event, documentId) ? event : undefined;
 };
 
+// A day to either side covers every time zone.
+const eventsAround = (
+  from: Day,
+  to: Day,
+  calendarIds: string[] = [],
+): Promise<CalendarEventReadable[]> =>
+  CalendarEvents.fetchAllEvents(
+    utcMidnightOn(plusDays(from, -1)),
+    utcMidnightOn(plusDays(to, 2)),
+    calendarIds,
+  );
+
 /** Also those that another device or an earlier installation has left. */
 const existingEvents = async (
   {documentId, day}: ExpiryEvent,
   knownEventId: string | undefined,
 ): Promise<CalendarEventReadable[]> => {
   const known = knownEventId && (await markedEvent(knownEventId, documentId));
-  // A day to either side covers every time zone.
-  const nearby = await CalendarEvents.fetchAllEvents(
-    utcMidnightOn(plusDays(day, -1)),
-    utcMidnightOn(plusDays(day, 2)),
-  );
+  const nearby = await eventsAround(day, day);
   const marked = nearby.filter(event => isMarked(event, documentId));
   return known ? [known, ...marked.filter(({id}) => id !== known.id)] : marked;
 };
@@ -111,6 +99,40 @@ const save = async (
   return eventId;
 };
 
+const asFoundEvent = (event: CalendarEventReadable): FoundEvent | undefined => {
+  const documentId = markedDocumentId(event);
+  if (!documentId || !event.calendar) {
+    return undefined;
+  }
+  return {
+    id: event.id,
+    documentId,
+    calendarId: event.calendar.id,
+    title: event.title,
+    day: dayOfEvent(event),
+  };
+};
+
+const findEvents = async (from: Day, to: Day): Promise<FoundEvent[]> => {
+  // Leaves out years of holidays and birthdays, which hold no event of ours.
+  const calendarIds = (await writableCalendars()).map(({id}) => id);
+  const lastOffset = daysBetween(from, to);
+  const found = new Map<string, FoundEvent>();
+  for (let offset = 0; offset <= lastOffset; offset += DAYS_PER_QUERY) {
+    const events = await eventsAround(
+      plusDays(from, offset),
+      plusDays(from, Math.min(offset + DAYS_PER_QUERY, lastOffset)),
+      calendarIds,
+    );
+    for (const event of events.map(asFoundEvent)) {
+      if (event && from <= event.day && event.day <= to) {
+        found.set(event.id, event);
+      }
+    }
+  }
+  return [...found.values()];
+};
+
 export const calendar: Calendar = {
   permission: async (): Promise<Permission> =>
     permissions[await CalendarEvents.checkPermissions()],
@@ -118,6 +140,7 @@ export const calendar: Calendar = {
     permissions[await CalendarEvents.requestPermissions()],
   writableCalendars,
   save,
+  findEvents,
   remove: async (eventId: string, documentId: string): Promise<void> => {
     const event = await markedEvent(eventId, documentId);
     if (event) {
