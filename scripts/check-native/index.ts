@@ -1,5 +1,9 @@
 // What can be checked of the native projects without Xcode or the Android SDK.
-import {androidResourceProblems, androidSyntaxProblems} from './android';
+import {
+  androidBackupProblems,
+  androidResourceProblems,
+  androidSyntaxProblems,
+} from './android';
 import {
   iosSyntaxProblems,
   iosVersionProblems,
@@ -16,6 +20,7 @@ const checks: Record<string, () => string[]> = {
   'every language has every permission text': permissionTextProblems,
   'the Android XML parses': androidSyntaxProblems,
   'every Android resource in use exists': androidResourceProblems,
+  'Android backs up only encrypted records': androidBackupProblems,
   'every language has store texts that fit': storeTextProblems,
   'every native library links on its platforms': autolinkProblems,
   'codegen passes for both platforms': codegenProblems,

@@ -2,7 +2,7 @@ import {PBXFileReference, XcodeProject} from '@bacons/xcode';
 import {existsSync} from 'node:fs';
 import {join} from 'node:path';
 import {parse, parseOpenStep} from 'plist';
-import {LANGUAGES} from '../../logbook/records/profile';
+import {LANGUAGES} from '../../logbook/records/preferences';
 import {version} from '../../package.json';
 import {filesUnder, parseFile, xmlProblems} from './files';
 

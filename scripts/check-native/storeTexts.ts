@@ -1,5 +1,5 @@
 import {existsSync, readdirSync} from 'node:fs';
-import {LANGUAGES} from '../../logbook/records/profile';
+import {LANGUAGES} from '../../logbook/records/preferences';
 import {readText} from './files';
 
 /** The most characters that each store takes. */

@@ -1,16 +1,9 @@
-<!-- Android 12 and later. Nothing goes to the cloud: scans soon outgrow its 25 MB.
-     A transfer to a new phone carries records and scans together, and nothing else. -->
+<!-- Android 12 and later. The cloud gets the records, and only when they are end-to-end encrypted.
+     Scans would soon outgrow its 25 MB, so only a transfer to a new phone carries them. -->
 <data-extraction-rules>
-    <cloud-backup>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
-        <exclude domain="external" path="." />
-        <exclude domain="device_root" path="." />
-        <exclude domain="device_file" path="." />
-        <exclude domain="device_database" path="." />
-        <exclude domain="device_sharedpref" path="." />
+    <cloud-backup disableIfNoEncryptionCapabilities="true">
+        <include domain="database" path="RKStorage" />
+        <include domain="database" path="RKStorage-wal" />
     </cloud-backup>
     <device-transfer>
         <include domain="database" path="RKStorage" />
