@@ -2,6 +2,7 @@ import {type ReactElement, useImperativeHandle} from 'react';
 import {StyleSheet} from 'react-native';
 import {Camera as Viewfinder, usePhotoOutput} from 'react-native-vision-camera';
 import type {CameraProps} from '../services/nativeViews';
+import {logger} from './logger';
 
 export const Camera = ({ref, active, onError}: CameraProps): ReactElement => {
   // The default on iOS is HEIC.
@@ -26,7 +27,10 @@ export const Camera = ({ref, active, onError}: CameraProps): ReactElement => {
       orientationSource="interface"
       resizeMode="contain"
       enableNativeTapToFocusGesture
-      onError={onError}
+      onError={error => {
+        logger.error('running the camera', error);
+        onError();
+      }}
     />
   );
 };

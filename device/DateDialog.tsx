@@ -3,6 +3,7 @@ import {useEffect, useRef} from 'react';
 import {dayOf} from '../logbook/days';
 import type {DatePickerProps} from '../services/nativeViews';
 import {localNoonOn} from './localNoon';
+import {logger} from './logger';
 
 /** Android's own dialog, open for as long as this is mounted. */
 export const DateDialog = (props: DatePickerProps): null => {
@@ -22,7 +23,7 @@ export const DateDialog = (props: DatePickerProps): null => {
       },
       onDismiss: () => latest.current.onClose(),
       onError: error => {
-        console.warn('The date dialog did not open', error);
+        logger.error('opening the date dialog', error);
         latest.current.onClose();
       },
     });

@@ -10,12 +10,13 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
+import {codeOf} from '../logbook/errorSummary';
 import type {
   Authenticator,
   AuthResult,
   PromptLabels,
 } from '../services/authenticator';
-import {codeOf} from './errorCode';
+import {logger} from './logger';
 
 const service = 'com.dittybox.app.lock';
 
@@ -84,6 +85,7 @@ const outcomeOf = (error: unknown): AuthResult => {
     case ERROR_CODE.PASSCODE_NOT_SET:
       return 'noPasscode';
     default:
+      logger.error('unlocking', error);
       return 'failed';
   }
 };

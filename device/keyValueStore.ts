@@ -12,4 +12,5 @@ export const keyValueStore: KeyValueStore = {
     }
     await AsyncStorage.setItem(key, value);
   },
+  remove: (key: string): Promise<void> => AsyncStorage.removeItem(key),
 };

@@ -10,6 +10,7 @@ import notifee, {
 import {AppState, Platform} from 'react-native';
 import type {Notifier} from '../services/notifier';
 import type {Permission} from '../services/system';
+import {logger} from './logger';
 
 const CHANNEL_ID = 'reminders';
 
@@ -35,9 +36,13 @@ const collectAndroidTap = async (): Promise<void> => {
   if (AppState.currentState !== 'active') {
     return;
   }
-  const tap = await notifee.getInitialNotification();
-  if (tap?.pressAction) {
-    deliverTap(tap.notification.id);
+  try {
+    const tap = await notifee.getInitialNotification();
+    if (tap?.pressAction) {
+      deliverTap(tap.notification.id);
+    }
+  } catch (error) {
+    logger.error('opening a reminder', error);
   }
 };
 

@@ -11,10 +11,13 @@ import {dialogs} from './dialogs';
 import {filePicker} from './filePicker';
 import {files} from './files';
 import {images} from './images';
+import {incomingFiles} from './incoming/incomingFiles';
 import {keyValueStore} from './keyValueStore';
+import {logger} from './logger';
 import {createNavigator} from './navigation/navigator';
 import {notifier} from './notifier';
 import {pdfMaker} from './pdfMaker';
+import {pdfRenderer} from './pdfRenderer';
 import {PdfView} from './PdfView';
 import {sharer} from './sharer';
 import {createICloudSyncStore} from './sync/iCloudSyncStore';
@@ -30,10 +33,13 @@ export const phone: AppDependencies = {
     dialogs,
     filePicker,
     files,
+    images,
+    incomingFiles,
     keyValueStore,
+    logger,
     notifier,
     pdfMaker,
-    images,
+    pdfRenderer,
     sharer,
     syncStore: iCloud ? createICloudSyncStore(iCloud) : undefined,
     system,

@@ -4,11 +4,20 @@ import {files} from './files';
 import {toFileUri} from './fileUri';
 
 export const sharer: Sharer = {
-  share: async (path: string, mime: string): Promise<void> => {
+  share: async (paths: string[], mime: string): Promise<void> => {
+    if (paths.length === 0) {
+      throw new Error('There is nothing to share');
+    }
     // Android would open the sheet all the same, with nothing attached.
-    if (!path.startsWith(`${files.cacheFolder}/`)) {
+    if (!paths.every(path => path.startsWith(`${files.cacheFolder}/`))) {
       throw new Error('Only a file in the cache can be shared');
     }
-    await Share.open({url: toFileUri(path), type: mime, failOnCancel: false});
+    const urls = paths.map(toFileUri);
+    await Share.open({
+      // On Android `urls` means SEND_MULTIPLE, which fewer apps accept.
+      ...(urls.length === 1 ? {url: urls[0]} : {urls}),
+      type: mime,
+      failOnCancel: false,
+    });
   },
 };

@@ -1,6 +1,7 @@
 import type {PlayBilling, PlayOffer, PlayPurchase} from 'dittybox-billing';
 import {type Entitlement, PRO_PRODUCT_ID} from '../../logbook/pro/entitlement';
 import type {Billing, Product, Purchase} from '../../services/billing';
+import {logger} from '../logger';
 import {checkedNow, nothingOwned} from './entitlements';
 import {daysIn, periodOf} from './periods';
 
@@ -40,7 +41,7 @@ const acceptPro = async (
     // The user has paid, so Pro starts anyway. The next check tries again.
     await store
       .acknowledge(pro.token)
-      .catch(error => console.warn('The purchase is unacknowledged', error));
+      .catch(error => logger.error('acknowledging a purchase', error));
   }
   return pro;
 };
