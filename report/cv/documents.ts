@@ -1,70 +1,58 @@
-import type {Locale} from '../../i18n/locale';
-import {categoryNames, statusNames} from '../../i18n/messages';
+import type {Locale, Message} from '../../i18n/locale';
 import type {Day} from '../../logbook/days';
 import {documentStatus} from '../../logbook/documents/status';
-import type {Category, Document} from '../../logbook/records/document';
-import {compareText} from '../../logbook/text';
-import {keptWithFirst, row, table, withDetail} from './blocks';
+import {groupBy} from '../../logbook/groupBy';
+import type {Document} from '../../logbook/records/document';
 import type {Career} from './career';
-import {type Html, html} from './html';
+import {courseColumns, keyDocumentColumns} from './documentColumns';
 import {messages} from './messages';
+import {inReportOrder, kindOf} from './order';
+import type {Section} from './pages';
+import {type Column, table} from './table';
 
-// Travel papers first, as on an agency's application form.
-const CATEGORY_ORDER: Category[] = [
-  'passport',
-  'seamansBook',
-  'visa',
-  'medical',
-  'stcw',
-  'other',
-];
+type TableName = 'key' | 'courses' | 'others';
 
-const WIDTHS = [38, 18, 15, 15, 14];
+/** More would push the latest ships off the first page. */
+const MOST_KEY_VISAS = 5;
 
-export const inReportOrder = (documents: Document[]): Document[] =>
-  [...documents].sort(
-    (a, b) =>
-      CATEGORY_ORDER.indexOf(a.category) - CATEGORY_ORDER.indexOf(b.category) ||
-      compareText(a.title.toLowerCase(), b.title.toLowerCase()),
+/** Expired visas are the first to give up their place. */
+const surplusVisas = (documents: Document[], today: Day): Set<Document> => {
+  const isExpired = ({expiryDate}: Document): boolean =>
+    documentStatus(expiryDate, today) === 'expired';
+  return new Set(
+    documents
+      .filter(({category}) => category === 'visa')
+      .sort((a, b) => Number(isExpired(a)) - Number(isExpired(b)))
+      .slice(MOST_KEY_VISAS),
   );
-
-const documentRow = (
-  document: Document,
-  today: Day,
-  {t, date}: Locale,
-): Html => {
-  const status = documentStatus(document.expiryDate, today);
-  return row(WIDTHS, [
-    withDetail(html`<b>${document.title}</b>`, document.issuer),
-    document.number,
-    document.issueDate && date(document.issueDate),
-    document.expiryDate && date(document.expiryDate),
-    html`<span class="status ${status}">${t(statusNames[status])}</span>`,
-  ]);
 };
 
-export const documentsTable = (
+export const documentTables = (
   {documents, today}: Career,
   locale: Locale,
-): Html[] => {
-  const {t} = locale;
-  const ordered = inReportOrder(documents);
-  return table(
-    WIDTHS,
-    [
-      t(messages.document),
-      t(messages.number),
-      t(messages.issued),
-      t(messages.expires),
-      t(messages.status),
-    ],
-    CATEGORY_ORDER.flatMap(category =>
-      keptWithFirst(
-        html`<h3 class="category">${t(categoryNames[category])}</h3>`,
-        ordered
-          .filter(document => document.category === category)
-          .map(document => documentRow(document, today, locale)),
-      ),
+): Record<TableName, Section> => {
+  const ordered = inReportOrder(documents, locale.language);
+  const surplus = surplusVisas(ordered, today);
+  const groups = groupBy(ordered, (document): TableName => {
+    const kind = kindOf(document);
+    if (kind === 'other' || surplus.has(document)) {
+      return 'others';
+    }
+    return kind === 'stcw' ? 'courses' : 'key';
+  });
+  const tableOf = (
+    name: TableName,
+    title: Message,
+    columns: Column<Document>[],
+  ): Section => table(locale.t(title), columns, groups.get(name) ?? []);
+  const columns = courseColumns(today, locale);
+  return {
+    key: tableOf(
+      'key',
+      messages.keyDocuments,
+      keyDocumentColumns(today, locale),
     ),
-  );
+    courses: tableOf('courses', messages.courses, columns),
+    others: tableOf('others', messages.otherDocuments, columns),
+  };
 };

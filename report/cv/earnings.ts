@@ -1,37 +1,44 @@
 import type {Locale} from '../../i18n/locale';
-import {terms} from '../../i18n/messages';
-import {earningsByCurrency} from '../../logbook/sea-time/earnings';
-import {row, table} from './blocks';
+import {sectionNames, terms} from '../../i18n/messages';
+import {
+  type Earnings,
+  earningsByCurrency,
+} from '../../logbook/sea-time/earnings';
+import {cell, row} from './blocks';
 import type {Career} from './career';
-import {type Html, html} from './html';
 import {messages} from './messages';
+import type {Section} from './pages';
+import {PAGE_WIDTH} from './sizes';
+import {type Column, table} from './table';
 
-const WIDTHS = [25, 25, 25, 25];
+const COLUMN_WIDTH = PAGE_WIDTH / 4;
 
 export const earningsTable = (
   {contracts, today}: Career,
   {t, money}: Locale,
-): Html[] => {
-  const rows = earningsByCurrency(contracts, today).map(
-    ({currency, earned, paid, unpaid}) =>
-      row(WIDTHS, [
-        html`<b>${currency}</b>`,
-        money(earned, currency),
-        money(paid, currency),
-        money(unpaid, currency),
-      ]),
-  );
-  if (rows.length === 0) {
-    return [];
+): Section => {
+  const totals = earningsByCurrency(contracts, today);
+  if (totals.length === 0) {
+    return {rows: []};
   }
-  const headings = [
-    t(messages.currency),
-    t(terms.earned),
-    t(terms.paid),
-    t(terms.unpaid),
-  ];
-  return [
-    html`<div class="amounts">${table(WIDTHS, headings, rows)}</div>
-      <p class="detail">${t(terms.earningsFormula)}</p>`,
-  ];
+  const amounts = (field: 'earned' | 'paid' | 'unpaid'): Column<Earnings> => ({
+    headings: [t(terms[field])],
+    width: COLUMN_WIDTH,
+    align: 'right',
+    partsOf: total => [['body', money(total[field], total.currency)]],
+  });
+  const currencies: Column<Earnings> = {
+    headings: [t(messages.currency)],
+    width: COLUMN_WIDTH,
+    partsOf: ({currency}) => [['strong', currency]],
+  };
+  const section = table(
+    t(sectionNames.earnings),
+    [currencies, amounts('earned'), amounts('paid'), amounts('unpaid')],
+    totals,
+  );
+  const note = row('spaced', [
+    cell(PAGE_WIDTH, [['detail', t(terms.earningsFormula)]]),
+  ]);
+  return {...section, rows: [...section.rows, ...note]};
 };

@@ -13,6 +13,10 @@ const ENTITIES: Record<string, string> = {
   "'": '&#39;',
 };
 
+const entityOf = (character: string): string => ENTITIES[character];
+
+const SPECIAL_CHARACTERS = /[&<>"']/g;
+
 const markupOf = (content: Content): string => {
   if (content instanceof Html) {
     return content.markup;
@@ -23,9 +27,13 @@ const markupOf = (content: Content): string => {
   if (content === false || content === undefined) {
     return '';
   }
-  return String(content).replace(/[&<>"']/g, character => ENTITIES[character]);
+  return String(content).replace(SPECIAL_CHARACTERS, entityOf);
 };
 
 /** The one place where text is escaped: every inserted value, unless it is Html. */
 export const html = (parts: TemplateStringsArray, ...values: Content[]): Html =>
-  new Html(parts.map((part, index) => part + markupOf(values[index])).join(''));
+  new Html(
+    parts.reduce(
+      (markup, part, index) => markup + markupOf(values[index - 1]) + part,
+    ),
+  );

@@ -1,66 +1,76 @@
 import {type Locale, localeFor} from '../../i18n/locale';
-import {sectionNames} from '../../i18n/messages';
-import {
-  type Profile,
-  REPORT_SECTIONS,
-  type ReportSection,
-} from '../../logbook/records/profile';
-import {keptWithFirst} from './blocks';
+import type {ReportSection} from '../../logbook/records/preferences';
+import type {Profile} from '../../logbook/records/profile';
+import {cell, heightOf, htmlOf, row} from './blocks';
 import type {Career} from './career';
-import {documentsTable} from './documents';
+import {documentTables} from './documents';
 import {earningsTable} from './earnings';
+import {footer} from './footer';
 import {heading} from './heading';
-import {type Html, html} from './html';
+import {html} from './html';
 import {messages} from './messages';
-import {scanCopies} from './scans';
+import {paginate, type Section} from './pages';
+import {personalDetails} from './personal';
 import {seaServiceTable} from './seaService';
-import {styleSheet, watermark} from './styles';
+import {seaTimeTotals} from './seaTimeTotals';
+import {PAGE_HEIGHT, PAGE_WIDTH} from './sizes';
+import {styleSheet} from './styles';
 import {summary} from './summary';
 import {timeline} from './timeline';
+import {watermark} from './watermark';
 
-/** Each gives its blocks, and none when it has nothing to show. */
-const sections: Record<
-  ReportSection,
-  (career: Career, locale: Locale) => Html[]
-> = {
-  summary,
-  documents: documentsTable,
-  timeline,
-  seaService: seaServiceTable,
-  earnings: earningsTable,
-  scans: scanCopies,
+const nothingYet = ({t}: Locale): Section => ({
+  rows: row('spaced', [cell(PAGE_WIDTH, [['fact', t(messages.nothingYet)]])]),
+});
+
+/** What a crewing officer decides on comes first. */
+const sectionsOf = (career: Career, locale: Locale): Section[] => {
+  const {profile, documents, contracts} = career;
+  const has = (section: ReportSection): boolean =>
+    profile.reportSections.includes(section);
+  const tables = has('documents') && documentTables(career, locale);
+  return [
+    heading(career, locale),
+    documents.length + contracts.length === 0 && nothingYet(locale),
+    tables && tables.key,
+    has('summary') && summary(career, locale),
+    has('seaService') && seaServiceTable(career, locale),
+    has('summary') && seaTimeTotals(career, locale),
+    has('timeline') && timeline(career, locale),
+    tables && tables.courses,
+    tables && tables.others,
+    has('personal') && personalDetails(career, locale),
+    has('earnings') && earningsTable(career, locale),
+  ].filter(section => section !== false);
 };
 
-export const reportName = ({fullName, report}: Profile): string =>
-  [fullName, localeFor(report.language).t(messages.title)]
+export const reportName = ({fullName, reportLanguage}: Profile): string =>
+  [fullName, localeFor(reportLanguage).t(messages.title)]
     .filter(Boolean)
     .join(' - ');
 
+/**
+ * The phones' print engines repeat no headings and number no pages, so the
+ * pages are laid out here, each as one element that fills a sheet.
+ */
 export const reportHtml = (career: Career): string => {
-  const choices = career.profile.report;
-  const locale = localeFor(choices.language);
-  const {t} = locale;
-  const blocks = REPORT_SECTIONS.filter(section =>
-    choices.sections.includes(section),
-  ).flatMap(section =>
-    keptWithFirst(
-      html`<h2>${t(sectionNames[section])}</h2>`,
-      sections[section](career, locale),
-    ),
+  const locale = localeFor(career.profile.reportLanguage);
+  const height = PAGE_HEIGHT - heightOf(footer(career, locale, 1, 1));
+  const mark = career.isPreview && watermark(locale.t(messages.preview));
+  const pages = paginate(sectionsOf(career, locale), height, locale).map(
+    (blocks, index, {length}) =>
+      htmlOf([...blocks, ...footer(career, locale, index + 1, length)]),
   );
-  const isEmpty = career.documents.length + career.contracts.length === 0;
 
   return html`<!DOCTYPE html>
-    <html lang="${choices.language}">
+    <html lang="${locale.language}">
       <head>
         <meta charset="utf-8" />
         <title>${reportName(career.profile)}</title>
         ${styleSheet}
       </head>
       <body>
-        ${heading(career, locale)} ${blocks}
-        ${isEmpty && html`<p class="nothing">${t(messages.nothingYet)}</p>`}
-        ${career.isPreview && watermark(t(messages.preview))}
+        ${pages.map(page => html`<div class="page">${page}${mark}</div>`)}
       </body>
     </html>`.markup;
 };

@@ -1,92 +1,78 @@
 import {STATUSES} from '../../logbook/documents/status';
 import {brand, lightColors as colors, STATUS_TONES} from '../../theme/colors';
-import {Html, html} from './html';
+import {Html} from './html';
+import {
+  CHIP,
+  PAGE_HEIGHT,
+  PAGE_WIDTH,
+  PHOTO,
+  ROW_PADDINGS,
+  TEXT_STYLES,
+} from './sizes';
+
+const textRules = Object.entries(TEXT_STYLES).map(
+  ([style, {size, height, bold}]) =>
+    `.${style} { height: ${height}px; line-height: ${height}px; font-size: ${size}px;
+      font-weight: ${bold ? 600 : 400}; }`,
+);
+
+const rowRules = Object.entries(ROW_PADDINGS).map(
+  ([kind, [above]]) => `.${kind} { padding-top: ${above}px; }`,
+);
 
 const statusRules = STATUSES.map(status => {
   const {text, background} = colors.tones[STATUS_TONES[status]];
   return `.${status} { color: ${text}; background: ${background}; }`;
-}).join('\n');
+});
 
 // Margins are whole pixels, since fractions have hung the iOS print engine, and
 // fonts are the system's, since it can load no others.
 export const styleSheet = new Html(`<style>
-* { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { position: relative; margin: 0; color: ${colors.text}; overflow-wrap: anywhere;
-  font: 11px/15px -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif;
-  font-variant-numeric: tabular-nums; -webkit-text-size-adjust: none; }
-b { font-weight: 600; }
-p { margin: 6px 0; }
-h1 { margin: 0; font-size: 28px; line-height: 34px; }
-h2 { margin: 0 0 8px; padding: 20px 0 5px; border-bottom: 2px solid ${brand.navy};
-  color: ${brand.navy}; font-size: 13px; letter-spacing: 1px; text-transform: uppercase; }
-h3 { margin: 0; padding: 12px 0 2px; color: ${brand.navy}; font-size: 11px; }
-.whole, .row { break-inside: avoid; page-break-inside: avoid; }
-.detail, .as-of { color: ${colors.muted}; font-size: 10px; line-height: 13px; }
-.label, .head { color: ${colors.muted}; font-size: 9px; line-height: 12px; text-transform: uppercase; }
-.ends, .top { display: flex; justify-content: space-between; }
-
-header { padding: 22px 24px 20px; border-radius: 8px; background: ${brand.navy}; color: ${brand.onNavy}; }
-header .label { color: ${brand.mutedOnNavy}; }
-.rank { color: ${brand.brass}; font-size: 17px; line-height: 24px; font-weight: 600; }
-.brand { flex: none; margin-left: 16px; color: ${brand.brass}; fill: ${brand.brass};
-  font-size: 10px; line-height: 10px; font-weight: 600; text-align: center; }
-.facts { display: flex; flex-wrap: wrap; margin-top: 14px; padding-top: 2px; border-top: 1px solid ${brand.brass}; }
-.fact { width: 33%; padding: 10px 12px 0 0; font-size: 12px; line-height: 17px; }
-.as-of { margin-top: 6px; text-align: right; }
-.nothing { margin-top: 48px; color: ${colors.muted}; font-size: 13px; text-align: center; }
-
-.figures { display: flex; justify-content: space-between; padding: 12px 16px; border-radius: 8px; background: ${colors.background}; }
-.figure .value { color: ${brand.navy}; font-size: 19px; line-height: 25px; font-weight: 700; }
-.column { width: 48%; }
-.share { padding-top: 5px; }
-.share b { flex: none; margin-left: 8px; }
-.track { margin-top: 2px; border-radius: 2px; background: ${colors.divider}; }
-.track div { height: 4px; border-radius: 2px; background: ${brand.navy}; }
-
-.row { display: flex; border-bottom: 1px solid ${colors.divider}; }
-.row > div { padding: 4px 6px; }
-.head { align-items: flex-end; }
-.category { padding: 4px 6px; background: ${colors.background}; }
-.amounts .row > div + div { text-align: right; }
-.status { display: inline-block; padding: 1px 7px; border-radius: 8px; font-size: 10px; font-weight: 600; }
-${statusRules}
-
-.lane { display: flex; align-items: center; }
-.lane .name { width: 34%; padding: 0 6px; overflow: hidden; line-height: 13px; white-space: nowrap; text-overflow: ellipsis; }
-.lane svg { display: block; width: 66%; }
-.lane text { fill: ${colors.muted}; font-size: 9px; }
-.grid { fill: ${colors.divider}; }
-.bar { fill: ${brand.navy}; }
-
-.copy { padding-top: 6px; }
-.copy img { display: block; max-width: 100%; max-height: 820px; margin: 0 auto; border: 1px solid ${colors.divider}; }
-.watermark { position: absolute; top: 0; left: 0; width: 100%; height: 100%; }
-</style>`);
-
-/** Tiled over the whole body, so that it shows on every page. */
-export const watermark = (word: string): Html => {
-  const tile = html`<svg
-    xmlns="http://www.w3.org/2000/svg"
-    width="340"
-    height="250">
-    <text
-      x="170"
-      y="135"
-      transform="rotate(-28 170 125)"
-      text-anchor="middle"
-      font-family="sans-serif"
-      font-size="36"
-      font-weight="bold"
-      fill="${colors.outline}"
-      opacity="0.2">
-      ${word}
-    </text>
-  </svg>`;
-  const image = `url("data:image/svg+xml;charset=utf-8,${encodeURIComponent(
-    tile.markup,
-  )}")`;
-  return html`<div
-    class="watermark"
-    title="${word}"
-    style="background-image: ${image}"></div>`;
+* { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+.page { position: relative; width: ${PAGE_WIDTH}px; height: ${PAGE_HEIGHT}px; color: ${
+  colors.text
 };
+  font: 10px/12px -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif;
+  font-variant-numeric: tabular-nums; white-space: nowrap; -webkit-text-size-adjust: none; }
+.page + .page { break-before: page; page-break-before: always; }
+.row { display: flex; }
+.row > div { flex: none; }
+.right { text-align: right; }
+${[...textRules, ...rowRules, ...statusRules].join('\n')}
+
+.header { border-radius: 8px; background: ${brand.navy}; color: ${
+  brand.onNavy
+}; }
+.header .detail { color: ${brand.mutedOnNavy}; }
+.photo { display: block; width: ${PHOTO.width}px; height: ${
+  PHOTO.height
+}px; border-radius: 4px; object-fit: cover; }
+.rank, .brand { color: ${brand.brass}; fill: ${brand.brass}; font-weight: 600; }
+.brand { text-align: center; }
+.brand svg { display: block; margin: 0 auto; }
+.footer { position: absolute; bottom: 0; left: 0; }
+
+.detail, .label { color: ${colors.muted}; }
+.title, .figure { color: ${brand.navy}; }
+.heading { border-bottom: 2px solid ${brand.navy}; }
+.figures, .totals { background: ${colors.background}; }
+.columns { border-bottom: 1px solid ${colors.outline}; }
+.entry, .figures { border-bottom: 1px solid ${colors.divider}; }
+.status { width: max-content; height: ${CHIP.height}px; padding: 0 ${
+  CHIP.padding
+}px; border-radius: 8px;
+  line-height: ${CHIP.height}px; font-weight: 600; }
+.ongoing { color: ${brand.onNavy}; background: ${brand.navy}; }
+.planned { color: ${colors.action}; background: ${colors.actionTint}; }
+.bar { position: relative; top: 4px; height: 6px; border-radius: 2px; background: ${
+  brand.navy
+}; }
+
+.swatch { position: relative; top: 2px; width: 10px; height: 10px; border-radius: 2px; }
+.strip { display: block; overflow: visible; fill: ${colors.muted}; }
+.grid { stroke: ${colors.divider}; }
+.watermark { position: absolute; top: 0; left: 0; fill: ${
+  colors.outline
+}; fill-opacity: 0.2;
+  font-size: 36px; font-weight: 700; text-anchor: middle; }
+</style>`);

@@ -1,61 +1,71 @@
+import {dotted} from '../../i18n/lists';
 import type {Locale, Message} from '../../i18n/locale';
-import {terms} from '../../i18n/messages';
-import {
-  type Grouping,
-  seaTimeBy,
-  seaTimeOf,
-} from '../../logbook/sea-time/breakdown';
-import {phaseOf, shipsSailed} from '../../logbook/sea-time/contracts';
+import {sectionNames, terms} from '../../i18n/messages';
+import {seaTimeOf} from '../../logbook/sea-time/breakdown';
+import {phaseOf} from '../../logbook/sea-time/contracts';
+import {type Experience, experienceOf} from '../../logbook/sea-time/experience';
+import {rankName} from '../../logbook/sea-time/ranks';
+import {byVessel} from '../../logbook/sea-time/vessels';
+import {vesselTypeName} from '../../logbook/sea-time/vesselTypes';
+import {type Block, cell, gap, row} from './blocks';
 import type {Career} from './career';
-import {type Html, html} from './html';
 import {messages} from './messages';
+import type {Section} from './pages';
+import {PAGE_WIDTH} from './sizes';
 
-export const summary = (
+const INDENT = 12;
+
+const figures = (
+  {present, withCompany, inRank, onType, onTankers}: Experience,
+  {t, years, language}: Locale,
+): Block[] => {
+  const all: [Message, number | undefined, string][] = [
+    [terms.withCompany, withCompany, present.company],
+    [terms.inRank, inRank, rankName(present.rank, language)],
+    [terms.onType, onType, vesselTypeName(present.vesselType, language)],
+    // "0 years" would only count against someone who sails on dry cargo.
+    [terms.onTankers, onTankers || undefined, ''],
+  ];
+  const shown = all.filter(([, value]) => value !== undefined);
+  const width = Math.floor((PAGE_WIDTH - INDENT) / shown.length);
+  return row('figures', [
+    gap(INDENT),
+    ...shown.map(([label, value = 0, subject]) =>
+      cell(width, [
+        ['detail', t(label)],
+        ['figure', years(value)],
+        ['body', subject],
+      ]),
+    ),
+  ]);
+};
+
+const totals = (
   {profile, contracts, today}: Career,
-  {t, number, duration}: Locale,
-): Html[] => {
+  {t, duration}: Locale,
+): Block[] => {
   const served = contracts.filter(
     contract => phaseOf(contract, today) !== 'planned',
   );
-  if (served.length === 0) {
-    return [];
-  }
-  const total = seaTimeOf(served, profile.countingMethod, today);
+  const {length, seaDays} = seaTimeOf(served, profile.countingMethod, today);
+  const text = dotted(
+    t(messages.total, {duration: duration(length)}),
+    length.months > 0 && t(terms.days, {days: seaDays}),
+    t(messages.contractCount, {count: served.length}),
+    t(messages.vesselCount, {count: byVessel(served).length}),
+  );
+  return row('totals', [
+    gap(INDENT),
+    cell(PAGE_WIDTH - INDENT, [['strong', text]]),
+  ]);
+};
 
-  const figure = (label: Message, value: string): Html =>
-    html`<div class="figure">
-      <div class="value">${value}</div>
-      <div class="label">${t(label)}</div>
-    </div>`;
-
-  const bars = (title: Message, grouping: Grouping): Html =>
-    html`<div class="column">
-      <h3>${t(title)}</h3>
-      ${seaTimeBy(grouping, served, profile.countingMethod, today).map(
-        group => html`<div class="share whole">
-          <div class="ends">
-            <span>${group.name || t(terms.notStated)}</span
-            ><b>${duration(group.length)}</b>
-          </div>
-          <div class="track">
-            <div
-              style="width: ${Math.ceil(
-                (100 * group.seaDays) / total.seaDays,
-              )}%"></div>
-          </div>
-        </div>`,
-      )}
-    </div>`;
-
-  return [
-    html`<div class="figures">
-      ${figure(terms.totalSeaTime, duration(total.length))}
-      ${figure(messages.seaDays, number(total.seaDays))}
-      ${figure(messages.contracts, number(served.length))}
-      ${figure(messages.vessels, number(shipsSailed(served).length))}
-    </div>`,
-    html`<div class="ends">
-      ${bars(terms.byRank, 'rank')}${bars(terms.byVesselType, 'vesselType')}
-    </div>`,
-  ];
+export const summary = (career: Career, locale: Locale): Section => {
+  const experience = experienceOf(career.contracts, career.today);
+  return {
+    title: locale.t(sectionNames.summary),
+    rows: experience
+      ? [...figures(experience, locale), ...totals(career, locale)]
+      : [],
+  };
 };

@@ -1,39 +1,38 @@
+import type {Locale} from '../../i18n/locale';
+import {sectionNames} from '../../i18n/messages';
 import {type Day, daysBetween} from '../../logbook/days';
-import type {Contract} from '../../logbook/records/contract';
 import type {Period} from '../../logbook/sea-time/periods';
-import {servedPeriod} from '../../logbook/sea-time/seaDays';
+import {periodsAtSea, servedPeriod} from '../../logbook/sea-time/seaDays';
+import {byVessel} from '../../logbook/sea-time/vessels';
 import {yearOf} from '../../logbook/sea-time/years';
+import {type Block, type Cell, cell, gap, heightOf, row} from './blocks';
 import type {Career} from './career';
 import {type Html, html} from './html';
+import {rankLegend} from './legend';
+import type {Section} from './pages';
+import {PAGE_WIDTH, ROW_PADDINGS} from './sizes';
+import {vesselName} from './vesselName';
 
-const CHART_WIDTH = 440;
-const LANE_HEIGHT = 16;
+const NAME_WIDTH = 166;
+const CHART_WIDTH = PAGE_WIDTH - NAME_WIDTH;
+const STRIP_HEIGHT = 14;
 const NARROWEST_BAR = 2;
 const YEAR_LABEL_WIDTH = 30;
-
-// A block is never split, so each page of a long timeline has the years above it.
-const LANES_IN_BLOCK = 12;
-
-interface Lane {
-  contract: Contract;
-  served: Period;
-}
+const TALLEST_REPEATED_LEGEND = 100;
 
 interface Scale {
   xOf(day: Day): number;
   ticks: {year: number; x: number}[];
 }
 
-const scaleFor = (lanes: Lane[]): Scale => {
-  const firstYear = Math.min(
-    ...lanes.map(({served}) => yearOf(served.from, '01-01')),
-  );
-  const lastYear = Math.max(
-    ...lanes.map(({served}) => yearOf(served.to, '01-01')),
-  );
+const scaleFor = ({from, to}: Period): Scale => {
+  const firstYear = yearOf(from, '01-01');
+  const lastYear = yearOf(to, '01-01');
   const start = `${firstYear}-01-01`;
-  const dayWidth = CHART_WIDTH / daysBetween(start, `${lastYear + 1}-01-01`);
-  const xOf = (day: Day): number => daysBetween(start, day) * dayWidth;
+  const dayWidth =
+    (CHART_WIDTH - NARROWEST_BAR) / daysBetween(start, `${lastYear}-12-31`);
+  const xOf = (day: Day): number =>
+    Math.round(daysBetween(start, day) * dayWidth);
 
   const yearsPerTick = Math.ceil(
     ((lastYear - firstYear + 1) * YEAR_LABEL_WIDTH) / CHART_WIDTH,
@@ -45,65 +44,74 @@ const scaleFor = (lanes: Lane[]): Scale => {
   return {xOf, ticks};
 };
 
-const strip = (label: Html | undefined, drawing: Html[]): Html =>
-  html`<div class="lane">
-    <div class="name">${label}</div>
-    <svg viewBox="0 0 ${CHART_WIDTH} ${LANE_HEIGHT}">${drawing}</svg>
-  </div>`;
+const strip = (drawing: Html[]): Cell =>
+  cell(CHART_WIDTH, [
+    {
+      html: html`<svg
+        xmlns="http://www.w3.org/2000/svg"
+        class="strip"
+        width="${CHART_WIDTH}"
+        height="${STRIP_HEIGHT}">
+        ${drawing}
+      </svg>`,
+      height: STRIP_HEIGHT,
+    },
+  ]);
 
-const axis = ({ticks}: Scale): Html =>
-  strip(
-    undefined,
-    ticks
-      .filter(({x}) => x + YEAR_LABEL_WIDTH <= CHART_WIDTH)
-      .map(({year, x}) => html`<text x="${x}" y="11">${year}</text>`),
-  );
+const axis = ({ticks}: Scale): Block[] =>
+  row('spaced', [
+    gap(NAME_WIDTH),
+    strip(
+      ticks
+        .filter(({x}) => x + YEAR_LABEL_WIDTH <= CHART_WIDTH)
+        .map(({year, x}) => html`<text x="${x}" y="10">${year}</text>`),
+    ),
+  ]);
 
-/** Every contract has a lane of its own, so no two labels can collide. */
-const lane = ({contract, served}: Lane, {xOf, ticks}: Scale): Html => {
-  const left = xOf(served.from);
-  const width = Math.max(NARROWEST_BAR, xOf(served.to) - left);
-  return strip(
-    html`<b>${contract.vesselName}</b>
-      <span class="detail">${contract.rank}</span>`,
-    [
-      ...ticks.map(
-        ({x}) =>
-          html`<rect
-            class="grid"
-            x="${x}"
-            width="0.75"
-            height="${LANE_HEIGHT}" />`,
-      ),
-      html`<rect
-        class="bar"
-        x="${left}"
-        y="3"
-        width="${width}"
-        height="10"
-        rx="2" />`,
-    ],
-  );
+/** The lines reach through the row's padding, to meet those of the next. */
+const grid = ({ticks}: Scale, height: number): Html => {
+  const [above, below] = ROW_PADDINGS.entry;
+  const lines = ticks.map(({x}) => `M${x + 0.5} ${-above}V${height + below}`);
+  return html`<path class="grid" d="${lines.join('')}" />`;
 };
 
-export const timeline = ({contracts, today}: Career): Html[] => {
-  const lanes = contracts.flatMap(contract => {
-    const served = servedPeriod(contract, today);
-    return served ? [{contract, served}] : [];
+const bar = ({from, to}: Period, color: string, {xOf}: Scale): Html => {
+  const width = Math.max(NARROWEST_BAR, xOf(to) - xOf(from));
+  return html`<rect
+    x="${xOf(from)}"
+    y="2"
+    width="${width}"
+    height="10"
+    rx="2"
+    fill="${color}" />`;
+};
+
+export const timeline = (
+  {contracts, today}: Career,
+  locale: Locale,
+): Section => {
+  const served = contracts.filter(contract => servedPeriod(contract, today));
+  const periods = periodsAtSea(served, today);
+  if (periods.length === 0) {
+    return {rows: []};
+  }
+  const scale = scaleFor({
+    from: periods[0].from,
+    to: periods[periods.length - 1].to,
   });
-  if (lanes.length === 0) {
-    return [];
-  }
-  const scale = scaleFor(lanes);
-  const blockSize = Math.ceil(
-    lanes.length / Math.ceil(lanes.length / LANES_IN_BLOCK),
-  );
-  const blocks: Html[] = [];
-  for (let first = 0; first < lanes.length; first += blockSize) {
-    const drawn = lanes
-      .slice(first, first + blockSize)
-      .map(each => lane(each, scale));
-    blocks.push(html`<div class="whole">${axis(scale)}${drawn}</div>`);
-  }
-  return blocks;
+  const legend = rankLegend(served, locale);
+  const ships = byVessel(served).flatMap(vessel => {
+    const name = cell(NAME_WIDTH, vesselName(vessel, locale));
+    const bars = vessel.flatMap(contract => {
+      const period = servedPeriod(contract, today);
+      return period ? bar(period, legend.colorOf(contract), scale) : [];
+    });
+    const [{height}] = row('plain', [name]);
+    return row('entry', [name, strip([grid(scale, height), ...bars])]);
+  });
+
+  const title = locale.t(sectionNames.timeline);
+  return heightOf(legend.rows) <= TALLEST_REPEATED_LEGEND
+    ? {title, head: [...legend.rows, ...axis(scale)], rows: ships}
+    : {title, head: axis(scale), rows: [...ships, ...legend.rows]};
 };
