@@ -39,6 +39,31 @@ it('refuses decimals that the currency does not have', () => {
   expect(readAmount('4250.5', 0)).toEqual({error: 'tooManyDecimals'});
 });
 
+it.each([
+  ['4,2500', 2],
+  ['4.2500', 2],
+  ['4250,000', 2],
+  ['45,0000', 0],
+  ['4,25000', 3],
+])('refuses the spare zeros of "%s" with %i decimals', (typed, digits) => {
+  expect(readAmount(typed, digits)).toEqual({error: 'tooManyDecimals'});
+});
+
+it('takes one spare zero as the sign of three decimals', () => {
+  expect(readAmount('4.2500', 3)).toEqual({amount: 4.25});
+});
+
+it('passes over ".00" in a currency without decimals', () => {
+  expect(readAmount('450000.00', 0)).toEqual({amount: 450000});
+});
+
+it.each(['4250 50', '4 2500', "42'50", '4250.5 0'])(
+  'does not join the digits of "%s", which are not grouped in thousands',
+  typed => {
+    expect(readAmount(typed, 2)).toEqual({error: 'notANumber'});
+  },
+);
+
 it('refuses an amount beyond any wage', () => {
   expect(readAmount('99999999999', 2)).toEqual({error: 'tooLarge'});
 });

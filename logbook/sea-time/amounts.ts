@@ -18,6 +18,21 @@ const WITH_DECIMAL_COMMA = /^(\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const DIGITS_IN_GROUP = 3;
 
+const SPACE_BETWEEN_DIGITS = /\d[\s'’]+\d/;
+const SPACED_THOUSANDS =
+  /^[1-9]\d{0,2}(?:[\s'’]+\d{2,3})*[\s'’]+\d{3}(?:\s*[.,]\s*\d*)?$/;
+
+const USUAL_DECIMALS = 2;
+
+/**
+ * Spare zeros may be a slip in the thousands, as in `4,2500`. Only the usual
+ * `.00` passes, and the one zero that tells three decimals from thousands.
+ */
+const mostDigitsAfterMark = (maxDecimals: number): number =>
+  maxDecimals === DIGITS_IN_GROUP
+    ? maxDecimals + 1
+    : Math.max(maxDecimals, USUAL_DECIMALS);
+
 const withoutSeparators = (text: string): string => text.replace(/[.,]/g, '');
 
 /**
@@ -25,6 +40,12 @@ const withoutSeparators = (text: string): string => text.replace(/[.,]/g, '');
  * three decimals are allowed: then it could be either, and is refused.
  */
 export const readAmount = (typed: string, maxDecimals: number): ReadAmount => {
+  if (
+    SPACE_BETWEEN_DIGITS.test(typed) &&
+    !SPACED_THOUSANDS.test(typed.trim())
+  ) {
+    return {error: 'notANumber'};
+  }
   const text = typed.replace(/[\s'’]/g, '');
   if (THOUSANDS_OR_DECIMALS.test(text)) {
     return maxDecimals < DIGITS_IN_GROUP
@@ -36,7 +57,10 @@ export const readAmount = (typed: string, maxDecimals: number): ReadAmount => {
     return {error: 'notANumber'};
   }
   const [, whole, decimals = ''] = match;
-  if (/[1-9]/.test(decimals.slice(maxDecimals))) {
+  if (
+    decimals.length > mostDigitsAfterMark(maxDecimals) ||
+    /[1-9]/.test(decimals.slice(maxDecimals))
+  ) {
     return {error: 'tooManyDecimals'};
   }
   const amount = Number(`${withoutSeparators(whole)}.${decimals}`);
