@@ -28,12 +28,12 @@ export const ROW_PADDINGS = {
   plain: [0, 0],
   spaced: [7, 0],
   header: [16, 16],
-  heading: [14, 5],
+  heading: [16, 5],
   columns: [3, 4],
   entry: [2, 3],
   figures: [8, 8],
   totals: [5, 6],
-  footer: [9, 0],
+  footer: [12, 0],
 };
 
 export type RowKind = keyof typeof ROW_PADDINGS;

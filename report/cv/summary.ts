@@ -13,24 +13,31 @@ import {messages} from './messages';
 import type {Section} from './pages';
 import {PAGE_WIDTH} from './sizes';
 
+type Figure = [label: Message, years: number, subject?: string];
+
 const INDENT = 12;
 
 const figures = (
-  {present, withCompany, inRank, onType, onTankers}: Experience,
+  {present, withCompany = 0, inRank, onType, onTankers}: Experience,
   {t, years, language}: Locale,
 ): Block[] => {
-  const all: [Message, number | undefined, string][] = [
+  const named: Figure[] = [
     [terms.withCompany, withCompany, present.company],
     [terms.inRank, inRank, rankName(present.rank, language)],
     [terms.onType, onType, vesselTypeName(present.vesselType, language)],
-    // "0 years" would only count against someone who sails on dry cargo.
-    [terms.onTankers, onTankers || undefined, ''],
   ];
-  const shown = all.filter(([, value]) => value !== undefined);
+  const shown = named.filter(([, , subject]) => subject);
+  // "0 years" would only count against someone who sails on dry cargo.
+  if (onTankers > 0) {
+    shown.push([terms.onTankers, onTankers]);
+  }
+  if (shown.length === 0) {
+    return [];
+  }
   const width = Math.floor((PAGE_WIDTH - INDENT) / shown.length);
   return row('figures', [
     gap(INDENT),
-    ...shown.map(([label, value = 0, subject]) =>
+    ...shown.map(([label, value, subject]) =>
       cell(width, [
         ['detail', t(label)],
         ['figure', years(value)],
