@@ -1,13 +1,16 @@
 import type {Day} from '../days';
+import {withCompactDates} from './compactDates';
 import {dateFinder} from './findDates';
-import {isLabel, type Piece, piecesOf} from './pieces';
+import {isLabel, type Segment, segmentsOf} from './segments';
 import {textRows} from './textRows';
+import {keyWordsOf, type Word} from './words';
 
 /** A line, or its part in one column, with its neighbours on the page. */
 export interface Cell {
   row: number;
   text: string;
-  pieces: Piece[];
+  words: Word[];
+  segments: Segment[];
   above?: Cell;
   below?: Cell;
   right?: Cell;
@@ -15,19 +18,19 @@ export interface Cell {
 
 /** Rows of the other column may come between a label and the value below it. */
 const MOST_ROWS_APART = 3;
-const SHORTEST_STACK = 2;
+const FEWEST_LISTED_LABELS = 2;
 
-export const hasOnlyLabels = ({pieces}: Cell): boolean =>
-  pieces.length > 0 && pieces.every(isLabel);
+export const hasOnlyLabels = ({segments}: Cell): boolean =>
+  segments.length > 0 && segments.every(isLabel);
 
 /** The labels at the end of a cell, whose values must be elsewhere. */
-export const openLabels = ({pieces}: Cell): Piece[] =>
-  pieces.slice(pieces.map(isLabel).lastIndexOf(false) + 1);
+export const trailingLabels = ({segments}: Cell): Segment[] =>
+  segments.slice(segments.map(isLabel).lastIndexOf(false) + 1);
 
 /** The values at the start of a cell, whose labels must be elsewhere. */
-export const openValues = ({pieces}: Cell): Piece[] => {
-  const firstLabel = pieces.findIndex(isLabel);
-  return firstLabel < 0 ? pieces : pieces.slice(0, firstLabel);
+export const leadingValues = ({segments}: Cell): Segment[] => {
+  const firstLabel = segments.findIndex(isLabel);
+  return firstLabel < 0 ? segments : segments.slice(0, firstLabel);
 };
 
 /** The cell to the right, unless it is the value of a label above it. */
@@ -36,24 +39,27 @@ export const cellBeside = ({right}: Cell): Cell | undefined =>
 
 /** Whether a cell only says the labels of the one above in another language. */
 export const repeatsAbove = (cell: Cell): boolean => {
-  const kinds = new Set(cell.above?.pieces.map(({kind}) => kind));
-  return hasOnlyLabels(cell) && cell.pieces.every(({kind}) => kinds.has(kind));
+  const kinds = new Set(cell.above?.segments.map(({kind}) => kind));
+  return (
+    hasOnlyLabels(cell) && cell.segments.every(({kind}) => kinds.has(kind))
+  );
 };
 
 /** The cell below, past a translation of this one or a hint in brackets. */
 export const cellUnder = ({below}: Cell): Cell | undefined =>
-  below && (repeatsAbove(below) || below.pieces.length === 0)
+  below && (repeatsAbove(below) || below.segments.length === 0)
     ? below.below
     : below;
 
 const isLoneLabel = (cell: Cell): boolean =>
-  cell.text.endsWith(':') || (cell.pieces.length === 1 && hasOnlyLabels(cell));
+  cell.text.endsWith(':') ||
+  (cell.segments.length === 1 && hasOnlyLabels(cell));
 
 /**
  * Without frames a table may arrive as all its labels and then all its values.
  * This moves each value up beside its label.
  */
-const unstack = (cells: Cell[]): void => {
+const joinListedValues = (cells: Cell[]): void => {
   let labels: Cell[] = [];
   cells.forEach((cell, at) => {
     if (isLoneLabel(cell)) {
@@ -61,17 +67,17 @@ const unstack = (cells: Cell[]): void => {
       return;
     }
     const values = cells.slice(at, at + labels.length);
-    const isStack =
-      labels.length >= SHORTEST_STACK &&
-      values.filter(value => openValues(value).length > 0).length ===
+    const isList =
+      labels.length >= FEWEST_LISTED_LABELS &&
+      values.filter(value => leadingValues(value).length > 0).length ===
         labels.length &&
       !labels.some(
-        label => repeatsAbove(label) && label.pieces[0].kind !== 'other',
+        label => repeatsAbove(label) && label.segments[0].kind !== 'other',
       );
-    if (isStack) {
+    if (isList) {
       labels.forEach((label, index) => {
-        label.pieces.push(...values[index].pieces);
-        values[index].pieces = [];
+        label.segments.push(...values[index].segments);
+        values[index].segments = [];
       });
     }
     labels = [];
@@ -88,7 +94,13 @@ export const cellsOf = (lines: string[], today: Day): Cell[] => {
       if (!text) {
         return;
       }
-      const cell: Cell = {row, text, pieces: piecesOf(text, findDates(text))};
+      const words = keyWordsOf(text);
+      const cell: Cell = {
+        row,
+        text,
+        words,
+        segments: segmentsOf(text, words, findDates(text)),
+      };
       const above = lastInColumn[column];
       if (above && row - above.row <= MOST_ROWS_APART) {
         cell.above = above;
@@ -98,12 +110,18 @@ export const cellsOf = (lines: string[], today: Day): Cell[] => {
       if (left?.row === row) {
         left.right = cell;
       }
+      const labelCell = left?.right && hasOnlyLabels(left) ? left : cell.above;
+      cell.segments = withCompactDates(
+        cell.segments,
+        labelCell?.segments.at(-1),
+        today,
+      );
       lastInColumn[column] = cell;
       cells.push(cell);
     });
   });
   if (lastInColumn.length === 1) {
-    unstack(cells);
+    joinListedValues(cells);
   }
   return cells;
 };

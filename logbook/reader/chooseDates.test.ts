@@ -1,10 +1,12 @@
-import {cellsOf} from './cells';
 import {chooseDates} from './chooseDates';
 import {labelledDates} from './labelledDates';
+import {readPage} from './page';
 
 const TODAY = '2027-01-07';
-const read = (...lines) =>
-  chooseDates(labelledDates(cellsOf(lines, TODAY)), {}, TODAY);
+const read = (...lines) => {
+  const page = readPage(lines, TODAY);
+  return chooseDates(labelledDates(page.cells), page, TODAY);
+};
 
 it('takes the earliest and the latest of dates without labels', () => {
   expect(read('01.04.2030', '02.04.2025')).toEqual({
@@ -70,4 +72,48 @@ it('passes over the dates of a passport that the page quotes', () => {
       'Examined on 02.04.2025',
     ),
   ).toEqual({issueDate: '2025-04-02'});
+});
+
+it.each([
+  ['Quality system to ISO 9001, valid until 30.09.2028'],
+  ['Approval No. 58, expiry date 30.09.2028'],
+  ['The school is approved by the Agency until 30.09.2028'],
+  ['Harbour Academy holds an accreditation', 'valid until 30.09.2028'],
+  ['Centre approval No. 58', 'Valid until 30.09.2028'],
+  ['Zulassung gültig bis 30.09.2028'],
+])('passes over the centre\'s own date in "%s"', (...lines) => {
+  expect(read('Issued 02.04.2025', ...lines)).toEqual({
+    issueDate: '2025-04-02',
+  });
+});
+
+it.each([
+  'We are an accredited centre. This certificate is valid until 01.04.2030',
+  'The course is approved by the Agency. Valid until 01.04.2030',
+])('keeps the expiry that follows talk of an approval in "%s"', line => {
+  expect(read(line).expiryDate).toBe('2030-04-01');
+});
+
+describe('on a passport that expires on 13 June 2031', () => {
+  const issueOn = line =>
+    read(
+      line,
+      'P<NORMARLOWE<<INES<<<<<<',
+      'HB73021652NOR9106042F3106132<<<<<<<<<<<<<<00',
+    ).issueDate;
+
+  it.each(['114062O21', '14 JUNIJUNE 21'])(
+    'finds the issue date in "%s"',
+    line => {
+      expect(issueOn(line)).toBe('2021-06-14');
+    },
+  );
+
+  it('passes over an unlabelled date that gives no whole months', () => {
+    expect(issueOn('19.06.2021')).toBeUndefined();
+  });
+
+  it('takes a labelled date whatever the term', () => {
+    expect(issueOn('Date of issue 19.01.2021')).toBe('2021-01-19');
+  });
 });

@@ -1,11 +1,13 @@
-import {type Day, plusMonths} from '../days';
+import {type Day, plusDays, plusMonths} from '../days';
 import {compareText} from '../text';
 import {couldBeValidity} from './dateRanges';
+import {issueBeforeExpiry} from './issueBeforeExpiry';
 import type {LabelledDate} from './labelledDates';
 import type {Zone} from './machineZone';
+import type {Page} from './page';
 import type {DateLabel} from './vocabulary/dateLabels';
 
-interface Validity {
+export interface Validity {
   issueDate?: Day;
   expiryDate?: Day;
 }
@@ -18,6 +20,8 @@ const EXPIRY_LABELS: DateLabel[] = ['expires', 'validity'];
 
 /** Nobody holds a seafarer's paper younger, and no paper lasts longer. */
 const YOUNGEST_HOLDER_MONTHS = 15 * 12;
+/** Ten years, and the months that some states carry over from the last one. */
+const LONGEST_PASSPORT_MONTHS = 11 * 12;
 /** A paper may be dated a little ahead of the day that it is handed over. */
 const POSTDATED_MONTHS = 1;
 
@@ -33,16 +37,17 @@ const withBestLabel = (dates: Dated[], labels: DateLabel[]): Dated[] =>
 const withoutBirthDates = (dates: Dated[], zone: Zone, today: Day): Dated[] => {
   const births = new Set(withLabel(dates, 'born').map(({day}) => day));
   // A lone date has no other to be measured against.
-  const latest = dates.length > 1 ? dates[dates.length - 1].day : today;
+  const latest =
+    zone.expiryDate ?? (dates.length > 1 ? dates[dates.length - 1].day : today);
   const longAgo = plusMonths(
     latest < today ? latest : today,
     -YOUNGEST_HOLDER_MONTHS,
   );
-  const saysWhatItIs = ({label}: Dated): boolean =>
+  const hasClearLabel = ({label}: Dated): boolean =>
     label !== undefined && label !== 'dated';
   return dates
     .filter(({day}) => day !== zone.birthDate && !births.has(day))
-    .filter(date => date.day > longAgo || saysWhatItIs(date));
+    .filter(date => date.day > longAgo || hasClearLabel(date));
 };
 
 const withoutQuotedDates = (dates: Dated[]): Dated[] => {
@@ -93,20 +98,44 @@ const likelyExpiry = (
 const saysNoExpiry = ({day, label}: LabelledDate): boolean =>
   !day && (label === 'until' || EXPIRY_LABELS.some(each => each === label));
 
+const issueByZone = (
+  dates: Dated[],
+  {lines, zone}: Page,
+  expiry: Day,
+  today: Day,
+): Day | undefined => {
+  const earliest = plusMonths(expiry, -LONGEST_PASSPORT_MONTHS);
+  const daysOfMonth = [expiry, plusDays(expiry, 1)].map(day => day.slice(-2));
+  // A passport lasts whole months, so any other date without a label is misread.
+  const fits = ({day, label}: Dated): boolean =>
+    Boolean(label) ||
+    !zone.code?.startsWith('P') ||
+    daysOfMonth.includes(day.slice(-2));
+  const printed = chooseIssue(
+    dates.filter(
+      date => date.day >= earliest && date.day < expiry && fits(date),
+    ),
+    today,
+  );
+  return printed?.label === 'issued'
+    ? printed.day
+    : issueBeforeExpiry(lines, expiry, today) ?? printed?.day;
+};
+
 /** The zone first, then labels, then the earliest and latest of the dates left. */
 export const chooseDates = (
   found: LabelledDate[],
-  zone: Zone,
+  page: Page,
   today: Day,
 ): Validity => {
+  const {zone} = page;
   const inOrder = found
     .filter((date): date is Dated => date.day !== undefined)
     .sort((a, b) => compareText(a.day, b.day));
   const dates = withoutQuotedDates(withoutBirthDates(inOrder, zone, today));
   const {expiryDate} = zone;
   if (expiryDate) {
-    const earlier = dates.filter(({day}) => day < expiryDate);
-    return {issueDate: chooseIssue(earlier, today)?.day, expiryDate};
+    return {issueDate: issueByZone(dates, page, expiryDate, today), expiryDate};
   }
   const issue = chooseIssue(dates, today);
   const later = dates.filter(({day}) => !issue || day > issue.day);

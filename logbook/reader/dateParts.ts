@@ -17,7 +17,12 @@ const DIGIT_READ_AS: Record<string, string> = {
 
 /** A digit, or a letter that a recogniser gives for one. */
 export const DIGIT = `[\\d${Object.keys(DIGIT_READ_AS).join('')}]`;
-export const ONLY_DIGITS = new RegExp(`^${DIGIT}+$`);
+// "03" or "O3".
+const ONLY_DIGITS = new RegExp(`^${DIGIT}+$`);
+// The "O" of "2O27".
+const NOT_A_DIGIT = /\D/g;
+// "MAA/MAR" with its stroke lost or read as a letter: "MAAIMAR".
+const JOINED_MONTHS = /^([A-Z]{3})[Il]?([A-Z]{3})$/;
 
 /** No document lasts longer, so a later two-digit year is in the past. */
 const MOST_YEARS_AHEAD = 15;
@@ -25,7 +30,7 @@ const MOST_YEARS_AHEAD = 15;
 let monthsByKey: Map<string, number> | undefined;
 
 const numberFrom = (digits: string): number =>
-  Number(digits.replace(/\D/g, letter => DIGIT_READ_AS[letter]));
+  Number(digits.replace(NOT_A_DIGIT, letter => DIGIT_READ_AS[letter]));
 
 /** Of two names the last counts: passports print the English one second. */
 const monthNamed = (text: string): number | undefined => {
@@ -39,6 +44,12 @@ const monthNamed = (text: string): number | undefined => {
     .at(-1);
 };
 
+const monthNamedTwice = (text: string): number | undefined => {
+  const [first, second] =
+    text.match(JOINED_MONTHS)?.slice(1).map(monthNamed) ?? [];
+  return first === second ? first : undefined;
+};
+
 /** From 1 to 12, or 0 for a word that is no month. */
 const monthFrom = (text: string): number => {
   if (ROMAN_MONTHS.includes(text)) {
@@ -49,6 +60,7 @@ const monthFrom = (text: string): number => {
   }
   return (
     monthNamed(text) ??
+    monthNamedTwice(text) ??
     RUSSIAN_MONTH_SHAPES.findIndex(shape => shape.test(text)) + 1
   );
 };

@@ -31,6 +31,13 @@ it.each([
   '«12» марта 2027 г.',
   '12 MapTa 2027 r.',
   'l2. O3 .2O27',
+  '12™ March 2027',
+  "12'' March 2027",
+  '12 MARIMAR 27',
+  '2027 03 12',
+  'No. 7302/12.03.2027',
+  'Expires: 20270312',
+  'Expires\t12032027',
 ])('reads %s', printed => {
   expect(read(printed)).toEqual(['2027-03-12']);
 });
@@ -42,6 +49,7 @@ it.each([
   'No. 731-02-11-26',
   'Tel. 02.11.10.24.55',
   '11/2030',
+  'Certificate No. 20270312',
 ])('finds no date in %s', printed => {
   expect(read(printed)).toEqual([]);
 });

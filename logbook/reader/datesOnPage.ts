@@ -1,17 +1,17 @@
 import type {Day} from '../days';
 import {compareText} from '../text';
-import {dateFinder} from './findDates';
-import {readZone} from './machineZone';
-import {textRows} from './textRows';
+import {readPage} from './page';
+import {readValidity} from './validity';
 
 /** Every distinct date on the page, its machine-readable zone included, earliest first. */
 export const datesOnPage = (lines: string[], today: Day): Day[] => {
-  const {birthDate, expiryDate} = readZone(lines, today);
-  const inZone = [birthDate, expiryDate].flatMap(day => day ?? []);
-  const findDates = dateFinder(lines, today);
-  const printed = textRows(lines, findDates)
-    .flat()
-    .flatMap(findDates)
-    .map(({day}) => day);
-  return [...new Set([...printed, ...inZone])].sort(compareText);
+  const page = readPage(lines, today);
+  const {dates, chosen} = readValidity(page, today)[0];
+  const days = [
+    ...dates.map(({day}) => day),
+    chosen.issueDate,
+    page.zone.birthDate,
+    page.zone.expiryDate,
+  ];
+  return [...new Set(days.flatMap(day => day ?? []))].sort(compareText);
 };

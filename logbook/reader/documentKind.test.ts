@@ -1,10 +1,14 @@
 import {usualTitles} from '../documents/usualTitles';
 import {CATEGORIES} from '../records/document';
-import {cellsOf} from './cells';
 import {documentKind} from './documentKind';
+import {readPage} from './page';
 
-const read = (lines, inZone?) =>
-  documentKind(cellsOf(lines, '2027-01-07'), inZone);
+const read = lines => documentKind(readPage(lines, '2027-01-07'));
+
+const PASSPORT_ZONE = [
+  'P<NORMARLOWE<<INES<<<<<<',
+  'HB73021652NOR9106042F3106132<<<<<<<<<<<<<<00',
+];
 
 it.each(
   CATEGORIES.flatMap(category =>
@@ -25,7 +29,7 @@ it('tells basic tanker training from basic safety training', () => {
 });
 
 it('gives no title to a course that is not a usual one', () => {
-  expect(read(['High voltage course under STCW III/1'])).toEqual({
+  expect(read(['Welding course under STCW III/1'])).toEqual({
     category: 'stcw',
   });
 });
@@ -51,5 +55,26 @@ it('passes over a paper that the small print asks for', () => {
 });
 
 it("knows a seaman's book that has the zone of a passport", () => {
-  expect(read(["SEAMAN'S BOOK"], 'passport').category).toBe('seamansBook');
+  expect(read(["SEAMAN'S BOOK", ...PASSPORT_ZONE]).category).toBe(
+    'seamansBook',
+  );
+});
+
+it('knows a passport by its zone alone', () => {
+  expect(read(PASSPORT_ZONE)).toEqual({
+    category: 'passport',
+    title: 'Passport',
+  });
+});
+
+it('finds a title that wraps onto the next line', () => {
+  expect(read(['PROFICIENCY IN FAST', 'RESCUE BOATS']).title).toBe(
+    'Fast Rescue Boats VI/2',
+  );
+});
+
+it('passes over a certificate that the holder had already', () => {
+  expect(
+    read(['Holder of Certificate of Competency 7302', 'Medical care']).title,
+  ).toBe('Medical Care VI/4');
 });

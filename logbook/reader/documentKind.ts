@@ -1,68 +1,81 @@
 import {USUAL_TITLES} from '../documents/usualTitles';
 import {CATEGORIES, type Category} from '../records/document';
 import type {Cell} from './cells';
+import type {Page} from './page';
 import {phraseFinder, type PhraseTable} from './phrases';
-import {CERTIFICATE} from './vocabulary/numberLabels';
+import {KIND_PHRASES} from './vocabulary/headings';
+import {keyWordsOf} from './words';
 
-interface Kind {
+export interface Kind {
   category?: Category;
   title?: string;
 }
 
-interface Sign extends Kind {
+/** A place where the page names a kind of document. */
+interface Mention extends Kind {
   name: string;
   /** As in "Passport No.", which any page may print. */
   isQuoted: boolean;
 }
 
-/** Phrases that are none of the usual titles but still say what a page is. */
-const HEADINGS = {
-  stcw: `certificate of proficiency, endorsement attesting, visa attestant|reconnaissance,
-    świadectwo przeszkolenia, befähigungsnachweis, certificado de suficiencia`,
-  medical:
-    'medical examination|fitness, yellow fever, seediensttauglichkeit, reconocimiento médico',
-  visa: 'visa|evisa|wiza|visum|visado|виза',
-  seamansBook: 'seaman|seafarer passport, паспорт моряка',
-  // Medicals and seaman's books cite the convention too, so it decides last.
-  convention: 'stcw|пднв, certification and watchkeeping',
-  statement: 'certify|certifies that',
-  unknown: `${CERTIFICATE}|letter|licence|license|report`,
-};
-
-const IDENTITY_PAPERS: (Category | undefined)[] = [
+export const IDENTITY_PAPERS: (Category | undefined)[] = [
   'passport',
   'visa',
   'seamansBook',
 ];
 const COURSES: (Category | undefined)[] = ['stcw', 'other'];
 const QUOTING_LABELS = ['passportNumber', 'visaNumber', 'bookNumber'];
-const VALUE_AFTER = /^ ?:|^ [A-Z]{0,3}\d{4}/;
+const CATEGORY_BY_ZONE_CODE: Record<string, Category | undefined> = {
+  P: 'passport',
+  V: 'visa',
+};
 
-const findSigns = phraseFinder<string>(
+// What follows "Passport" in "Passport: HB7302165" or "Passport HB7302165".
+const VALUE_AFTER = /^ ?:|^ [A-Z]{0,3}\d{4}/;
+// "holder of Certificate of Competency No. 7302"
+const HELD_ALREADY = /\b(?:holder of|holding|grade of)\b/i;
+
+const findKinds = phraseFinder<string>(
   Object.values(USUAL_TITLES).reduce<PhraseTable<string>>(
     (table, titles) => ({...table, ...titles}),
-    HEADINGS,
+    KIND_PHRASES,
   ),
 );
 
-const signsIn = ({text, pieces}: Cell): Sign[] => {
-  const hasQuotingLabel = pieces.some(({kind}) =>
-    QUOTING_LABELS.includes(kind),
-  );
-  return findSigns(text).map(({kind: name, end}) => {
-    const titled = CATEGORIES.find(each => name in USUAL_TITLES[each]);
-    const category = titled ?? CATEGORIES.find(each => each === name);
-    const isQuoted =
-      IDENTITY_PAPERS.includes(category) &&
-      (hasQuotingLabel || VALUE_AFTER.test(text.slice(end, end + 10)));
-    return {name, category, title: titled && name, isQuoted};
-  });
+const kindNamed = (name: string): Kind => {
+  const category = CATEGORIES.find(each => name in USUAL_TITLES[each]);
+  return category
+    ? {category, title: name}
+    : {category: CATEGORIES.find(each => each === name)};
 };
 
-const categoryFrom = (signs: Sign[]): Category | undefined => {
+/** The usual titles and the categories that a text names. */
+export const kindsIn = (text: string): Kind[] =>
+  findKinds(keyWordsOf(text))
+    .map(({kind}) => kindNamed(kind))
+    .filter(({category}) => category);
+
+/** Reads the page as one text, since a title may wrap onto the next line. */
+const mentionsIn = (cells: Cell[]): Mention[] => {
+  const cellOfWord = cells.flatMap(cell => cell.words.map(() => cell));
+  return findKinds(cells.flatMap(({words}) => words)).map(
+    ({kind: name, end, lastWord}) => {
+      const {text, segments} = cellOfWord[lastWord];
+      const kind = kindNamed(name);
+      const isQuoted =
+        HELD_ALREADY.test(text.slice(Math.max(0, end - 50), end)) ||
+        (IDENTITY_PAPERS.includes(kind.category) &&
+          (segments.some(segment => QUOTING_LABELS.includes(segment.kind)) ||
+            VALUE_AFTER.test(text.slice(end, end + 10))));
+      return {...kind, name, isQuoted};
+    },
+  );
+};
+
+const categoryFrom = (mentions: Mention[]): Category | undefined => {
   // After "certifies that" comes the course, but also talk of other papers.
-  const statement = signs.findIndex(({name}) => name === 'statement');
-  const heading = signs.find(
+  const statement = mentions.findIndex(({name}) => name === 'statement');
+  const heading = mentions.find(
     ({category, isQuoted}, at) =>
       category &&
       !isQuoted &&
@@ -71,20 +84,32 @@ const categoryFrom = (signs: Sign[]): Category | undefined => {
   if (heading) {
     return heading.category;
   }
-  if (signs.some(({name}) => name === 'convention')) {
+  if (mentions.some(({name}) => name === 'convention')) {
     return 'stcw';
   }
-  return signs.every(({isQuoted}) => isQuoted) ? signs[0]?.category : undefined;
+  return mentions.every(({isQuoted}) => isQuoted)
+    ? mentions[0]?.category
+    : undefined;
 };
 
 /** What the page first calls itself, and its first usual title of that category. */
-export const documentKind = (cells: Cell[], inZone?: Category): Kind => {
-  const signs = cells.flatMap(signsIn);
-  const printed = categoryFrom(signs);
+export const documentKind = ({cells, zone}: Page): Kind => {
+  const mentions = mentionsIn(cells);
+  const printed = categoryFrom(mentions);
+  const inZone = CATEGORY_BY_ZONE_CODE[zone.code?.[0] ?? ''];
   // Several states give a seaman's book the zone of a passport.
   const category = printed === 'seamansBook' ? printed : inZone ?? printed;
-  const title = signs.find(
-    sign => sign.title && sign.category === category,
-  )?.title;
-  return {category, title};
+  if (category === 'passport') {
+    return kindNamed('Passport');
+  }
+  const titled = mentions.filter(
+    mention =>
+      mention.title &&
+      (mention.category === category ||
+        (category === 'stcw' && mention.category === 'other')),
+  );
+  const first = titled.find(
+    ({isQuoted}) => !isQuoted || IDENTITY_PAPERS.includes(category),
+  );
+  return {category: first?.category ?? category, title: first?.title};
 };

@@ -53,3 +53,7 @@ it('takes the number that a visa sticker prints without a label', () => {
     read('visa', 'Passport Number', 'HB7302165', 'Annotation', 'T9915027'),
   ).toBe('T9915027');
 });
+
+it('leaves out a date that is joined to the number', () => {
+  expect(read('stcw', 'No. 7302/02.04.2025')).toBe('7302');
+});

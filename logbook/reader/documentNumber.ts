@@ -2,7 +2,7 @@ import {type Category, MAX_NUMBER_LENGTH} from '../records/document';
 import type {Cell} from './cells';
 import {type LabelledValue, labelledValues} from './labelledValues';
 import {phraseFinder} from './phrases';
-import type {Piece} from './pieces';
+import type {Segment} from './segments';
 import {
   CERTIFICATE,
   NUMBER_LABELS,
@@ -28,14 +28,22 @@ const LABELS_BY_CATEGORY: Record<Category, NumberLabel[]> = {
 };
 
 const SHORTEST_NUMBER = 3;
+// The "KOL " of "KOL 730216".
 const SERIES = '(?:[A-ZА-Я][A-ZА-Яo./-]{0,5} (?:[/-] )?){0,2}';
+// "AF/7302"
 const FIRST_GROUP = '[^\\s,;:\\d]{0,30}\\d[^\\s,;:]{0,60}';
+// The " 021" and " 65" of "73 021 65".
 const NEXT_GROUP =
   ' (?:[/-] ?[A-Z\\d]|[A-Z/-]{0,6}\\d)[A-Z\\d/-]{0,30}(?![^\\s,;.])';
+// "KOL 730216 / 25"
 const NUMBER = new RegExp(`^${SERIES}${FIRST_GROUP}(?:${NEXT_GROUP}){0,4}`);
-const CLOSING_MARK = /[.)]$/;
+// The end of "7302." or of "7302/", which a date followed.
+const CLOSING_MARK = / ?[.)/-]$/;
+// "HB 7302165" or "AF/7302".
 const VALUE_IN_ROW = /[A-Z]{2} \d{5,9}\b|\S+/g;
+// "730" in "AF/7302".
 const THREE_DIGITS = /\d{3}/;
+// "T9915027" or "VISA FRA 609915027".
 const STICKER_NUMBER = /^(?:[A-Z/]{1,12} ){0,4}([A-Z]{0,3}\d{7,9})$/;
 
 const findCertificate = phraseFinder({certificate: CERTIFICATE});
@@ -48,7 +56,11 @@ const readNumber = (text: string): string | undefined => {
 };
 
 /** Numbers are in the order of their labels, provided that none is missing. */
-const shareOfRow = (label: Piece, labels: Piece[], values: Piece[]): string => {
+const partOfRow = (
+  label: Segment,
+  labels: Segment[],
+  values: Segment[],
+): string => {
   const numberLabels = labels.filter(({kind}) => kind in NUMBER_LABELS);
   if (
     numberLabels.length === 1 &&
@@ -71,8 +83,10 @@ const shareOfRow = (label: Piece, labels: Piece[], values: Piece[]): string => {
 const isOwn = ({label, followsWords, cell}: LabelledValue): boolean =>
   !followsWords ||
   (label !== 'number' && label !== 'referenceNumber') ||
-  findCertificate(cell.text)[0]?.start === 0 ||
-  (cell.row === 0 && label === 'number' && !cell.pieces[0].text.includes(' '));
+  findCertificate(cell.words)[0]?.start === 0 ||
+  (cell.row === 0 &&
+    label === 'number' &&
+    !cell.segments[0].text.includes(' '));
 
 /** A visa sticker prints its number in a corner, with no label. */
 const stickerNumbers = (cells: Cell[]): string[] =>
@@ -86,7 +100,7 @@ export const documentNumber = (
   const found = labelledValues(cells, {
     labels: NUMBER_LABELS,
     read: readNumber,
-    share: shareOfRow,
+    partOfRow,
   });
   const printed = LABELS_BY_CATEGORY[category]
     .map(label => found.find(value => value.label === label && isOwn(value)))

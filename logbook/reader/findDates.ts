@@ -1,28 +1,47 @@
 import type {Day} from '../days';
-import {dayFrom, DIGIT, ONLY_DIGITS} from './dateParts';
+import {memoised} from '../memoised';
+import {type DateOrder, dateOrder} from './dateOrder';
+import {dayFrom, DIGIT} from './dateParts';
+import {ROMAN_MONTHS} from './vocabulary/months';
 import {LETTERS, type Span} from './words';
 
-export interface FoundDate extends Span {
+export interface DateValue {
   day: Day;
+  /** The other reading of 03/02, on a page that does not show its order. */
+  ifMonthFirst?: Day;
 }
+
+export type FoundDate = DateValue & Span;
 
 export type DateFinder = (text: string) => FoundDate[];
 
+// "3" or "12".
 const SHORT = `(${DIGIT}{1,2})`;
+// "03"
 const PAIR = `(${DIGIT}{2})`;
+// "2027" or "2O27".
 const FULL_YEAR = `(?:[1Il]9|2[0Oo])${DIGIT}{2}`;
+// "2027" or "27".
 const YEAR = `(${FULL_YEAR}|\\d${DIGIT}|O\\d)`;
-const DAY = `${SHORT}(?: ?(?:st|nd|rd|th|ST|ND|RD|TH|er|[º°"»”]))?`;
+// "12", "12th", or "12™" where the "th" is raised.
+const DAY = `${SHORT}(?: ?(?:st|nd|rd|th|ST|ND|RD|TH|er|[tm]h?\\b|[º°"»”“™®'’‘*^%]{1,2}h?))?`;
+// "March" or "0CT."
 const NAME = `[${LETTERS}0]{2}[${LETTERS}6]{0,10}[${LETTERS}]\\.?`;
-// Passports print the month twice, and one of the two may be unreadable.
+// "MAA/MAR": passports print the month twice, and one of the two may be unreadable.
 const MONTH = `((?:[^\\s/]{1,9} ?/ ?)?${NAME}(?: ?/ ?${NAME}| [A-Z]{3,4})?)`;
+// The ", " of "March, 2027".
 const GAP = '[ .,/–-]{0,3}';
+// As in "12th day of March" and "12 de marzo".
 const OF = '(?:(?:[Dd]ay of|DAY OF|of|OF|del?|DE) )?';
+// The dots of "12. 03 .2027".
 const MARK = ' ?[.,/–-] ?';
 
-const NOT_AFTER_DIGITS = '\\b(?<!\\d[./])';
+// Not the end of "2.1.14.27", though a date may follow a number, as in "7302/12.03.2027".
+const NOT_AFTER_DIGITS =
+  '\\b(?:(?<!\\d[./])|(?<=/)(?=\\d\\d?[.-]\\d\\d[.-]\\d{4}))';
+// Not the end of "731-02-11-26".
 const NOT_IN_A_CODE = '(?<!\\w[/-])';
-// A Polish date may end in "r", and a dash may lead on to a second date.
+// Not the start of "12.03.27.55". "12.03.2027r" and "12.03.2027-11.03.2032" are dates.
 const NOT_BEFORE_MORE = '(?![\\dA-Za-qs-z]|[./:]\\d|-\\d{3,9}(?![\\d-]))';
 
 /** Each format, after the order of its day, month and year. */
@@ -33,35 +52,44 @@ const FORMATS = [
   ['mdy', `(${NAME})${GAP}${DAY}[ .,/-]{1,3}(${FULL_YEAR})`], // March 12, 2027
   ['ymd', `(${FULL_YEAR})${GAP}(${NAME})${GAP}${DAY}`], // 2027 MAR 12
   ['dmy', `${PAIR}[ .]${PAIR}[ .](${FULL_YEAR})`], // 12 03 2027
+  ['ymd', `(${FULL_YEAR}) ${PAIR} ${PAIR}(?! \\d)`], // 2027 03 12
   ['dmy', `(\\d{1,2})[ .]([IVX]{1,4})[ .](${FULL_YEAR})`], // 12 III 2027
   ['dmy', `${NOT_IN_A_CODE}${PAIR}[.-]${PAIR}[.-](\\d\\d)`], // 12-03-27
   ['dmy', `${NOT_IN_A_CODE}(\\d{1,2})/(\\d{1,2})/(\\d\\d)`], // 12/3/27
 ].map(([order, format]) => ({
   order,
+  // "12.03.2027" on its own, and not inside a longer number.
   pattern: new RegExp(NOT_AFTER_DIGITS + format + NOT_BEFORE_MORE, 'g'),
 }));
 
-const HAS_DIGIT = /\d/;
-const SURELY_DAY_FIRST = /\b(?:1[3-9]|2\d|3[01])[/-][01]?\d[/-]\d\d|dd.mm.yy/i;
-const SURELY_MONTH_FIRST =
-  /\b(?:0?[1-9]|1[0-2])([/-])(?:1[3-9]|2\d|3[01])\1(?:19|20)?\d\d\b|mm.dd.yy|month.day.year/i;
-const AMERICAN_ISSUER = /\b(?:U\.? ?S\.?|United States) Coast Guard|\bUSCG\b/i;
+// Every date has two digits in a row, such as the "27" of "1 MAR 27" or the "2O" of "2O27".
+const HAS_DIGITS = /\d[\dOo]|O\d/;
+// "03/02/2027" or "3-2-27". With dots, the day always comes first.
+const EITHER_ORDER = new RegExp(
+  `^${DIGIT}{1,2}[ /–-]+${DIGIT}{1,2}[ /–-]+${DIGIT}+$`,
+);
 
-const putsMonthFirst = (page: string): boolean =>
-  !SURELY_DAY_FIRST.test(page) &&
-  (SURELY_MONTH_FIRST.test(page) || AMERICAN_ISSUER.test(page));
-
-const yearMonthDay = (
+const valueOf = (
   [whole, ...parts]: string[],
-  order: string,
-  monthFirst: boolean,
-): string[] => {
-  const [year, month, day] = ['y', 'm', 'd'].map(
-    part => parts[order.indexOf(part)],
+  format: string,
+  pageOrder: () => DateOrder | undefined,
+  today: Day,
+): DateValue | undefined => {
+  const [year, month, dayOfMonth] = ['y', 'm', 'd'].map(
+    part => parts[format.indexOf(part)],
   );
+  const dayFirst = dayFrom([year, month, dayOfMonth], today);
   const canSwap =
-    order === 'dmy' && ONLY_DIGITS.test(month) && !whole.includes('.');
-  return monthFirst && canSwap ? [year, day, month] : [year, month, day];
+    EITHER_ORDER.test(whole) &&
+    !ROMAN_MONTHS.includes(month) &&
+    pageOrder() !== 'dayFirst';
+  const monthFirst = canSwap
+    ? dayFrom([year, dayOfMonth, month], today)
+    : undefined;
+  if (monthFirst && pageOrder() === 'monthFirst') {
+    return {day: monthFirst};
+  }
+  return dayFirst ? {day: dayFirst, ifMonthFirst: monthFirst} : undefined;
 };
 
 const withoutOverlaps = (dates: FoundDate[]): FoundDate[] => {
@@ -76,14 +104,16 @@ const withoutOverlaps = (dates: FoundDate[]): FoundDate[] => {
 
 /** Finds the dates in a line. The whole page settles what 03/02 means. */
 export const dateFinder = (lines: string[], today: Day): DateFinder => {
-  const monthFirst = putsMonthFirst(lines.join('\n'));
+  // Most pages have no date that needs it.
+  const orderOf = memoised(dateOrder);
+  const pageOrder = (): DateOrder | undefined => orderOf(lines);
   return text => {
     const found: FoundDate[] = [];
-    for (const {order, pattern} of HAS_DIGIT.test(text) ? FORMATS : []) {
+    for (const {order, pattern} of HAS_DIGITS.test(text) ? FORMATS : []) {
       for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
-        const day = dayFrom(yearMonthDay(match, order, monthFirst), today);
-        if (day) {
-          found.push({day, start: match.index, end: pattern.lastIndex});
+        const value = valueOf(match, order, pageOrder, today);
+        if (value) {
+          found.push({...value, start: match.index, end: pattern.lastIndex});
         } else {
           // A real date may begin inside what only looked like one.
           pattern.lastIndex = match.index + 1;

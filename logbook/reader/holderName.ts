@@ -1,121 +1,68 @@
-import {MAX_LINE_LENGTH} from '../records/fields';
-import {fold} from '../text';
 import type {Cell} from './cells';
-import {type LabelledValue, labelledValues} from './labelledValues';
-import {isLabel, type Piece} from './pieces';
-import {readName} from './readName';
-import {NAME_LABELS, type NameLabel} from './vocabulary/nameLabels';
+import {type Zone, zoneLines} from './machineZone';
+import type {Page} from './page';
+import {printedName} from './printedName';
+import {printShowsName, zoneShowsName} from './showsName';
 import {tokensOf} from './words';
 
 /** A zone's name of this length may have been cut to fit. */
 const FULL_ZONE_NAME = 29;
-/** Below this share of the page, a "Mr" is more likely the one who signs. */
-const SIGNATURES_FROM = 2 / 3;
 
-/** Holds a date's place among a row's words. */
-const NOT_A_NAME = '|';
-
-const SAID_OF_HOLDER =
-  /^(?:has|born|for having|who has|ukończyła?|urodzon[ya]|hat|geboren|heeft|a suivi|née? le|ha|nacid[oa])[ (]/i;
-const AFTER_FORM_OF_ADDRESS =
-  /\b(?:Mrs?|Ms|Pani?|Herrn?|Frau|Dhr|Mme|Monsieur|Madame|Sra?|Do?ña)\.? (.+)/i;
-const BEFORE_SENTENCE_RESUMES = /^[^\s,]+(?: [^\s,]+)??(?=,? (?:who|has|by) )/;
-// A zone writes Ü as UE or U and Å as AA or A, so only consonants compare.
-const NOT_A_CONSONANT = /[^b-df-hj-np-tv-z]/g;
-
-/** Every other value in the row is taken for one word, and the name is the rest. */
-const shareOfRow = (_: Piece, labels: Piece[], values: Piece[]): string => {
-  const tokens = values.flatMap(({kind, text}) =>
-    kind === 'text' ? tokensOf(text) : NOT_A_NAME,
-  );
-  const isName = labels.map(({kind}) => kind in NAME_LABELS);
-  const after = labels.length - 1 - isName.lastIndexOf(true);
-  const isWholeRow = tokens.length >= labels.length;
-  return tokens
-    .slice(isName.indexOf(true), isWholeRow ? tokens.length - after : undefined)
-    .join(' ');
-};
-
-const joinedParts = (found: LabelledValue[]): LabelledValue[] => {
-  const first = (label: NameLabel): LabelledValue | undefined =>
-    found.find(value => value.label === label);
-  const parts = [
-    first('surname') ?? first('name'),
-    first('secondSurname'),
-    first('givenNames') ?? first('name'),
-    first('middleName'),
-  ].flatMap(part => part ?? []);
-  // Labels that share a line share its value too.
-  const distinct = parts.filter(
-    (part, at) =>
-      part.value !== parts[at - 1]?.value || part.cell !== parts[at - 1].cell,
-  );
-  const value = distinct.map(part => part.value).join(' ');
-  return parts.slice(0, 1).map(part => ({...part, value}));
-};
-
-/** A name in a sentence may run on into the next line. */
-const withWrappedEnd = ({label, value, cell}: LabelledValue): string => {
-  const endsLine = label === 'certifies' && cell.text.endsWith(value);
-  const rest = endsLine && cell.below?.text.match(BEFORE_SENTENCE_RESUMES)?.[0];
-  return rest && readName(rest) === rest ? `${value} ${rest}` : value;
-};
-
-/** A course certificate may print the name alone, over "has completed". */
-const namesOverSentences = (cells: Cell[]): string[] =>
-  cells
-    .filter(
-      ({pieces, below}) =>
-        below && SAID_OF_HOLDER.test(below.text) && !pieces.some(isLabel),
-    )
-    .map(({text}) => text)
-    .filter(text => readName(text) === text);
-
-const addressedNames = (cells: Cell[]): string[] =>
-  cells
-    .slice(0, Math.ceil(cells.length * SIGNATURES_FROM))
-    .flatMap(({pieces}) => pieces)
-    .flatMap(({text}) => text.match(AFTER_FORM_OF_ADDRESS)?.[1] ?? [])
-    .flatMap(text => readName(text) ?? []);
-
-const printedName = (cells: Cell[]): string | undefined => {
-  const found = labelledValues(cells, {
-    labels: NAME_LABELS,
-    read: readName,
-    share: shareOfRow,
-  });
-  const whole = found.filter(
-    ({label, cell}) =>
-      label === 'fullName' ||
-      label === 'certifies' ||
-      (label === 'holder' && cell.pieces[0].kind === label),
-  );
-  // The holder is named before the doctor or the official who signs.
-  const labelled = [...joinedParts(found), ...whole].sort(
-    (a, b) => a.cell.row - b.cell.row,
-  );
-  return labelled
-    .map(withWrappedEnd)
-    .concat(namesOverSentences(cells), addressedNames(cells))
-    .find(name => name.includes(' ') && name.length <= MAX_LINE_LENGTH);
-};
-
-const agreesWithZone = (printed: string, inZone: string): boolean => {
-  const [full, short] = [printed, inZone].map(name =>
-    fold(name).replace(NOT_A_CONSONANT, ''),
-  );
-  return inZone.length >= FULL_ZONE_NAME
-    ? full.startsWith(short)
-    : full === short;
-};
+const agrees = (
+  printed: string,
+  {holderName: inZone, nameLine = ''}: Zone,
+): boolean =>
+  inZone &&
+  inZone.length >= FULL_ZONE_NAME &&
+  printShowsName([printed], tokensOf(inZone).slice(0, -1).join(' '))
+    ? true
+    : zoneShowsName([nameLine], printed) &&
+      tokensOf(printed.replaceAll('-', ' ')).length >=
+        tokensOf(inZone ?? '').length;
 
 /** The zone's name, spelt as the page prints it where the two agree. */
-export const holderName = (
-  cells: Cell[],
-  inZone?: string,
-): string | undefined => {
+const nameAsRead = (cells: Cell[], zone: Zone): string | undefined => {
   const printed = printedName(cells);
-  return !inZone || (printed && agreesWithZone(printed, inZone))
+  return !zone.nameLine || (printed && agrees(printed, zone))
     ? printed
-    : inZone;
+    : zone.holderName;
+};
+
+/** Whoever is named below the holder is a relative, or signs the page. */
+const rowsDownTo = (name: string, lines: string[]): string[] => {
+  const rows = tokensOf(name).map(word =>
+    lines.findIndex(line => line.includes(word)),
+  );
+  return lines.slice(0, Math.max(...rows) + 1);
+};
+
+const isOwners = (
+  lines: string[],
+  zone: Zone,
+  read: string | undefined,
+  owner: string,
+): boolean => {
+  if (read && tokensOf(owner).length < 2) {
+    return false;
+  }
+  if (
+    zoneShowsName(zoneLines(lines), owner) ||
+    (read && printShowsName([read], owner))
+  ) {
+    return true;
+  }
+  const isSomeoneElse = read && !printShowsName([owner], read);
+  return isSomeoneElse
+    ? !zone.holderName && printShowsName(rowsDownTo(read, lines), owner)
+    : printShowsName(lines, owner);
+};
+
+/** The holder's name. Where that is the logbook's owner, it is spelt as the owner spells it. */
+export const holderName = (
+  {lines, cells, zone}: Page,
+  ownerName = '',
+): string | undefined => {
+  const read = nameAsRead(cells, zone);
+  const owner = ownerName.trim();
+  return owner && isOwners(lines, zone, read, owner) ? owner : read;
 };

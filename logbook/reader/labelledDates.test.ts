@@ -27,7 +27,7 @@ it('pairs a row of labels with the row of dates under it', () => {
   ]);
 });
 
-it('pairs a stack of labels with the stack of values after it', () => {
+it('pairs a list of labels with the list of values after it', () => {
   expect(
     labelsOn(
       'Expires:',

@@ -3,14 +3,14 @@ import {
   cellBeside,
   cellUnder,
   hasOnlyLabels,
-  openLabels,
-  openValues,
+  trailingLabels,
+  leadingValues,
   repeatsAbove,
 } from './cells';
-import {isLabel, isWording, type Label, type Piece} from './pieces';
+import {isLabel, isWording, type Label, type Segment} from './segments';
 
 export interface LabelledValue {
-  label: Piece['kind'];
+  label: Segment['kind'];
   value: string;
   cell: Cell;
   /** Whether other words lead up to the label, as in "Tel No." */
@@ -23,24 +23,24 @@ interface ValueReader {
   /** The value that the text starts with, if any. */
   read: (text: string) => string | undefined;
   /** The part of a row of values that belongs to one of a row of labels. */
-  share: (label: Piece, labels: Piece[], values: Piece[]) => string;
+  partOfRow: (label: Segment, labels: Segment[], values: Segment[]) => string;
 }
 
 const MOST_LABELS_IN_ROW = 10;
 
 const leadingText = (cell?: Cell): string =>
-  cell?.pieces[0]?.kind === 'text' ? cell.pieces[0].text : '';
+  cell?.segments[0]?.kind === 'text' ? cell.segments[0].text : '';
 
-const textUnder = (label: Piece, cell: Cell, reader: ValueReader): string => {
+const textUnder = (label: Segment, cell: Cell, reader: ValueReader): string => {
   const under = cellUnder(cell);
-  const labels = openLabels(cell);
+  const labels = trailingLabels(cell);
   if (!under || labels.length === 1) {
     return leadingText(under);
   }
   // Labels that were read as one line may have values that were read apart.
-  const values = openValues(under);
-  const rest = under.right && !cell.right ? openValues(under.right) : [];
-  return reader.share(label, labels, [...values, ...rest]);
+  const values = leadingValues(under);
+  const rest = under.right && !cell.right ? leadingValues(under.right) : [];
+  return reader.partOfRow(label, labels, [...values, ...rest]);
 };
 
 /** The text that a label is the caption of, on forms that print labels below. */
@@ -48,7 +48,7 @@ const textOver = (cell: Cell): string => {
   const {above} = cell;
   if (
     !above ||
-    above.pieces.some(isLabel) ||
+    above.segments.some(isLabel) ||
     !hasOnlyLabels(cell) ||
     cell.text.endsWith(':')
   ) {
@@ -64,7 +64,10 @@ const valueFor = (
   at: number,
   reader: ValueReader,
 ): string | undefined => {
-  const [label, ...after] = cell.pieces.slice(at, at + MOST_LABELS_IN_ROW + 1);
+  const [label, ...after] = cell.segments.slice(
+    at,
+    at + MOST_LABELS_IN_ROW + 1,
+  );
   if (after[0]?.kind === 'text') {
     return reader.read(after[0].text);
   }
@@ -88,9 +91,9 @@ export const labelledValues = (
   reader: ValueReader,
 ): LabelledValue[] =>
   cells.flatMap(cell =>
-    cell.pieces.flatMap(({kind}, at) => {
+    cell.segments.flatMap(({kind}, at) => {
       const value = kind in reader.labels && valueFor(cell, at, reader);
-      const followsWords = isWording(cell.pieces[at - 1]);
+      const followsWords = isWording(cell.segments[at - 1]);
       return value ? {label: kind, value, cell, followsWords} : [];
     }),
   );

@@ -1,128 +1,203 @@
-import {parse} from 'mrz';
 import type {Day} from '../days';
-import type {Category} from '../records/document';
+import {combinations, DIGITS_READ_AS, passesCheck} from './checkDigit';
 import {dayFrom} from './dateParts';
+import {tokensOf} from './words';
+import {zoneNumber} from './zoneNumber';
 
 /** What a machine-readable zone says. A value that fails its check is left out. */
 export interface Zone {
-  category?: Category;
+  /** The kind of document, such as "P<" for a passport. */
+  code?: string;
+  /** The line that holds the name, misreadings and all. */
+  nameLine?: string;
   holderName?: string;
   number?: string;
   birthDate?: Day;
   expiryDate?: Day;
 }
 
+interface Dates extends Pick<Zone, 'birthDate' | 'expiryDate'> {
+  start: number;
+}
+
+// Widths of fields, each with its check digit.
+const DATE_WIDTH = 7;
+const NUMBER_WIDTH = 10;
+const STATE_WIDTH = 3;
+const CODE_WIDTH = 2;
 const CARD_WIDTH = 30;
 const PASSPORT_WIDTH = 44;
-const CATEGORY_BY_CODE: Record<string, Category> = {
-  P: 'passport',
-  V: 'visa',
-};
-
-const CHECKED_DATE = '[\\dOISBZG]{7}';
-const DATES = `${CHECKED_DATE}[MFXHK<]${CHECKED_DATE}`;
-// TD2, TD3 and both visa formats agree on these first 28 characters.
-const PASSPORT_DATA = new RegExp(`[A-Z\\d<]{13}${DATES}`);
-const CARD_DATA = new RegExp(`^${DATES}[A-Z0<]{3}`);
-const CARD_FIRST_LINE = /^[ACI1L][A-Z\d<]{14}/;
-const PASSPORT_FIRST_LINE = /^[PVACI][A-Z\d<]{4}[A-Z\d]+</;
-// The fillers after a name are often read as K or C, so it ends at the first.
-const NAME = /^[A-Z]+(?:<[A-Z]+)*(?:<<[A-Z]+(?:<[A-Z]+)*)?/;
-const MISREAD_FILLERS = /^[KC]+$|KKK.*/;
 const LETTER_FOR_DIGIT = 'OIZEASGTBG';
+
+// The brackets in "INES(<‹<".
+const LIKE_FILLER = /[‹([{]/g;
+// The spaces and marks in "| HB73021652 NOR".
+const NOT_IN_A_ZONE = /[^A-Z\d<]/g;
+// The "i " or "( " that the page's edge leaves in "i P<NORMARLOWE<<INES".
+const STRAY_START = /^(?:(?:[^A-Z\d\s]{1,2}|\S{1,2}(?= P<)) )+/;
+// Birth date, sex and expiry date in every format: "9106042F3106132".
+const DATES = /(?=([A-Z\d]{7})([MFXHNEK<])([A-Z\d]{7}))/g;
+// "9106" in "91O6042F3106132".
+const DIGIT_RUN = /\d[\dO]{2}\d/;
+// A line worth trying: "2NOR9106042F31" or "<<04", but not "born 04.06.1991".
+const DATA_LINE = /[<«]|\d ?[MFH] ?\d|[A-Z\d]{15}/;
+// The end of "P<NORMARLOWE<<INES<<<", also when read as "INESCCLLLL".
+const FILLERS = /[<«]|[CKL]{4}/i;
+// "MARLOWE<<INES<KARI", then "<<<K<<" or the end of the line.
+const NAME_AND_FILLERS =
+  /^([A-Z]+(?:<[A-Z]+)*<<[A-Z]+(?:<[A-Z]+)*)(?:<<<[<CK]*|<*)$/;
+// Fillers inside a name: "INESKKL" or "INES<K".
+const MISREAD_FILLERS = /CCC|KKK|LLL|[CKL]{3}(?:<|$)|<[CKLX]+$/;
+// The 0 of "MARL0WE".
+const DIGITS = /\d/g;
+// A card's number that runs on past its field: "D23145890<7349<".
+const LONG_NUMBER = /^([A-Z\d]{9})<([A-Z\d]{2,})</;
+// Only a passport ends in fillers and two check digits: "<<<<<<<<00".
+const PASSPORT_END = /<{3}\d\d$/;
+// "VNUSAMARLOWE<<INES"
+const AMERICAN_VISA = /^V.USA/;
 
 const asZoneText = (text: string): string =>
   text
+    .replace(STRAY_START, '')
     .toUpperCase()
-    .replace(/\s/g, '')
-    .replace(/«/g, '<<')
-    .replace(/[‹([{]/g, '<');
+    .replaceAll('«', '<<')
+    .replaceAll('$', 'S')
+    .replaceAll('@', 'Q')
+    .replace(LIKE_FILLER, '<')
+    .replace(NOT_IN_A_ZONE, '');
 
-/** Other print may share a row with the zone. */
-const zoneTextIn = (line: string): string => {
-  const cells = line.split('\t').map(asZoneText);
+/** Other print may share a row with the zone, and a space may fall inside it. */
+const zoneTextIn = (line = ''): string => {
+  const whole = asZoneText(line);
+  const column = line
+    .split('\t')
+    .map(asZoneText)
+    .find(text => text.length >= CARD_WIDTH && text.includes('<'));
+  const word = tokensOf(line)
+    .filter(({length}) => length === CARD_WIDTH || length >= PASSPORT_WIDTH)
+    .map(asZoneText)
+    .find(text => whole.indexOf('<') > whole.indexOf(text));
+  return (whole.length !== PASSPORT_WIDTH && word) || column || whole;
+};
+
+/** The lines that look like part of a zone, even of one that fails its checks. */
+export const zoneLines = (lines: string[]): string[] =>
+  lines.filter(line => FILLERS.test(line)).map(zoneTextIn);
+
+/** A name has no check digit, so it counts only where its line was read well. */
+const nameFrom = (field: string): string | undefined => {
+  const [, name] =
+    field
+      .replace(DIGITS, digit => LETTER_FOR_DIGIT[Number(digit)])
+      .match(NAME_AND_FILLERS) ?? [];
+  const isClear = name && !MISREAD_FILLERS.test(name);
+  return isClear ? name.split('<').filter(Boolean).join(' ') : undefined;
+};
+
+const checkedDay = (field: string, today: Day): Day | undefined => {
+  const digits = combinations(
+    [...field].map(each => DIGITS_READ_AS[each] ?? each),
+  ).find(passesCheck);
   return (
-    cells.find(cell => cell.length >= CARD_WIDTH && cell.includes('<')) ??
-    cells.join('')
+    digits &&
+    dayFrom(
+      [0, 2, 4].map(at => digits.slice(at, at + 2)),
+      today,
+    )
   );
 };
 
-const toWidth = (line: string, width: number): string =>
-  line.slice(0, width).padEnd(width, '<');
-
-const nameFrom = (field: string): string | undefined => {
-  const name = field
-    .replace(/\d/g, digit => LETTER_FOR_DIGIT[Number(digit)])
-    .match(NAME)?.[0]
-    .split('<')
-    .map(word => word.replace(MISREAD_FILLERS, ''))
-    .filter(Boolean)
-    .join(' ');
-  return name && field.includes('<') ? name : undefined;
+/** One date may pass its check by chance, so the other must at least look like one. */
+const datesIn = (text: string, today: Day): Dates | undefined => {
+  const found = Array.from(text.matchAll(DATES))
+    .filter(
+      ([, birth, , expiry]) => DIGIT_RUN.test(birth) || DIGIT_RUN.test(expiry),
+    )
+    .map(({1: birth, 2: sex, 3: expiry, index: start}) => ({
+      dates: {
+        start,
+        birthDate: checkedDay(birth, today),
+        expiryDate: checkedDay(expiry, today),
+      },
+      looksRight:
+        'MFH'.includes(sex) &&
+        [birth, expiry].every(
+          date => date.replace(DIGITS, '').length <= DATE_WIDTH / 2,
+        ),
+    }));
+  return (
+    found.find(({dates}) => dates.birthDate && dates.expiryDate) ??
+    found.find(
+      ({dates, looksRight}) =>
+        looksRight && (dates.birthDate || dates.expiryDate),
+    )
+  )?.dates;
 };
 
-const checkedValues = (lines: string[], today: Day): Zone => {
-  const {fields} = parse(lines, {autocorrect: true});
-  const dayIn = (digits?: string | null): Day | undefined =>
-    digits && /^\d{6}$/.test(digits)
-      ? dayFrom(
-          [0, 2, 4].map(at => digits.slice(at, at + 2)),
-          today,
-        )
-      : undefined;
-  return {
-    number:
-      (fields.documentNumberCheckDigit && fields.documentNumber) || undefined,
-    birthDate: dayIn(fields.birthDateCheckDigit && fields.birthDate),
-    expiryDate: dayIn(fields.expirationDateCheckDigit && fields.expirationDate),
-  };
+const cardNumber = (field: string, lines: string[]): string | undefined => {
+  const [, start, end] = field.match(LONG_NUMBER) ?? [];
+  // States differ on whether the filler inside a long number counts.
+  return end && [start + end, `${start}<${end}`].some(passesCheck)
+    ? start + end.slice(0, -1)
+    : zoneNumber(field.slice(0, NUMBER_WIDTH), lines);
 };
 
-const readValues = (lines: string[], width: number, today: Day): Zone => {
-  const padded = lines.map(line => toWidth(line, width));
-  const values = checkedValues(padded, today);
-  // A number may hold letters, so only its check digit can tell O from 0.
-  const withZeros = padded.map(line => line.replace(/O/g, '0'));
-  return {
-    ...values,
-    number: values.number ?? checkedValues(withZeros, today).number,
-  };
+/** A card has three lines: the number, the dates and the name. */
+const readCard = (first: string, nameLine: string, lines: string[]): Zone => ({
+  code: first.slice(0, CODE_WIDTH),
+  nameLine,
+  holderName: nameFrom(nameLine.slice(0, CARD_WIDTH)),
+  number: cardNumber(first.slice(CODE_WIDTH + STATE_WIDTH), lines),
+});
+
+/** The state's code comes between the number and the dates, and may have lost or gained a letter. */
+const numberBefore = (
+  beforeDates: string,
+  lines: string[],
+): string | undefined => {
+  const fromStart = beforeDates.slice(0, NUMBER_WIDTH);
+  return (
+    zoneNumber(beforeDates.slice(0, -STATE_WIDTH), lines) ??
+    (passesCheck(fromStart) ? zoneNumber(fromStart, lines) : undefined)
+  );
 };
 
-const readTwoLines = (above: string, data: string, today: Day): Zone => {
-  const first = PASSPORT_FIRST_LINE.test(above) ? above : '';
-  // A visa's second line is laid out like a passport's, the only kind that mrz reads.
-  const values = readValues(['P', data], PASSPORT_WIDTH, today);
+/** A passport or visa has the name, and then a line with the number and the dates. */
+const readTwoLines = (
+  nameLine: string,
+  beforeDates: string,
+  lines: string[],
+): Zone => ({
+  code: nameLine.slice(0, CODE_WIDTH),
+  nameLine,
+  holderName: nameFrom(
+    nameLine.slice(CODE_WIDTH + STATE_WIDTH, PASSPORT_WIDTH),
+  ),
   // An American visa's zone carries the number of the passport that it is in.
-  const isAmericanVisa = /^V.USA/.test(first);
-  return {
-    ...values,
-    number: isAmericanVisa ? undefined : values.number,
-    category: CATEGORY_BY_CODE[first.charAt(0)],
-    holderName: nameFrom(first.slice(5, PASSPORT_WIDTH)),
-  };
-};
-
-const readAround = (lines: string[], at: number, today: Day): Zone => {
-  const above = lines[at - 1] ?? '';
-  if (CARD_DATA.test(lines[at])) {
-    const first = CARD_FIRST_LINE.test(above) ? above : '';
-    return {
-      ...readValues([first, lines[at], ''], CARD_WIDTH, today),
-      holderName: nameFrom((lines[at + 1] ?? '').slice(0, CARD_WIDTH)),
-    };
-  }
-  const data = lines[at].match(PASSPORT_DATA);
-  return data ? readTwoLines(above, data[0], today) : {};
-};
+  number: AMERICAN_VISA.test(nameLine)
+    ? undefined
+    : numberBefore(beforeDates, lines),
+});
 
 /** Reads the first zone on the page in which a date passes its check. */
-export const readZone = (lines: string[], today: Day): Zone => {
-  const texts = lines.map(zoneTextIn).filter(Boolean);
-  for (let at = 0; at < texts.length; at++) {
-    const zone = readAround(texts, at, today);
-    if (zone.expiryDate || zone.birthDate) {
-      return zone;
+export const readZone = (page: string[], today: Day): Zone => {
+  const lines = page.filter(line => line.trim());
+  for (let at = 0; at < lines.length; at++) {
+    const text = DATA_LINE.test(lines[at]) ? zoneTextIn(lines[at]) : '';
+    const found = datesIn(text, today);
+    if (found) {
+      const {start, ...dates} = found;
+      const above = zoneTextIn(lines[at - 1]);
+      const first =
+        FILLERS.test(above) || above.length === CARD_WIDTH ? above : '';
+      return {
+        ...dates,
+        ...(start < STATE_WIDTH
+          ? readCard(first, zoneTextIn(lines[at + 1]), lines)
+          : readTwoLines(first, text.slice(0, start), lines)),
+        ...(!first && PASSPORT_END.test(text) && {code: 'P<'}),
+      };
     }
   }
   return {};

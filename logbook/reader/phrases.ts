@@ -1,4 +1,4 @@
-import {keyOf, type Span, type Word, wordsOf} from './words';
+import {keyOf, SMALL_WORDS, type Span, type Word} from './words';
 
 /**
  * Phrases by what they mean, with commas between them. A bar gives the choices
@@ -8,17 +8,14 @@ export type PhraseTable<Kind extends string> = Record<Kind, string>;
 
 interface FoundPhrase<Kind> extends Span {
   kind: Kind;
+  /** Its last word's place among the words searched. */
+  lastWord: number;
 }
 
 interface Phrase<Kind> {
   kind: Kind;
   choices: string[][];
 }
-
-// Passed over on the page and in the tables alike.
-const SMALL_WORDS = new Set(
-  'of the this s de del des der du la het van'.split(' ').map(keyOf),
-);
 
 const byFirstWord = <Kind extends string>(
   table: PhraseTable<Kind>,
@@ -56,12 +53,11 @@ const longestAt = <Kind>(
 /** Finds a table's phrases from left to right, taking the longest each time. */
 export const phraseFinder = <Kind extends string>(
   table: PhraseTable<Kind>,
-): ((text: string) => FoundPhrase<Kind>[]) => {
+): ((words: Word[]) => FoundPhrase<Kind>[]) => {
   // Built at the first scan, to keep it out of the app's launch.
   let index: Map<string, Phrase<Kind>[]> | undefined;
-  return text => {
+  return words => {
     index ??= byFirstWord(table);
-    const words = wordsOf(text).filter(({key}) => !SMALL_WORDS.has(key));
     const found: FoundPhrase<Kind>[] = [];
     for (let at = 0; at < words.length; at++) {
       const {key, start} = words[at];
@@ -69,7 +65,12 @@ export const phraseFinder = <Kind extends string>(
       const phrase = phrases && longestAt(phrases, words, at);
       if (phrase) {
         at += phrase.choices.length - 1;
-        found.push({kind: phrase.kind, start, end: words[at].end});
+        found.push({
+          kind: phrase.kind,
+          start,
+          end: words[at].end,
+          lastWord: at,
+        });
       }
     }
     return found;

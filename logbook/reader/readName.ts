@@ -9,16 +9,22 @@ import {LETTERS, tokensOf} from './words';
 
 const MOST_WORDS = 8;
 
+// "O'Neill", "Yann-Erwan" or "MARLOWE,".
 const NAME_WORD = new RegExp(`^[${LETTERS}][${LETTERS}'’.-]*,?$`);
+// The zeros of "MARL0WE" and "0LSEN".
 const ZERO_AMONG_CAPITALS = /(?<=[A-Z])0(?![\d/-])|\b0(?=[A-Z]{2})/g;
+// The "M. " of "M. Yann Morvan".
 const MONSIEUR_OR_DON = /^[MD]\.ª? (?=\S{3,} \S)/;
-const LOOSE_END = /,$|(?<=\S{3})\.$|,? \S$/;
+// The ends of "Marlowe,", "Marlowe." and "Marlowe F".
+const TRAILING_MARK = /,$|(?<=\S{3})\.$|,? \S$/;
 // As in "ШЕВЧУК/SHEVCHUK".
 const IN_OWN_ALPHABET = /^[^/]{3,40}\/ ?(?=[A-Z]{2})/;
+// The dot of "Capt."
+const PUNCTUATION = /[.,:]/g;
 
 const oneOf = (list: string): ((token: string) => boolean) => {
   const words = new Set(tokensOf(list));
-  return token => words.has(fold(token).replace(/[.,:]/g, ''));
+  return token => words.has(fold(token).replace(PUNCTUATION, ''));
 };
 const isFormOfAddress = oneOf(FORMS_OF_ADDRESS);
 const isParticle = oneOf(PARTICLES);
@@ -44,7 +50,7 @@ export const readName = (text: string): string | undefined => {
   const end = tokens.findIndex(token => !isNameWord(token));
   const run = end < 0 ? tokens : tokens.slice(0, end);
   const words = run.slice(0, run.map(hasCapital).lastIndexOf(true) + 1);
-  const name = words.join(' ').replace(LOOSE_END, '');
+  const name = words.join(' ').replace(TRAILING_MARK, '');
   const isName =
     name.length > 1 && words.length <= MOST_WORDS && !words.some(isHeadingWord);
   return isName ? name : undefined;

@@ -13,7 +13,7 @@ it('orders lines from top to bottom', () => {
   ]);
 });
 
-it('joins the pieces of a row from left to right', () => {
+it('joins the segments of a row from left to right', () => {
   expect(inReadingOrder([at(300, 18, '7302'), at(0, 20, 'No.')])).toEqual([
     'No.\t7302',
   ]);

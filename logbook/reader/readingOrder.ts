@@ -11,7 +11,7 @@ interface InColumn extends Placed {
 
 /** The slopes that are tried: up to about 3.5 degrees either way. */
 const SLOPES = Array.from({length: 25}, (_, step) => (step - 12) * 0.005);
-/** A steep slope can line a label up with the next row's value, so it must earn more. */
+/** A steep slope can line a label up with the next row's value, so it must score higher. */
 const SLOPE_PENALTY = 3;
 const ROWS_TO_LOOK_UP = 3;
 
@@ -28,8 +28,8 @@ const topToBottom = (lines: Placed[], slope: number): Placed[] =>
 /** 1 for two lines on one level, falling to 0 at half a line's height apart. */
 const closeness = (a: Frame, b: Frame, slope: number): number => {
   const apart = Math.abs(levelOf(a, slope) - levelOf(b, slope));
-  const reach = Math.min(a.height, b.height) / 2;
-  return apart < reach ? 1 - apart / reach : 0;
+  const limit = Math.min(a.height, b.height) / 2;
+  return apart < limit ? 1 - apart / limit : 0;
 };
 
 const overlap = (a: Frame, b: Frame): number =>

@@ -18,6 +18,7 @@ it('reads the number and dates of a printed certificate', () => {
 it('reads every field of a course certificate', () => {
   expect(
     read(
+      'Harbour Academy',
       'Certificate of Proficiency in Advanced Fire Fighting',
       'This is to certify that Ines Marlowe, born 4 June 1991,',
       'meets Regulation VI/3 of the STCW Convention, 1978, as amended',
@@ -27,6 +28,7 @@ it('reads every field of a course certificate', () => {
     category: 'stcw',
     title: 'Advanced Fire Fighting VI/3',
     holderName: 'Ines Marlowe',
+    issuer: 'Harbour Academy',
     number: 'AF/7302',
     issueDate: '2025-04-02',
     expiryDate: '2030-04-01',
@@ -46,6 +48,10 @@ it('trusts a machine-readable zone over misread print', () => {
 
 it('suggests nothing for a page that says nothing', () => {
   expect(read('Fair winds', '')).toStrictEqual({});
+});
+
+it('suggests no heading that is too long to save', () => {
+  expect(read(`${'Longwindedness '.repeat(9)}Certificate`)).toStrictEqual({});
 });
 
 describe('whatever the text', () => {
@@ -83,7 +89,7 @@ describe('whatever the text', () => {
 
   it('never throws', () => {
     forEveryPage(lines => {
-      expect(() => read(...lines)).not.toThrow();
+      expect(() => suggestFields(lines, TODAY, lines[0])).not.toThrow();
     });
   });
 

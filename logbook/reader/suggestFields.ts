@@ -1,12 +1,17 @@
 import type {Day} from '../days';
-import type {Category} from '../records/document';
-import {cellsOf} from './cells';
-import {chooseDates} from './chooseDates';
+import {
+  type Category,
+  MAX_NUMBER_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '../records/document';
+import {MAX_LINE_LENGTH} from '../records/fields';
 import {documentKind} from './documentKind';
 import {documentNumber} from './documentNumber';
+import {heading} from './heading';
 import {holderName} from './holderName';
-import {labelledDates} from './labelledDates';
-import {readZone} from './machineZone';
+import {issuer} from './issuer';
+import {readPage} from './page';
+import {readValidity} from './validity';
 
 export interface Suggestions {
   holderName?: string;
@@ -18,6 +23,9 @@ export interface Suggestions {
   category?: Category;
 }
 
+const upTo = (length: number, text?: string): string | undefined =>
+  text && text.length <= length ? text : undefined;
+
 /**
  * What a recognised page says about its document. A value in doubt is left out:
  * a wrong expiry date would silence the reminders.
@@ -25,16 +33,25 @@ export interface Suggestions {
 export const suggestFields = (
   lines: string[],
   today: Day,
-  _ownerName?: string,
+  ownerName?: string,
 ): Suggestions => {
-  const zone = readZone(lines, today);
-  const cells = cellsOf(lines, today);
-  const kind = documentKind(cells, zone.category);
+  const page = readPage(lines, today);
+  const {category, title} = documentKind(page);
+  const holder = holderName(page, ownerName);
+  const ownTitle = title ?? heading(page, holder);
   const found: Suggestions = {
-    ...kind,
-    holderName: holderName(cells, zone.holderName),
-    number: documentNumber(cells, kind.category, zone.number),
-    ...chooseDates(labelledDates(cells), zone, today),
+    category,
+    title: upTo(MAX_TITLE_LENGTH, ownTitle),
+    holderName: upTo(MAX_LINE_LENGTH, holder),
+    number: upTo(
+      MAX_NUMBER_LENGTH,
+      documentNumber(page.cells, category, page.zone.number),
+    ),
+    issuer: upTo(
+      MAX_LINE_LENGTH,
+      issuer(page, {category, title: ownTitle, holder}),
+    ),
+    ...readValidity(page, today)[0].chosen,
   };
   return Object.fromEntries(Object.entries(found).filter(([, value]) => value));
 };

@@ -2,6 +2,7 @@ import {tidy} from '../text';
 import type {DateFinder} from './findDates';
 
 const LONGEST_DATE = 30;
+// "2029 in these capacities" or "August 14, 2029".
 const YEAR_NEAR_START = /^(?:[^\s\d]{1,13} ){0,3}(?:\d\d?, )?(?:19|20)\d\d\b/;
 
 /** Whether a sentence wraps in the middle of a date. */

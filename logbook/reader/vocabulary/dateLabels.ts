@@ -1,7 +1,7 @@
 // In each entry: English, Polish, German, Dutch, French, Spanish, Russian.
 export const DATE_LABELS = {
   issued: `
-    date of issue|issuance|issuing|issued|iss|grant|revalidation|renewal|reissue|approval|certification,
+    date of issue|issuance|issuing|issued|iss|grant|revalidation|renewal|reissue|approval|certification|award,
     issue|issuance|issuing|issued|iss|grant|revalidation|reissue|certificate date,
     date and place of issue, date place of issue, issued|reissued|revalidated|renewed|granted, given at|on|under,
     data wydania|wystawienia|odnowienia, data i miejsce wydania, wydano|wydane|wydany|wydana|wystawiono|wystawione,
@@ -53,7 +53,7 @@ export const DATE_LABELS = {
     test|print|application|start|end|revision|arrival|joining date|dates,
     first|originally|original issued|issue, first|original issue date, passport expiry|expiration|issue date,
     date of issue|expiry of physician|doctor|passport|national,
-    passport|approval|accreditation expiry|expires, passport|approval|accreditation valid until|till|to,
+    passport expiry|expires, passport valid until|till|to,
     printed|conducted|held|revised|revision|rev|edition|version, sign|signed off,
     w dniach, wydrukowano, gedruckt|stand, afgedrukt, imprimé, impreso|celebrado`,
   law: `
@@ -65,6 +65,22 @@ export const DATE_LABELS = {
 };
 
 export type DateLabel = keyof typeof DATE_LABELS;
+
+/** What shows a sentence to be about the standing of a training centre or doctor. */
+export const APPROVAL_PHRASES = `
+  iso|iso9001|accreditation|accredited|qms, quality management|system|standard|standards,
+  approval valid|expires|expiry|is|no|number|certificate|period|until,
+  approved|authorised|authorized|licensed|recognised|recognized until|till|through,
+  centre|center|provider|school|institute|academy|clinic approval|approved|certified|licence|license|licensed|authorised|authorized|recognised|registration|recognition|authorisation|authorization,
+  centre|center|provider|school|institute|academy|clinic is approved|certified|licensed|authorised|authorized|recognised,
+  approved training centre|center|provider, doctor|physician|practitioner licence|license|registration, course approval,
+  akredytacja|akredytacji|uznanie|uznania|uznany, zulassung|zugelassen|zertifiziert|akkreditiert|akkreditierung,
+  erkenning|geaccrediteerd|gecertificeerd, agrément|agréé, homologación|homologado|acreditación|acreditado,
+  аккредитация|аккредитации`;
+
+/** These show it too, but only to the end of their sentence. */
+export const APPROVED_BY =
+  'approved|authorised|authorized|licensed|certified by';
 
 /** What a page prints in place of an expiry date. */
 export const NO_EXPIRY = `

@@ -18,16 +18,16 @@ export const ROMAN_MONTHS = 'I II III IV V VI VII VIII IX X XI XII'.split(' ');
 
 /** The phone reads no Cyrillic, and gives "марта" as its Latin shapes: "MapTa". */
 export const RUSSIAN_MONTH_SHAPES = [
-  /^.hbap/i,
-  /ebpa/i,
-  /^mapt/i,
-  /^anpe/i,
-  /^ma[aqg]$/i,
-  /^[unh].?[o0]h.$/i,
-  /^[unh].?[o0](?:n|ji).$/i,
-  /^abry/i,
-  /^ceht/i,
-  /^okt.6/i,
-  /^ho.6/i,
-  /eka6/i,
+  /^.hbap/i, // AHBapA
+  /ebpa/i, // @eBpanA
+  /^mapt/i, // MapTa
+  /^anpe/i, // anpenA
+  /^ma[aqg]$/i, // MaA
+  /^[unh].?[o0]h.$/i, // uIOHA
+  /^[unh].?[o0](?:n|ji).$/i, // uIOnA
+  /^abry/i, // aBrycTa
+  /^ceht/i, // ceHTA6pA
+  /^okt.6/i, // oKTA6pA
+  /^ho.6/i, // HoA6pA
+  /eka6/i, // AeKa6pA
 ];

@@ -46,8 +46,10 @@ export const NUMBER_LABELS = {
   serialNumber: `${numberOf(
     'serial|seryjny|lfd|série',
   )}, seriennummer|serienummer`,
-  referenceNumber: `${numberOf('reference|ref|registration|reg|registro')},
-    reference|ref|kenmerk|registratienummer|registriernummer`,
+  referenceNumber: `${numberOf(
+    'reference|ref|registration|reg|registro|report',
+  )},
+    our reference|ref, reference|ref|kenmerk|registratienummer|registriernummer`,
   number: NO,
   approvalNumber: `${numberOf(APPROVAL)}, ${APPROVAL} certificate ${NO}`,
   otherNumber: `${numberOf(NOT_THE_DOCUMENT)},

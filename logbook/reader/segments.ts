@@ -1,5 +1,4 @@
-import type {Day} from '../days';
-import type {FoundDate} from './findDates';
+import type {DateValue, FoundDate} from './findDates';
 import {phraseFinder} from './phrases';
 import {DATE_LABELS, type DateLabel, NO_EXPIRY} from './vocabulary/dateLabels';
 import {
@@ -8,15 +7,14 @@ import {
   OTHER_LABELS,
 } from './vocabulary/nameLabels';
 import {NUMBER_LABELS, type NumberLabel} from './vocabulary/numberLabels';
-import {type Span, tokensOf} from './words';
+import {type Span, tokensOf, type Word} from './words';
 
 export type Label = DateLabel | NumberLabel | NameLabel | 'other';
 
 /** A label, a date, words that stand for "no expiry", or the text between them. */
-export interface Piece {
+export interface Segment extends Partial<DateValue> {
   kind: Label | 'date' | 'never' | 'text';
   text: string;
-  day?: Day;
 }
 
 const findLabels = phraseFinder<Label | 'never'>({
@@ -28,24 +26,29 @@ const findLabels = phraseFinder<Label | 'never'>({
 });
 
 /** Labels that say less than the translation printed beside them may. */
-const VAGUE_LABELS: Piece['kind'][] = ['name', 'number', 'dated', 'validity'];
+const VAGUE_LABELS: Segment['kind'][] = ['name', 'number', 'dated', 'validity'];
 
+// "(dd/mm/yyyy)" or "[name]".
 const HINT_IN_BRACKETS = /[([][^()[\]]{0,40}[)\]]/g;
+// The dots of "No. ....7302....".
 const DOTTED_LINE = /[._…]{2,}|[_…]/g;
+// The "4a." before a label.
 const FIELD_NUMBER = /(?:^| )\d{1,2}[a-z]?[.)] ?$/;
 // As after "Datum" in "Datum izdavanja / Date of issue".
 const REST_OF_LABEL = /^[^A-Z/]{0,30}\/ ?$/;
+// What follows "Surname" in "Surname / Cognome".
 const STARTS_WITH_SLASH = /^\.? ?\//;
+// The ".: " that is left of "No.: 7302".
 const LEADING_MARKS = /^[\s.,:;#*|()[\]/–—-]+/;
 // "NO" in "NO-D2-551" is part of a number and no label.
 const REST_OF_CODE = /^[/-][A-Z/-]{0,10}\d/;
 
-export const isLabel = ({kind}: Piece): boolean =>
+export const isLabel = ({kind}: Segment): boolean =>
   kind !== 'text' && kind !== 'date' && kind !== 'never';
 
-/** Whether a piece is part of a sentence rather than of a form. */
-export const isWording = (piece?: Piece): boolean =>
-  piece?.kind === 'text' || piece?.kind === 'law';
+/** Whether a segment is part of a sentence rather than of a form. */
+export const isWording = (segment?: Segment): boolean =>
+  segment?.kind === 'text' || segment?.kind === 'law';
 
 const hasNoSmallLetters = (token: string): boolean =>
   token === token.toUpperCase();
@@ -71,9 +74,9 @@ const beforeTranslation = (text: string): string => {
 
 const textBetween = (
   printed: string,
-  before?: Piece,
-  after?: Piece,
-): Piece[] => {
+  before?: Segment,
+  after?: Segment,
+): Segment[] => {
   let text = printed
     .replace(HINT_IN_BRACKETS, ' ')
     .replace(DOTTED_LINE, ' ')
@@ -89,7 +92,7 @@ const textBetween = (
   return text ? [{kind: 'text', text}] : [];
 };
 
-const translates = (label: Piece, earlier: Piece, gap: string): boolean => {
+const translates = (label: Segment, earlier: Segment, gap: string): boolean => {
   if (label.kind === earlier.kind) {
     return label.kind !== 'other' || gap.includes('/');
   }
@@ -100,32 +103,36 @@ const translates = (label: Piece, earlier: Piece, gap: string): boolean => {
 };
 
 /** Cuts text at its labels and dates. A label and its translations become one. */
-export const piecesOf = (text: string, dates: FoundDate[]): Piece[] => {
-  const marks: (Span & Omit<Piece, 'text'>)[] = [
+export const segmentsOf = (
+  text: string,
+  words: Word[],
+  dates: FoundDate[],
+): Segment[] => {
+  const marks: (Span & Omit<Segment, 'text'>)[] = [
     ...dates.map(date => ({...date, kind: 'date' as const})),
-    ...findLabels(text).filter(
+    ...findLabels(words).filter(
       ({end}) => !REST_OF_CODE.test(text.slice(end, end + 12)),
     ),
   ].sort((a, b) => a.start - b.start);
 
-  const pieces: Piece[] = [];
+  const segments: Segment[] = [];
   let position = 0;
-  for (const {start, end, kind, day} of marks) {
-    const piece = {kind, day, text: text.slice(start, end)};
+  for (const {start, end, kind, day, ifMonthFirst} of marks) {
+    const segment = {kind, day, ifMonthFirst, text: text.slice(start, end)};
     const gap = text.slice(position, start);
-    pieces.push(...textBetween(gap, pieces.at(-1), piece));
-    const last = pieces.at(-1);
+    segments.push(...textBetween(gap, segments.at(-1), segment));
+    const last = segments.at(-1);
     if (
       last &&
       isLabel(last) &&
-      isLabel(piece) &&
-      translates(piece, last, gap)
+      isLabel(segment) &&
+      translates(segment, last, gap)
     ) {
       last.kind = VAGUE_LABELS.includes(kind) ? last.kind : kind;
     } else {
-      pieces.push(piece);
+      segments.push(segment);
     }
     position = end;
   }
-  return pieces.concat(textBetween(text.slice(position), pieces.at(-1)));
+  return segments.concat(textBetween(text.slice(position), segments.at(-1)));
 };
