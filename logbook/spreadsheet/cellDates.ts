@@ -1,6 +1,6 @@
 import {type Day, plusDays} from '../days';
 import {dateWordsOf, dayOfWords, isDatePart} from '../reader/readDate';
-import type {Cell} from './cells';
+import {type Cell, LONGEST_VALUE} from './cells';
 import {saysOnBoard} from './cellWords';
 import type {DateOrder} from './types';
 
@@ -51,7 +51,7 @@ export const datesIn = (
   if (day && number === undefined) {
     return [{text, dayFirst: day, monthFirst: day}];
   }
-  if (!/\d\d/.test(text)) {
+  if (text.length > LONGEST_VALUE || !/\d\d/.test(text)) {
     return [];
   }
   const words = dateWordsOf(text.replace(TIME_OF_DAY, ' ')).filter(isDatePart);

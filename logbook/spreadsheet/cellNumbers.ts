@@ -3,8 +3,8 @@ import {readAmount} from '../sea-time/amounts';
 import {CURRENCY_CODES} from '../sea-time/currencies';
 import {bareImo, isSevenDigits} from '../sea-time/imo';
 import type {Cell} from './cells';
-import {hasAny, termsIn, wordsIn} from './headingWords';
-import type {ColumnField} from './types';
+import type {CellPart} from './headingMeanings';
+import {hasAny, type Term, termsIn, wordsIn} from './headingWords';
 
 export const MEASURES = [
   'grossTonnage',
@@ -78,7 +78,7 @@ export const numberIn = (
   return amount ?? (error === 'ambiguous' ? error : 'notANumber');
 };
 
-export const isMeasure = (part: ColumnField | 'ignored'): part is Measure =>
+export const isMeasure = (part: CellPart): part is Measure =>
   MEASURES.some(measure => measure === part);
 
 /** The measure that a cell such as "12 900 BHP" names for itself. */
@@ -96,10 +96,22 @@ export const measureNamedIn = (cell: Cell): Measure | undefined => {
   return hasAny(terms, 'gross') ? 'grossTonnage' : undefined;
 };
 
+const TONNES = /\b(?:m\/)?t\b/i;
+const WORDS_BESIDE_MEASURE: Term[] = [
+  'gross',
+  'deadweight',
+  'kilowatts',
+  'horsepower',
+  'metricHorsepower',
+  'filler',
+];
+
 /** A number with no unit, or with one that we know. "45k" and "2500 TEU" are not. */
 export const isMeasurement = (cell: Cell): boolean =>
   hasOneNumber(cell) &&
-  !hasAny(termsIn(unitOf(cell)), 'unknown', 'other', 'net');
+  termsIn(unitOf(cell).replace(TONNES, '')).every(term =>
+    WORDS_BESIDE_MEASURE.includes(term),
+  );
 
 /** Also after a spreadsheet has written it as 9,074,729 or 9074729.0. */
 export const readImo = (text: string): string | undefined => {

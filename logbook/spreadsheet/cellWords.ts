@@ -1,5 +1,6 @@
 import {memoised} from '../memoised';
 import {PAID_STATUSES, type PaidStatus} from '../records/contract';
+import {LONGEST_VALUE} from './cells';
 import {wordsIn} from './headingWords';
 
 /** Words that stand for one thing in a cell. */
@@ -45,10 +46,10 @@ const NO_VALUE =
   /^(?:[\s.…_–—-]+|n[/.][ad]\.?|none|nil|null|tb[acd]|brak|b\/d|k\. ?a\.|n\.?v\.?t\.?|néant|н\/д)$/i;
 
 const TOTALS =
-  'total, totals, subtotal, grand, sum, razem, suma, łącznie, ogółem, summe, gesamt, insgesamt, zwischensumme, totaal, subtotaal, totale, totaux, итого, всего';
+  'total, totals, subtotal, sum, razem, suma, łącznie, ogółem, summe, gesamt, insgesamt, zwischensumme, totaal, subtotaal, totale, totaux, итого, всего';
 
 /** Time ashore between contracts, and the foot of a form. */
-const LABELS = `${TOTALS}, sea, time, service, days, leave, vacation, holiday, home, ashore, on, at, urlop, urlaub, verlof, congé, congés, vacaciones, отпуск,
+const LABELS = `${TOTALS}, grand, sea, time, service, days, leave, vacation, holiday, home, ashore, on, at, urlop, urlaub, verlof, congé, congés, vacaciones, отпуск,
   date, place, and, of, birth, signature, signed, updated, printed, available, from, data, podpis, datum, ort, unterschrift, handtekening, fecha, firma, дата, подпись`;
 
 const keyOf = (text: string): string => wordsIn(text).join(' ');
@@ -64,7 +65,7 @@ const isOnBoardKey = (key: string): boolean =>
 
 /** "Present", "on board" and the like, in place of a sign-off. */
 export const saysOnBoard = (text: string): boolean =>
-  !/\d/.test(text) && isOnBoardKey(keyOf(text));
+  text.length <= LONGEST_VALUE && !/\d/.test(text) && isOnBoardKey(keyOf(text));
 
 export const readPaidStatus = (text: string): PaidStatus | undefined => {
   const key = keyOf(text.replace(/[✓✔✅]/, 'yes'));

@@ -3,6 +3,9 @@ import type {Day} from '../days';
 /** Columns past this one are not read. */
 export const MAX_COLUMNS = 100;
 
+/** Longer text is a remark: no heading, date, name or number. */
+export const LONGEST_VALUE = 200;
+
 export interface Cell {
   /** Trimmed, and never empty. */
   text: string;

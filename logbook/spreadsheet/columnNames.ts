@@ -3,7 +3,7 @@ import type {ColumnField} from './types';
 
 /** In the order of LANGUAGES. Export writes these, and import knows them. */
 // prettier-ignore
-export const COLUMN_NAMES: Record<ColumnField, string[]> = {
+const COLUMN_NAMES: Record<ColumnField, string[]> = {
   vesselName: ['Vessel', 'Statek', 'Schiff', 'Schip', 'Navire', 'Buque', 'Судно'],
   imo: ['IMO number', 'Numer IMO', 'IMO-Nummer', 'IMO-nummer', 'Numéro OMI', 'Número OMI', 'Номер ИМО'],
   flag: ['Flag', 'Bandera', 'Flagge', 'Vlag', 'Pavillon', 'Bandera', 'Флаг'],

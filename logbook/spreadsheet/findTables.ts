@@ -1,7 +1,15 @@
 import type {Day} from '../days';
 import {dateWordsOf, isDatePart} from '../reader/readDate';
+import {recogniseRank} from '../sea-time/ranks';
 import {datesIn} from './cellDates';
-import {type Cell, filled, type Row, type Sheet, widthOf} from './cells';
+import {
+  type Cell,
+  filled,
+  LONGEST_VALUE,
+  type Row,
+  type Sheet,
+  widthOf,
+} from './cells';
 import type {CellPart} from './headingMeanings';
 import {hasAny, type Term, termsIn} from './headingWords';
 import {type Heading, readHeadings} from './readHeading';
@@ -14,12 +22,13 @@ export interface Table {
 }
 
 const MOST_HEADING_ROWS = 3;
-const LONGEST_HEADING = 150;
+
 /** So many known headings mark a table, whatever else stands beside them. */
 const ENOUGH_HEADINGS = 3;
 
 /** A number, a date, or part of one such as "Mar 2015". */
 const isValue = (cell: Cell, today: Day): boolean =>
+  cell.text.length <= LONGEST_VALUE &&
   /\d/.test(cell.text) &&
   (cell.day !== undefined ||
     dateWordsOf(cell.text).every(isDatePart) ||
@@ -30,7 +39,7 @@ const knownShare = (terms: Term[]): number =>
 
 const termsOfCells = ({cells}: Row): Term[][] =>
   filled(cells).map(({text}) =>
-    text.length > LONGEST_HEADING ? [] : termsIn(text),
+    text.length > LONGEST_VALUE ? [] : termsIn(text),
   );
 
 const hasFromAndTo = (headings: Term[][]): boolean => {
@@ -40,6 +49,11 @@ const hasFromAndTo = (headings: Term[][]): boolean => {
     hasAny(terms, 'to', 'end', 'signOff')
   );
 };
+
+/** A contract does, even without dates. Beside "Rank", "Master" is another heading. */
+const statesRank = (cells: Cell[], known: Term[][]): boolean =>
+  !hasAny(known.flat(), 'rank', 'rankOrOther') &&
+  cells.some(({text}) => recogniseRank(text));
 
 /** One value may stand after the headings, such as a total or the date of printing. */
 const couldBeHeadings = (row: Row, today: Day): boolean => {
@@ -55,11 +69,9 @@ const couldBeHeadings = (row: Row, today: Day): boolean => {
   if (firstValue >= 0) {
     return known.length === firstValue && hasFromAndTo(known);
   }
-  return (
-    known.length > cells.length / 2 ||
-    known.length >= ENOUGH_HEADINGS ||
-    hasFromAndTo(known)
-  );
+  const isMostlyKnown =
+    known.length > cells.length / 2 || known.length >= ENOUGH_HEADINGS;
+  return hasFromAndTo(known) || (isMostlyKnown && !statesRank(cells, known));
 };
 
 /** An upper heading also stands over the empty cells to its right. */
@@ -83,19 +95,35 @@ const headingsOf = (rows: Row[]): Heading[] =>
     ),
   );
 
+export const namesDates = (headings: Heading[]): boolean =>
+  headings.some(
+    ({parts}) => parts.includes('signOn') || parts.includes('period'),
+  );
+
 /** Reads as many of the last rows together as name the most fields. */
-const bestHeadings = (rows: Row[]): Heading[] =>
-  rows
+const bestHeadings = (rows: Row[]): Heading[] => {
+  const [lowest, above] = [...rows].reverse();
+  const alone = headingsOf([lowest]);
+  const isComplete =
+    namesDates(alone) && fieldsNamedBy(alone).has('vesselName');
+  // "Name, Anna Nowak, Company, Halden" is no upper heading.
+  const hasDetailsAbove = above?.cells.some(
+    (cell, index) =>
+      cell &&
+      cell !== lowest.cells[index] &&
+      lowest.cells[index] &&
+      knownShare(termsIn(cell.text)) === 0,
+  );
+  if (isComplete && hasDetailsAbove) {
+    return alone;
+  }
+  return rows
     .slice(-MOST_HEADING_ROWS)
     .map((_, start, last) => headingsOf(last.slice(start)))
     .reduce((best, next) =>
       fieldsNamedBy(next).size > fieldsNamedBy(best).size ? next : best,
     );
-
-export const namesDates = (headings: Heading[]): boolean =>
-  headings.some(
-    ({parts}) => parts.includes('signOn') || parts.includes('period'),
-  );
+};
 
 /** A contract without dates has "Container ship", but hardly two cells made only of heading words. */
 const isSurelyHeadings = (row: Row): boolean =>

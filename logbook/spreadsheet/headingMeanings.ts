@@ -34,7 +34,9 @@ export const payMeaning = (terms: Term[]): Meaning | undefined => {
   if (!has('wage', 'rate', 'earnings', 'paid') || has('rank')) {
     return undefined;
   }
-  if (has('other', 'year', 'date')) {
+  const countsDaysPaid =
+    has('day', 'month') && !has('wage', 'rate', 'earnings');
+  if (has('other', 'year', 'date') || countsDaysPaid) {
     return ['ignored', doubtful];
   }
   const confidence = has('unknown', 'currency') ? likely : sure;

@@ -60,11 +60,11 @@ const WORDS = {
   contract: 'contract*, kontrakt*, umow*, vertrag*, contrat, contrato, контракт*',
   day: 'day*, daily, d, dd, pd, dzień, dzienn*, dni, tag*, t, tt, dag*, jour*, j, jj, día*, diari*, день, дня, дней, дневн*, сутки, суточн*, число, д, дд',
   month: 'month*, mth*, mo, m, mm, mmm, pm, mies*, monat*, mtl, maand*, mois, mensuel*, mes, meses, mensual*, мес*, ежемесячн*, м, мм',
-  year: 'year*, annual*, yr, y, yy, yyyy, rok, roczn*, rr, rrrr, jahr*, jjjj, jaar*, année*, annuel*, año*, anual*, aa, aaaa, год*, гг, гггг',
+  year: 'year*, annual*, annum, pa, yr, y, yy, yyyy, rok, roczn*, rr, rrrr, jahr*, jjjj, jaar*, année*, annuel*, año*, anual*, aa, aaaa, год*, гг, гггг',
   notes: `note*, remark*, comment*, notatki, uwagi, notiz*, bemerkung*, anmerkung*, notitie*, opmerking*, bijzonderheden, remarque*, observa*, nota*, comentario*,
     заметки, примечани*, комментари*`,
   /** What a contract does not record. */
-  other: `reason*, cause, phone, tel, telephone, mail, email, address, contact, call sign, callsign, mmsi, official, built, length, loa, teu, area, trade, trading, route,
+  other: `reason*, cause, phone, tel, telephone, mail, email, address, contact, call sign, callsign, mmsi, official, built, length, loa, teu, mw, мвт, area, trade, trading, route,
     aux, auxiliary, generator*, thruster*, boiler*, department, dept, overtime, bonus, leave pay, allotment, tax, hour*, week*, signature, stamp,
     powód, przyczyna, adres, telefon*, budowy, rejon, długość, grund, *grund, baujahr, fahrtgebiet, *signal, rufzeichen, länge, stunde*, woche*, adresse,
     reden, bouwjaar, vaargebied, roepnaam, lengte, uur*, motif, longueur, horaire, indicatif, motivo, causa, eslora, hora, semana*, dirección, teléfono,

@@ -7,6 +7,7 @@ import nl from 'i18n-iso-countries/langs/nl.json';
 import pl from 'i18n-iso-countries/langs/pl.json';
 import ru from 'i18n-iso-countries/langs/ru.json';
 import {memoised} from '../memoised';
+import {LONGEST_VALUE} from './cells';
 import {wordsIn} from './headingWords';
 
 type NamesByCode = Record<string, string | string[]>;
@@ -117,6 +118,9 @@ const codesOfPieces = (text: string): string[] =>
 
 /** The ISO 3166 code of the one country that the text can mean. */
 export const readFlag = memoised((text: string): string | undefined => {
+  if (text.length > LONGEST_VALUE) {
+    return undefined;
+  }
   for (const codesIn of [codesNamed, codesOfPieces, codesAbbreviated]) {
     const codes = [...new Set(codesIn(text))];
     if (codes.length > 0) {

@@ -27,7 +27,7 @@ const DIVIDER =
 /** In "Engine make / type" and "Power (BHP)", one piece says what the other means. */
 const inContext = (terms: Term[], whole: Term[]): Term[] => {
   if (
-    hasAny(whole, ...POWER_UNITS) &&
+    hasAny(whole, 'other', ...POWER_UNITS) &&
     hasAny(terms, 'power') &&
     !hasAny(terms, 'type')
   ) {

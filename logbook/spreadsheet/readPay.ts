@@ -39,8 +39,8 @@ const WORDS_BESIDE_AMOUNT: Term[] = [
   'to',
 ];
 
-/** ¥ is both the yen and the yuan. */
-const UNCLEAR_SIGN = /[¥%]/;
+/** ¥ is both the yen and the yuan, and 1.5m may be millions. */
+const UNCLEAR_SIGN = /[¥%]|\d ?m\b/i;
 const BARE_DOLLAR_SIGN = /(?:^|[^a-z])\$/i;
 
 /** In a number's format, `[$€-407]` is the euro sign, and `[$-409]` only a language. */

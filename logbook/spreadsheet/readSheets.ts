@@ -12,7 +12,7 @@ const WORKBOOK_SIGNATURES = ['PK\x03\x04', '\xd0\xcf\x11\xe0', '\xff\xfe'];
 const ANOTHER_TYPE = /\0|^\s*(?:%PDF-|[{<])/;
 
 const DELIMITERS = ['\t', ';', ',', '|'];
-const EXCEL_DELIMITER_LINE = /^\ufeff?(?:sep=.\r?\n)?/;
+const EXCEL_DELIMITER_LINE = /^\ufeff?(?:sep=.\n)?/;
 const OPENING_QUOTE =
   /(^|[\t;,|])"((?! *(?:[\t;,|]|$))[^"]*(?:""[^"]*)*" *(?=[\t;,|]|$))?/gm;
 
@@ -31,11 +31,13 @@ const keepBareQuotes = (text: string): string =>
   );
 
 const readText = (bytes: Bytes): Sheet => {
-  const text = keepBareQuotes(decode(bytes).replace(EXCEL_DELIMITER_LINE, ''));
+  // The library expects one kind of line end, and rows pasted together have several.
+  const lines = decode(bytes).replace(/\r\n?/g, '\n');
+  const text = keepBareQuotes(lines.replace(EXCEL_DELIMITER_LINE, ''));
   const {data, meta} = Papa.parse<string[]>(text, {
     delimitersToGuess: DELIMITERS,
     preview: MAX_SHEET_ROWS,
-    // Fast mode splits the whole file, and its cursor stops a row late.
+    // Only then does the cursor show where the rows that were read end.
     fastMode: false,
   });
   return {

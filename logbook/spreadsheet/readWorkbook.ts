@@ -21,6 +21,9 @@ const ROWS_READ = 2 * MAX_SHEET_ROWS;
 
 const TODAY_FORMULA = /^(?:TODAY|NOW)\(\)$/;
 
+// The library also blames "ZIP encryption" for a file that is only damaged.
+const PASSWORD_ERROR = /password|(?<!ZIP )encrypt/i;
+
 const open = (base64: string): WorkBook => {
   try {
     return read(base64, {
@@ -33,7 +36,7 @@ const open = (base64: string): WorkBook => {
       sheetRows: ROWS_READ,
     });
   } catch (error) {
-    const isLocked = /password|encrypt/i.test(String(error));
+    const isLocked = PASSWORD_ERROR.test(String(error));
     throw new SpreadsheetError(isLocked ? 'password' : 'unreadable');
   }
 };

@@ -10,7 +10,7 @@ export type CellsByField = Partial<Record<ColumnField, Cell>>;
 
 /** The surest first. The slash of M/V or 2/O divides nothing, nor the comma of 4,250. */
 const DIVIDERS = [
-  /\s*\/?\s*\n/,
+  /(?:\/ *)?\r?\n/,
   /\s\/|\/\s/,
   /(?<!(?:^|[\s/])[a-zа-я1-4])\/|[\\|;\n]/i,
   /(?<!(?:^|[\s/])[a-zа-я1-4])\/|[\\|;\n(]|,(?!\d)|\s[–-]\s/i,

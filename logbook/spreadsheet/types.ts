@@ -1,8 +1,8 @@
 import type {Day} from '../days';
 import type {ContractFields} from '../sea-time/contracts';
 
-export const MAX_SHEET_MEGABYTES = 5;
-export const MAX_SHEET_ROWS = 2000;
+export const MAX_SHEET_MEGABYTES = 2;
+export const MAX_SHEET_ROWS = 1000;
 
 /** What a column can hold: a field of the contract, or one of the last two. */
 export const COLUMN_FIELDS = [
