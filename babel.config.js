@@ -5,4 +5,6 @@ module.exports = {
     '@babel/plugin-transform-class-static-block',
     'react-native-worklets/plugin',
   ],
+  // Jest cannot run `import()`, which Metro and Vite handle themselves.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
 };

@@ -16,7 +16,12 @@ module.exports = {
   testEnvironment: './test/environment.js',
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  testPathIgnorePatterns: ['/node_modules/', '/build/', '/test/browser/'],
+  testPathIgnorePatterns: [
+    '/node_modules/',
+    '/build/',
+    '/test/browser/',
+    '/test/bundle/',
+  ],
   transformIgnorePatterns: [
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
   ],

@@ -25,6 +25,8 @@ export interface Calendar {
    * id: the known one changed or moved, one found on that day, or a new one.
    */
   save(event: ExpiryEvent, knownEventId?: string): Promise<string>;
+  /** The marked events between two days, an earlier installation's among them. */
+  findEvents(from: Day, to: Day): Promise<(ExpiryEvent & {id: string})[]>;
   /** Accepts that the event is gone already. */
   remove(eventId: string, documentId: string): Promise<void>;
 }

@@ -6,7 +6,10 @@ export interface Files {
   cacheFolder: string;
   /** The address by which an Image shows the file. */
   uriOf(path: string): string;
+  exists(path: string): Promise<boolean>;
   sizeOf(path: string): Promise<number>;
+  /** The same text for files with the same bytes, on every device. */
+  hashOf(path: string): Promise<string>;
   /** The names of what the folder holds. Rejects when there is no folder. */
   list(folder: string): Promise<string[]>;
   /** Makes parents too, and accepts a folder that is there. */

@@ -3,4 +3,5 @@ export interface KeyValueStore {
   read(key: string): Promise<string | null>;
   /** Stores the whole value or, on failure, leaves the old one. */
   write(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
 }

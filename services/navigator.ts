@@ -1,12 +1,18 @@
 import type {ComponentType} from 'react';
-import type {DraftAttachment} from '../logbook/documents/edits';
-import type {Suggestions} from '../logbook/reader/suggestFields';
+import type {
+  AttachmentFile,
+  DraftAttachment,
+} from '../logbook/attachments/edits';
+import type {RestoreOutcome} from '../logbook/backup/outcome';
+import type {ImportItem, ItemContext} from '../logbook/import/items';
+import type {Reading} from '../logbook/import/reading';
+import type {Scanned, SuggestedField} from '../logbook/import/scanned';
+import type {Limited} from '../logbook/pro/limits';
+import type {Goal} from '../logbook/records/preferences';
+import type {IncomingFile} from './incomingFiles';
 
-export interface Scanned {
-  page: DraftAttachment;
-  /** Absent when the page was only attached, empty when nothing was read. */
-  values?: Suggestions;
-}
+/** What a free user was about to do when the Pro screen opened. */
+export type ProReason = Limited | 'report' | 'send' | 'sync';
 
 export interface PickerOption {
   value: string;
@@ -19,17 +25,34 @@ export interface PickerOption {
 type NoParams = object;
 
 export interface ScreenParams {
+  AttachmentViewer: {files: AttachmentFile[]; first: number; title: string};
   Breakdown: NoParams;
-  ContractForm: {contractId?: string};
+  ContractForm: {contractId?: string; repeatedId?: string};
   DefaultReminders: NoParams;
-  DocumentDetail: {documentId: string};
-  DocumentForm: {documentId?: string; renewedId?: string; scanned?: Scanned};
+  DocumentDetail: {documentId: string; wasJustScanned?: boolean};
+  /** Without `onAdded`, a new document opens on the Documents tab. */
+  DocumentForm: {
+    documentId?: string;
+    renewedId?: string;
+    scanned?: Scanned[];
+    onAdded?(documentId: string): void;
+  };
   Documents: NoParams;
   Earnings: {year?: number};
+  GoalForm: {goal: Goal};
+  ImportContracts: NoParams;
+  ImportDocuments: {files?: IncomingFile[]};
+  ImportItemForm: {
+    item: ImportItem;
+    others: ImportItem[];
+    context: ItemContext;
+    /** The items in `before` give way to those in `after`. */
+    onChange(before: ImportItem[], after: ImportItem[]): void;
+  };
   JoiningCheck: {contractId?: string};
   Lock: NoParams;
+  NextLicence: NoParams;
   Onboarding: NoParams;
-  AttachmentViewer: {paths: string[]; first: number; title: string};
   Picker: {
     title: string;
     options: PickerOption[];
@@ -37,15 +60,24 @@ export interface ScreenParams {
     onPick(value: string): void;
   };
   Privacy: NoParams;
-  Pro: NoParams;
+  /** With `onPurchased` it closes once there is Pro, and the user goes on. */
+  Pro: {reason?: ProReason; onPurchased?(): void};
   Profile: NoParams;
   Recovery: NoParams;
   Report: NoParams;
   ReportPreview: NoParams;
   Restore: NoParams;
+  RestoreResult: {outcome: RestoreOutcome; usesCalendar: boolean};
   /** Without `onScanned` it goes on to the form for a new document. */
-  Scan: {attachOnly?: boolean; onScanned?(scanned: Scanned): void};
+  Scan: {openFields?: SuggestedField[]; onScanned?(scanned: Scanned[]): void};
+  ScanReview: {
+    draft: DraftAttachment;
+    reading: Reading;
+    openFields: SuggestedField[];
+    onAccept(scanned: Scanned): void;
+  };
   SeaTime: NoParams;
+  SendDocuments: NoParams;
   Settings: NoParams;
 }
 
@@ -104,6 +136,11 @@ export interface Navigator {
   /** The Lock screen, above everything. No swipe or Back dismisses it. */
   setLocked(locked: boolean): Promise<void>;
   setTopBar(screenId: string, topBar: TopBar): () => void;
+  /** A screen starts out visible. Gives a function that ends the listening. */
+  onVisibilityChange(
+    screenId: string,
+    listener: (isVisible: boolean) => void,
+  ): () => void;
   push(screenId: string, route: Route): Promise<void>;
   /** Opens a modal, which only its own buttons close. */
   present(route: Route): Promise<void>;
@@ -112,4 +149,5 @@ export interface Navigator {
   /** Opens a screen above the tab's first or, to spare a draft, in the open modal. */
   reveal(tab: TabName, route: Route): Promise<void>;
   close(screenId: string): Promise<void>;
+  closeModals(): Promise<void>;
 }

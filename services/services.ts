@@ -6,9 +6,12 @@ import type {Dialogs} from './dialogs';
 import type {FilePicker} from './filePicker';
 import type {Files} from './files';
 import type {Images} from './images';
+import type {IncomingFiles} from './incomingFiles';
 import type {KeyValueStore} from './keyValueStore';
+import type {Logger} from './logger';
 import type {Notifier} from './notifier';
 import type {PdfMaker} from './pdfMaker';
+import type {PdfRenderer} from './pdfRenderer';
 import type {Sharer} from './sharer';
 import type {SyncStore} from './syncStore';
 import type {System} from './system';
@@ -23,10 +26,13 @@ export interface Services {
   dialogs: Dialogs;
   filePicker: FilePicker;
   files: Files;
+  images: Images;
+  incomingFiles: IncomingFiles;
   keyValueStore: KeyValueStore;
+  logger: Logger;
   notifier: Notifier;
   pdfMaker: PdfMaker;
-  images: Images;
+  pdfRenderer: PdfRenderer;
   sharer: Sharer;
   /** Absent on Android. */
   syncStore?: SyncStore;

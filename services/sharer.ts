@@ -1,4 +1,4 @@
 export interface Sharer {
-  /** Opens the share sheet for a file in the cache. Cancelling is no error. */
-  share(path: string, mime: string): Promise<void>;
+  /** Opens the share sheet for files of one type in the cache. Cancelling is no error. */
+  share(paths: string[], mime: string): Promise<void>;
 }

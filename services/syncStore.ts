@@ -1,34 +1,44 @@
 import type {SyncRecord} from '../logbook/sync/records';
 
-export type SyncErrorReason = 'signedOut' | 'full' | 'unreachable';
+export type SyncErrorReason =
+  | 'signedOut'
+  | 'full'
+  | 'unreachable'
+  | 'newerVersion'
+  | 'damaged';
 
 export class SyncError extends Error {
-  constructor(readonly trouble: SyncErrorReason) {
-    super(`iCloud: ${trouble}`);
+  constructor(readonly reason: SyncErrorReason) {
+    super(`iCloud: ${reason}`);
   }
 }
 
+/** What the store has of this device's own pushes. */
+export type OwnRecords =
+  | {status: 'unchanged' | 'missing' | 'damaged'}
+  | {status: 'read'; records: SyncRecord[]};
+
 export interface Pulled {
-  /** Unchecked, and possibly more than is new. */
-  records: unknown[];
+  /** Checked and upgraded, and possibly more than is new. */
+  records: SyncRecord[];
+  own: OwnRecords;
   /** The `since` of the next pull. It is the store's own, and not a time. */
   marker: string;
-  /** False when the store has nothing from this device, as after a wipe. */
-  holdsOurs: boolean;
-  /** The names of the images that the store holds. */
-  images: string[];
-  /** Why something, in either direction, is still on its way. */
-  trouble?: SyncErrorReason;
+  /** The names of the attachments' files that the store has. */
+  fileNames: string[];
+  /** Why something, in either direction, has not arrived. */
+  error?: SyncErrorReason;
 }
 
 /** The user's own cloud storage. A refusal rejects with a SyncError. */
 export interface SyncStore {
   pull(since: string | undefined): Promise<Pulled>;
+  /** Offline it still resolves, and the next pull tells that the upload waits. */
   push(records: SyncRecord[]): Promise<void>;
-  /** Removes what this device pushed under these keys, images included. */
+  /** Erases what this device pushed under these keys, files included. Ids and times stay. */
   delete(ids: string[]): Promise<void>;
-  /** An image never changes once it has been written. */
+  /** A file never changes once it has been written. */
   pushFile(name: string, fromPath: string): Promise<void>;
-  /** Resolves with false while the image is still on its way. */
+  /** For a name from the last pull. Resolves with false while the file is still on its way. */
   pullFile(name: string, toPath: string): Promise<boolean>;
 }

@@ -1,13 +1,12 @@
 import * as v from 'valibot';
-import {type Logbook, logbookSchema} from '../logbook/records/logbook';
+import {changesSchema, type Logbook} from '../logbook/records/logbook';
 import {mergeLogbooks} from '../logbook/records/merge';
 import {duePurges} from '../logbook/records/purge';
-import {assertFits} from '../logbook/records/size';
+import {withinSizeLimit} from '../logbook/records/size';
+import {recordsSaved} from './events';
 import {logbookReplaced, selectLogbook} from './logbook';
 import {selectToday} from './session';
 import type {Reconciler, Thunk} from './types';
-
-const changesSchema = v.partial(logbookSchema);
 
 /** Throws a LogbookFullError, and changes nothing, if the result would not fit. */
 export const mergeChecked =
@@ -16,14 +15,18 @@ export const mergeChecked =
     const logbook = selectLogbook(getState());
     const merged = mergeLogbooks(logbook, changes);
     if (merged !== logbook) {
-      assertFits(merged);
-      dispatch(logbookReplaced(merged));
+      dispatch(logbookReplaced(withinSizeLimit(merged, logbook)));
     }
   };
 
 /** Passes the schema that the next launch will read the records with. */
-export const applyEdits = (changes: Partial<Logbook>): Thunk<void> =>
-  mergeChecked(v.parse(changesSchema, changes));
+export const applyEdits =
+  (changes: Partial<Logbook>): Thunk<void> =>
+  dispatch => {
+    const checked = v.parse(changesSchema, changes);
+    dispatch(mergeChecked(checked));
+    dispatch(recordsSaved(checked));
+  };
 
 export const purgeReconciler: Reconciler = {
   watches: state => [selectToday(state)],

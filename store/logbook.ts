@@ -1,16 +1,32 @@
 import {
   createSelector,
   createSlice,
+  lruMemoize,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {type Locale, localeFor} from '../i18n/locale';
-import {currentDocuments, liveAttachments} from '../logbook/documents/current';
+import {currentDocuments} from '../logbook/documents/current';
+import {groupBy} from '../logbook/groupBy';
+import type {Attachment} from '../logbook/records/attachment';
+import type {Contract} from '../logbook/records/contract';
 import type {Document} from '../logbook/records/document';
-import {emptyLogbook, type Logbook} from '../logbook/records/logbook';
-import type {Language, Profile} from '../logbook/records/profile';
+import {
+  emptyLogbook,
+  type Logbook,
+  mapRecords,
+} from '../logbook/records/logbook';
+import {
+  liveAttachments,
+  type OwnerIds,
+  ownerKeyOf,
+} from '../logbook/records/owners';
+import type {Language} from '../logbook/records/preferences';
+import type {Profile} from '../logbook/records/profile';
 import {live} from '../logbook/records/stamps';
 import {reminderDaysOf} from '../logbook/reminders/rules';
 import {newestFirst} from '../logbook/sea-time/contracts';
+import {compareText} from '../logbook/text';
 
 /** All that backup and sync carry. Thunks work out the next logbook whole. */
 export const logbookSlice = createSlice({
@@ -31,20 +47,9 @@ type State = {logbook: Logbook};
 
 /** Not `state.logbook` itself, which redux-persist replaces at every flush. */
 export const selectLogbook: (state: State) => Logbook = createSelector(
-  [
-    (state: State) => state.logbook.profile,
-    (state: State) => state.logbook.documents,
-    (state: State) => state.logbook.reminderRules,
-    (state: State) => state.logbook.contracts,
-    (state: State) => state.logbook.scans,
-  ],
-  (profile, documents, reminderRules, contracts, scans) => ({
-    profile,
-    documents,
-    reminderRules,
-    contracts,
-    scans,
-  }),
+  [(state: State) => state.logbook],
+  logbook => ({profile: logbook.profile, ...mapRecords(kind => logbook[kind])}),
+  {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
 export const selectProfile = (state: State): Profile => state.logbook.profile;
@@ -63,6 +68,10 @@ export const selectCurrentDocuments = createSelector(
   currentDocuments,
 );
 
+/** What the free limit counts. */
+export const selectDocumentCount = (state: State): number =>
+  selectCurrentDocuments(state).length;
+
 export const selectDocument = (
   state: State,
   id: string | undefined,
@@ -74,21 +83,41 @@ export const selectContracts = createSelector(
   contracts => newestFirst(live(contracts)),
 );
 
-export const selectAttachments = createSelector(
+export const selectContract = (
+  state: State,
+  id: string | undefined,
+): Contract | undefined =>
+  selectContracts(state).find(contract => contract.id === id);
+
+/** The same list for as long as it has the same attachments, whatever happens to their owners. */
+export const selectAttachments: (state: State) => Attachment[] = createSelector(
   [
-    (state: State) => state.logbook.scans,
+    (state: State) => state.logbook.attachments,
     (state: State) => state.logbook.documents,
+    (state: State) => state.logbook.contracts,
   ],
-  liveAttachments,
+  (attachments, documents, contracts) =>
+    liveAttachments(attachments, {documents, contracts}),
+  {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
-export const selectAttachmentsOf = createSelector(
-  [
-    selectAttachments,
-    (_state: State, documentId: string | undefined) => documentId,
-  ],
-  (scans, documentId) => scans.filter(scan => scan.documentId === documentId),
+const selectAttachmentsByOwner = createSelector(
+  [(state: State) => state.logbook.attachments],
+  attachments =>
+    groupBy(
+      live(attachments).sort((a, b) => compareText(a.createdAt, b.createdAt)),
+      ownerKeyOf,
+    ),
 );
+
+const NO_ATTACHMENTS: Attachment[] = [];
+
+/** In their order. */
+export const selectAttachmentsOf = (
+  state: State,
+  owner: OwnerIds,
+): Attachment[] =>
+  selectAttachmentsByOwner(state).get(ownerKeyOf(owner)) ?? NO_ATTACHMENTS;
 
 export const selectReminderDays = createSelector(
   [

@@ -1,29 +1,38 @@
 import type {CloudFile, Spec as ICloud} from 'dittybox-icloud';
-import {type SyncRecord, validSyncRecords} from '../../logbook/sync/records';
+import {codeOf} from '../../logbook/errorSummary';
+import {fileNameOf} from '../../logbook/records/attachment';
+import type {Logbook} from '../../logbook/records/logbook';
+import {mergeLogbooks} from '../../logbook/records/merge';
+import {isTombstone, tombstoneOf} from '../../logbook/records/stamps';
 import {
-  droppedFiles,
-  withoutKeys,
-  withPushed,
-} from '../../logbook/sync/storedRecords';
+  fromSyncRecords,
+  syncKeyOf,
+  type SyncRecord,
+  toSyncRecords,
+} from '../../logbook/sync/records';
 import {
+  type OwnRecords,
   type Pulled,
   SyncError,
   type SyncErrorReason,
   type SyncStore,
 } from '../../services/syncStore';
-import {codeOf} from '../errorCode';
 import {
   isRecordFile,
   readRecordFile,
+  type RecordFile,
   recordFileName,
   writeRecordFile,
 } from './recordFile';
 
+const NATIVE_REASONS = ['signedOut', 'full', 'unreachable'] as const;
+
+/** Any other error is a bug, and passes on as it is. */
 const asSyncError = (error: unknown): never => {
-  const code = codeOf(error);
-  throw new SyncError(
-    code === 'signedOut' || code === 'full' ? code : 'unreachable',
-  );
+  // A listed file that is then not found was removed a moment ago.
+  const code = codeOf(error) === 'notFound' ? 'unreachable' : codeOf(error);
+  const reason = NATIVE_REASONS.find(each => each === code);
+  throw reason ? new SyncError(reason) : error;
 };
 
 const uploadErrorOf = (files: CloudFile[]): SyncErrorReason | undefined => {
@@ -33,19 +42,37 @@ const uploadErrorOf = (files: CloudFile[]): SyncErrorReason | undefined => {
   return files.every(file => file.uploaded) ? undefined : 'unreachable';
 };
 
-/** The marker has one of these on a line for each record file that was read. */
-const editionOf = (file: CloudFile): string => `${file.name} ${file.version}`;
+/** The marker has one of these on a line for each record file that was read whole. */
+const markerLineOf = (file: CloudFile): string =>
+  `${file.name} ${file.version}`;
+
+const fileNamesIn = ({attachments}: Logbook): string[] =>
+  attachments.flatMap(attachment =>
+    isTombstone(attachment) ? [] : [fileNameOf(attachment)],
+  );
 
 /**
- * Each device writes only its own record file, and an image never changes, so
- * iCloud never has a conflict to settle.
+ * Each device writes only its own record file, and an attachment's file never
+ * changes, so iCloud never has a conflict to settle.
  */
 export const createICloudSyncStore = (iCloud: ICloud): SyncStore => {
+  let lastListing = new Map<string, CloudFile>();
+
   const ownFileName = async (): Promise<string> =>
     recordFileName(await iCloud.deviceId());
 
-  const findFile = async (name: string): Promise<CloudFile | undefined> =>
-    (await iCloud.list()).find(file => file.name === name);
+  const readIfPresent = async (
+    name: string,
+  ): Promise<RecordFile | undefined> => {
+    try {
+      return readRecordFile(await iCloud.readText(name));
+    } catch (error) {
+      if (codeOf(error) !== 'notFound') {
+        throw error;
+      }
+      return undefined;
+    }
+  };
 
   const isHereOrFetch = async (file: CloudFile): Promise<boolean> => {
     if (!file.downloaded) {
@@ -54,77 +81,85 @@ export const createICloudSyncStore = (iCloud: ICloud): SyncStore => {
     return file.downloaded;
   };
 
+  const pullOwn = async (name: string, seen: string[]): Promise<OwnRecords> => {
+    const listed = lastListing.get(name);
+    if (listed && seen.includes(markerLineOf(listed))) {
+      return {status: 'unchanged'};
+    }
+    const file = await readIfPresent(name);
+    if (!file) {
+      return {status: 'missing'};
+    }
+    if (!listed) {
+      // The file is there, so the listing is merely late.
+      throw new SyncError('unreachable');
+    }
+    if (file.error === 'newerVersion') {
+      throw new SyncError(file.error);
+    }
+    return file.error
+      ? {status: 'damaged'}
+      : {status: 'read', records: file.records};
+  };
+
   const pull = async (since: string | undefined): Promise<Pulled> => {
     const ownName = await ownFileName();
     const files = await iCloud.list();
-    const seen = since?.split('\n');
-    const editions: string[] = [];
-    let records: unknown[] = [];
-    let trouble = uploadErrorOf(files);
+    lastListing = new Map(files.map(file => [file.name, file]));
+    const seen = since?.split('\n') ?? [];
+    const own = await pullOwn(ownName, seen);
+    const markerLines: string[] = [];
+    let records = own.status === 'read' ? own.records : [];
+    let error = uploadErrorOf(files);
 
-    // This device's own file is news only at first, as after a reinstall.
-    for (const file of files.filter(
-      ({name}) => isRecordFile(name) && (name !== ownName || !seen),
-    )) {
-      if (seen?.includes(editionOf(file))) {
-        editions.push(editionOf(file));
-        continue;
-      }
-      const content =
-        (await isHereOrFetch(file)) &&
-        readRecordFile(await iCloud.readText(file.name));
-      if (content) {
-        records = records.concat(content);
-        editions.push(editionOf(file));
-      } else if (file.name === ownName && !file.downloaded) {
-        throw new Error(
-          'The first pull has to wait for this device’s own file',
-        );
+    for (const file of files.filter(({name}) => isRecordFile(name))) {
+      if (file.name === ownName || seen.includes(markerLineOf(file))) {
+        markerLines.push(markerLineOf(file));
+      } else if (await isHereOrFetch(file)) {
+        const content = readRecordFile(await iCloud.readText(file.name));
+        records = records.concat(content.records);
+        error ??= content.error;
+        if (!content.error) {
+          markerLines.push(markerLineOf(file));
+        }
       } else {
-        trouble ??= 'unreachable';
+        error ??= 'unreachable';
       }
     }
-    const names = files.map(({name}) => name);
     return {
       records,
-      marker: editions.sort().join('\n'),
-      holdsOurs: names.includes(ownName),
-      images: names.filter(name => !isRecordFile(name)),
-      trouble,
+      own,
+      marker: markerLines.sort().join('\n'),
+      fileNames: [...lastListing.keys()].filter(name => !isRecordFile(name)),
+      error,
     };
   };
 
-  const readOwnRecords = async (name: string): Promise<SyncRecord[]> => {
-    const file = await findFile(name);
-    if (!file) {
-      return [];
-    }
-    if (!(await isHereOrFetch(file))) {
-      throw new Error('This device’s record file is still on its way');
-    }
-    const records = readRecordFile(await iCloud.readText(name));
-    if (!records) {
-      // With the file gone, the next pass pushes everything again.
-      await iCloud.remove(name);
-      throw new Error('This device’s record file was damaged');
-    }
-    return validSyncRecords(records);
-  };
-
-  const changeOwnRecords = async (
-    change: (held: SyncRecord[]) => SyncRecord[],
+  const mergeIntoOwnFile = async (
+    changesTo: (stored: SyncRecord[]) => SyncRecord[],
   ): Promise<void> => {
     const name = await ownFileName();
-    const before = await readOwnRecords(name);
-    const after = change(before);
-    for (const image of droppedFiles(before, after)) {
-      await iCloud.remove(image);
+    const stored = (await readIfPresent(name))?.records ?? [];
+    const before = fromSyncRecords(stored);
+    const after = mergeLogbooks(before, fromSyncRecords(changesTo(stored)));
+    const kept = new Set(fileNamesIn(after));
+    for (const dropped of fileNamesIn(before).filter(each => !kept.has(each))) {
+      await iCloud.remove(dropped);
     }
-    await iCloud.writeText(name, writeRecordFile(after));
+    await iCloud.writeText(name, writeRecordFile(toSyncRecords(after)));
   };
 
+  const erase = (keys: Set<string>): Promise<void> =>
+    mergeIntoOwnFile(stored =>
+      stored.flatMap(each =>
+        each.kind !== 'profile' && keys.has(syncKeyOf(each))
+          ? [{...each, record: tombstoneOf(each.record)}]
+          : [],
+      ),
+    );
+
   const pullFile = async (name: string, toPath: string): Promise<boolean> => {
-    const file = await findFile(name);
+    const file = lastListing.get(name);
     if (!file || !(await isHereOrFetch(file))) {
       return false;
     }
@@ -134,10 +169,8 @@ export const createICloudSyncStore = (iCloud: ICloud): SyncStore => {
 
   return {
     pull: since => pull(since).catch(asSyncError),
-    push: records =>
-      changeOwnRecords(held => withPushed(held, records)).catch(asSyncError),
-    delete: ids =>
-      changeOwnRecords(held => withoutKeys(held, ids)).catch(asSyncError),
+    push: records => mergeIntoOwnFile(() => records).catch(asSyncError),
+    delete: ids => erase(new Set(ids)).catch(asSyncError),
     pushFile: (name, fromPath) =>
       iCloud.copyIn(fromPath, name).catch(asSyncError),
     pullFile: (name, toPath) => pullFile(name, toPath).catch(asSyncError),

@@ -1,37 +1,46 @@
-import {attachmentPath, type Scan} from '../records/attachment';
+import type {Mime} from '../fileTypes';
+import {type Attachment, attachmentPath} from '../records/attachment';
 import type {Instant} from '../records/fields';
-import {emptyLogbook, type Logbook} from '../records/logbook';
+import {
+  emptyLogbook,
+  type Logbook,
+  mapRecords,
+  type Records,
+} from '../records/logbook';
 import {mergeLogbooks} from '../records/merge';
 import {ruleId} from '../records/reminderRule';
 import {tombstoneOf} from '../records/stamps';
-import {BackupError} from './format';
+import {BACKUP_KEYS, BackupError} from './format';
 import type {BackupFile} from './schema';
 
-export interface StagedImage {
+export interface StagedFile {
   name: string;
   ocrText: string;
 }
 
 export interface BackupContents {
   exportedAt: Instant;
+  /** The device that made it kept expiry dates in the calendar. */
+  usesCalendar: boolean;
   logbook: Logbook;
-  /** By the id of the scan. */
-  images: Map<string, StagedImage>;
+  /** By the id of the attachment. */
+  stagedFiles: Map<string, StagedFile>;
 }
 
-/**
- * Turns a checked file into records. `imageNames` has the fresh name of each
- * image that was split off, or nothing for a damaged one.
- */
+/** Turns a checked file into records. `mimes` has each staged file that is an image or a PDF. */
 export const contentsOf = (
   file: BackupFile,
-  imageNames: (string | undefined)[],
+  mimes: Map<string, Mime>,
 ): BackupContents => {
-  const {exportedAt, profile, documents, contracts, deletions} = file;
-  const documentStamps = new Map(
+  const {exportedAt, usesCalendar, profile, documents, contracts, deletions} =
+    file;
+  const documentStamps = new Map<string | undefined, Instant>(
     documents.map(({id, updatedAt}) => [id, updatedAt]),
   );
-  const stampOf = (entry: {documentId: string; updatedAt?: Instant}): Instant =>
+  const stampOf = (entry: {
+    documentId?: string;
+    updatedAt?: Instant;
+  }): Instant =>
     entry.updatedAt ?? documentStamps.get(entry.documentId) ?? exportedAt;
 
   const reminderRules = file.reminderRules.map(entry => ({
@@ -40,34 +49,35 @@ export const contentsOf = (
     updatedAt: stampOf(entry),
   }));
 
-  const images = new Map<string, StagedImage>();
-  const scans = file.scans.map(
-    ({base64, mime, ocrText, ...entry}, index): Scan => {
-      const name = imageNames[base64];
-      if (!name) {
-        throw new BackupError('badValue', `scans.${index}.base64`);
+  const stagedFiles = new Map<string, StagedFile>();
+  const attachments = file.attachments.map(
+    ({stagedName, ocrText, ...entry}, index): Attachment => {
+      const mime = mimes.get(stagedName);
+      if (!mime) {
+        throw new BackupError(
+          'badValue',
+          `${BACKUP_KEYS.attachments}.${index}.base64`,
+        );
       }
-      const filePath = attachmentPath(entry.id, mime);
-      images.set(entry.id, {name, ocrText});
+      stagedFiles.set(entry.id, {name: stagedName, ocrText});
       return {
         ...entry,
-        filePath,
+        mime,
+        filePath: attachmentPath(entry.id, mime),
         createdAt: entry.createdAt ?? stampOf(entry),
         updatedAt: stampOf(entry),
       };
     },
   );
 
+  const records: Records = {documents, reminderRules, contracts, attachments};
   // Merging also settles an id that the file has twice.
-  const records = mergeLogbooks(
+  const logbook = mergeLogbooks(
     {...emptyLogbook(), profile},
-    {documents, reminderRules, contracts, scans},
+    mapRecords(kind => [
+      ...records[kind],
+      ...(deletions[BACKUP_KEYS[kind]] ?? []).map(tombstoneOf),
+    ]),
   );
-  const logbook = mergeLogbooks(records, {
-    documents: deletions.documents.map(tombstoneOf),
-    reminderRules: deletions.reminderRules.map(tombstoneOf),
-    contracts: deletions.contracts.map(tombstoneOf),
-    scans: deletions.scans.map(tombstoneOf),
-  });
-  return {exportedAt, logbook, images};
+  return {exportedAt, usesCalendar, logbook, stagedFiles};
 };

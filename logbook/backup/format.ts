@@ -1,5 +1,17 @@
+import type {RecordKind} from '../records/logbook';
+
 export const BACKUP_FORMAT = 'seafarer-log';
+
+/** Of the file's outer shape. The records in it have the logbook's own version. */
 export const BACKUP_VERSION = 1;
+
+/** The key under which the file has each kind of record. */
+export const BACKUP_KEYS: Record<RecordKind, string> = {
+  documents: 'documents',
+  reminderRules: 'reminderRules',
+  contracts: 'contracts',
+  attachments: 'scans',
+};
 
 export type BackupErrorReason =
   | 'empty'
@@ -9,8 +21,8 @@ export type BackupErrorReason =
   | 'otherFormat'
   | 'newerVersion'
   | 'badValue'
-  | 'tooMuchText'
-  | 'scanTooLarge';
+  | 'tooMuchData'
+  | 'fileTooLarge';
 
 export class BackupError extends Error {
   /** `place` names a bad value the way the file has it: documents.3.title. */

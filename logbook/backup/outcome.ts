@@ -1,27 +1,23 @@
-import {liveAttachments} from '../documents/current';
-import type {Logbook} from '../records/logbook';
-import {live, type Stamped} from '../records/stamps';
+import {contentOf} from '../records/content';
+import type {Contract} from '../records/contract';
+import type {Document} from '../records/document';
+import {byKind, type Logbook, type RecordKind} from '../records/logbook';
+import {OWNER_KINDS, visibleRecords} from '../records/owners';
+import {PROFILE_FIELDS} from '../records/profile';
+import {live, type Stamped, type Tombstone} from '../records/stamps';
 import {mergedWithBackup} from './restore';
-
-/** The kinds of record that users count. */
-type Counted = 'documents' | 'contracts' | 'scans';
 
 export type RecordCounts = Record<
   'added' | 'updated' | 'skipped' | 'removed',
   number
 >;
 
-export type RestoreOutcome = Record<Counted, RecordCounts>;
+export interface RestoreOutcome extends Record<RecordKind, RecordCounts> {
+  /** How many of the profile's details and preferences changed. */
+  profileChanges: number;
+}
 
-export const countedRecords = (
-  logbook: Logbook,
-): Record<Counted, Stamped[]> => ({
-  documents: live(logbook.documents),
-  contracts: live(logbook.contracts),
-  scans: liveAttachments(logbook.scans, logbook.documents),
-});
-
-const counts = (
+const countsOf = (
   before: Stamped[],
   offered: Stamped[],
   after: Stamped[],
@@ -43,16 +39,37 @@ export const restoreOutcome = (
   backup: Logbook,
   result: Logbook,
 ): RestoreOutcome => {
-  const [before, offered, after] = [ours, backup, result].map(countedRecords);
+  const [before, offered, after] = [ours, backup, result].map(visibleRecords);
   return {
-    documents: counts(before.documents, offered.documents, after.documents),
-    contracts: counts(before.contracts, offered.contracts, after.contracts),
-    scans: counts(before.scans, offered.scans, after.scans),
+    ...byKind(kind => countsOf(before[kind], offered[kind], after[kind])),
+    profileChanges: PROFILE_FIELDS.filter(
+      field =>
+        contentOf(ours.profile[field]) !== contentOf(result.profile[field]),
+    ).length,
   };
 };
 
-/** A backup carries deletions too, so even Merge can take something away. */
-export const mergeRemoves = (ours: Logbook, backup: Logbook): boolean =>
-  Object.values(
-    restoreOutcome(ours, backup, mergedWithBackup(ours, backup)),
-  ).some(({removed}) => removed > 0);
+export interface MergePreview {
+  outcome: RestoreOutcome;
+  /** The backup's documents and contracts that Merge skips, because they were deleted here. */
+  deletedHere: (Document | Contract)[];
+}
+
+export const mergePreview = (
+  ours: Logbook,
+  backup: Logbook,
+  now: Date,
+): MergePreview => {
+  const merged = mergedWithBackup(ours, backup, [], now);
+  return {
+    outcome: restoreOutcome(ours, backup, merged),
+    deletedHere: OWNER_KINDS.flatMap(kind => {
+      const deletedIds = new Set(
+        merged[kind].filter(({deleted}) => deleted).map(({id}) => id),
+      );
+      return live<Document | Contract | Tombstone>(backup[kind]).filter(
+        ({id}) => deletedIds.has(id),
+      );
+    }),
+  };
+};

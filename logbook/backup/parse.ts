@@ -1,12 +1,20 @@
 import * as v from 'valibot';
-import {type Bytes, textOf} from './bytes';
-import {BACKUP_FORMAT, BACKUP_VERSION, BackupError} from './format';
+import {type Bytes, textOf} from '../bytes';
+import {byKind, type RecordKind} from '../records/logbook';
+import {LOGBOOK_VERSION, upgrade, versionSchema} from '../records/upgrade';
+import {
+  BACKUP_FORMAT,
+  BACKUP_KEYS,
+  BACKUP_VERSION,
+  BackupError,
+} from './format';
 import {type BackupFile, backupFileSchema} from './schema';
 
-const ourFormat = v.object({format: v.literal(BACKUP_FORMAT)});
+const ourFormat = v.looseObject({format: v.literal(BACKUP_FORMAT)});
 
-const newerVersion = v.object({
-  version: v.pipe(v.number(), v.gtValue(BACKUP_VERSION)),
+const versionsSchema = v.object({
+  version: versionSchema,
+  logbookVersion: v.optional(versionSchema, 1),
 });
 
 const withoutBlanks = (_key: string, value: unknown): unknown =>
@@ -32,18 +40,34 @@ const parseJson = (text: string): unknown => {
   }
 };
 
-/** Checks what is left of a file once its images have been split off. */
+const checked = <Output>(
+  schema: v.GenericSchema<unknown, Output>,
+  json: unknown,
+): Output => {
+  const result = v.safeParse(schema, json, {abortEarly: true});
+  if (!result.success) {
+    const [key, ...rest] = (v.getDotPath(result.issues[0]) ?? '').split('.');
+    throw new BackupError(
+      'badValue',
+      [BACKUP_KEYS[key as RecordKind] ?? key, ...rest].join('.'),
+    );
+  }
+  return result.output;
+};
+
+/** Checks and upgrades what is left of a backup once its files have been split off. */
 export const parseBackup = (remainder: Bytes): BackupFile => {
   const json = parseJson(decode(remainder));
   if (!v.is(ourFormat, json)) {
     throw new BackupError('otherFormat');
   }
-  if (v.is(newerVersion, json)) {
+  const {version, logbookVersion} = checked(versionsSchema, json);
+  if (version > BACKUP_VERSION || logbookVersion > LOGBOOK_VERSION) {
     throw new BackupError('newerVersion');
   }
-  const result = v.safeParse(backupFileSchema, json, {abortEarly: true});
-  if (!result.success) {
-    throw new BackupError('badValue', v.getDotPath(result.issues[0]) ?? '');
-  }
-  return result.output;
+  const records = byKind(kind => json[BACKUP_KEYS[kind]]);
+  return checked(
+    backupFileSchema,
+    upgrade({...json, ...records}, logbookVersion),
+  );
 };

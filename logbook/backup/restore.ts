@@ -1,37 +1,57 @@
-import type {Logbook} from '../records/logbook';
+import {type AnyRecord, type Logbook, mapRecords} from '../records/logbook';
 import {mergeLogbooks, newerOf} from '../records/merge';
-import {edited, live, stampAfter, type Stamped} from '../records/stamps';
+import {ownedBy, visibleRecords} from '../records/owners';
+import {editedProfile, PROFILE_FIELDS} from '../records/profile';
+import {
+  edited,
+  latestCopy,
+  live,
+  stampAfter,
+  type Stamped,
+} from '../records/stamps';
 
-/** A scan never changes, so one that is here already keeps its file. */
-export const mergedWithBackup = (ours: Logbook, backup: Logbook): Logbook => {
-  const ourPaths = new Map(
-    live(ours.scans).map(scan => [scan.id, scan.filePath]),
-  );
-  const scans = backup.scans.map(scan => {
-    const filePath = ourPaths.get(scan.id);
-    return filePath && !scan.deleted ? {...scan, filePath} : scan;
-  });
-  return mergeLogbooks(ours, {...backup, scans});
-};
+const byId = (records: AnyRecord[]): Map<string, AnyRecord> =>
+  new Map(records.map(record => [record.id, record]));
 
-const stampedAfter = <T extends Stamped>(
-  rival: T | undefined,
-  record: T,
+/** The record, stamped so that it wins over itself and over `other`. */
+const stampedAfter = (
+  other: Stamped | undefined,
+  record: AnyRecord,
   now: Date,
-): T => ({
+): AnyRecord => ({
   ...record,
-  updatedAt: stampAfter(newerOf(record, rival ?? record).updatedAt, now),
+  updatedAt: stampAfter(newerOf(record, other ?? record).updatedAt, now),
 });
 
-const revived = <T extends Stamped>(ours: T[], backup: T[], now: Date): T[] => {
-  const deletions = new Map(
-    ours.filter(record => record.deleted).map(record => [record.id, record]),
-  );
-  return backup.map(record => {
-    const deletion = deletions.get(record.id);
-    return deletion && !record.deleted
-      ? stampedAfter(deletion, record, now)
-      : record;
+/** An attachment never changes, so one that is here already keeps its file. */
+const withOurFiles = (ours: Logbook, backup: Logbook): Logbook => {
+  const known = new Map(live(ours.attachments).map(each => [each.id, each]));
+  const attachments = backup.attachments.map(attachment => {
+    const here = known.get(attachment.id);
+    return here && !attachment.deleted
+      ? {...attachment, filePath: here.filePath, mime: here.mime}
+      : attachment;
+  });
+  return {...backup, attachments};
+};
+
+/** Merge. The backup's records in `broughtBack` return although they were deleted here. */
+export const mergedWithBackup = (
+  ours: Logbook,
+  backup: Logbook,
+  broughtBack: Stamped[],
+  now: Date,
+): Logbook => {
+  const theirs = withOurFiles(ours, backup);
+  return mergeLogbooks(ours, {
+    profile: theirs.profile,
+    ...mapRecords(kind =>
+      theirs[kind].map(record =>
+        broughtBack.includes(record)
+          ? edited(latestCopy<AnyRecord>(record, ours[kind]), {}, now)
+          : record,
+      ),
+    ),
   });
 };
 
@@ -42,42 +62,46 @@ export const replacedHere = (
   now: Date,
 ): Logbook => ({
   profile: backup.profile,
-  documents: revived(ours.documents, backup.documents, now),
-  reminderRules: revived(ours.reminderRules, backup.reminderRules, now),
-  contracts: revived(ours.contracts, backup.contracts, now),
-  scans: revived(ours.scans, backup.scans, now),
+  ...mapRecords(kind => {
+    const known = byId(ours[kind]);
+    return backup[kind].map(record =>
+      known.get(record.id)?.deleted && !record.deleted
+        ? stampedAfter(known.get(record.id), record, now)
+        : record,
+    );
+  }),
 });
-
-const overruled = <T extends Stamped>(
-  ours: T[],
-  backup: T[],
-  now: Date,
-): T[] => {
-  const byId = new Map(
-    ours.map(record => [
-      record.id,
-      record.deleted ? record : {...edited(record, {}, now), deleted: true},
-    ]),
-  );
-  for (const record of live(backup)) {
-    byId.set(record.id, stampedAfter(byId.get(record.id), record, now));
-  }
-  return [...byId.values()];
-};
 
 /** Replace all, as a set of fresh edits that also win on the other device. */
 export const replacedEverywhere = (
   ours: Logbook,
   backup: Logbook,
   now: Date,
-): Logbook => ({
-  profile: {
-    ...backup.profile,
-    onboardedAt: undefined,
-    updatedAt: stampAfter(ours.profile.updatedAt, now),
-  },
-  documents: overruled(ours.documents, backup.documents, now),
-  reminderRules: overruled(ours.reminderRules, backup.reminderRules, now),
-  contracts: overruled(ours.contracts, backup.contracts, now),
-  scans: overruled(ours.scans, backup.scans, now),
-});
+): Logbook => {
+  const kept = visibleRecords(backup);
+  const hasOwner = ownedBy(ours, () => true);
+  const hasKeptOwner = ownedBy(kept, () => true);
+  // As with Delete, what belongs to a deleted record is left as it is, so that a
+  // later edit on the other device revives that record whole.
+  const deleted = (record: AnyRecord): AnyRecord =>
+    record.deleted || (hasOwner(record) && !hasKeptOwner(record))
+      ? record
+      : edited(record, {deleted: true}, now);
+  const everyField = PROFILE_FIELDS.map(field => [
+    field,
+    backup.profile[field],
+  ]);
+  return {
+    profile: editedProfile(ours.profile, Object.fromEntries(everyField), now),
+    ...mapRecords(kind => {
+      const records = byId(ours[kind].map(deleted));
+      for (const record of kept[kind]) {
+        records.set(
+          record.id,
+          stampedAfter(records.get(record.id), record, now),
+        );
+      }
+      return [...records.values()];
+    }),
+  };
+};

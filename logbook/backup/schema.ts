@@ -3,10 +3,10 @@ import {inOrder} from '../days';
 import {attachmentSchema} from '../records/attachment';
 import {contractSchema} from '../records/contract';
 import {documentSchema} from '../records/document';
-import {id, instant} from '../records/fields';
+import {anyId, instant} from '../records/fields';
+import type {RecordKind} from '../records/logbook';
 import {profileSchema} from '../records/profile';
 import {reminderRuleSchema} from '../records/reminderRule';
-import {BACKUP_VERSION} from './format';
 
 const documentEntry = v.pipe(
   documentSchema,
@@ -29,41 +29,37 @@ const ruleEntry = v.object({
   updatedAt: v.optional(instant),
 });
 
-const scanEntry = v.object({
-  ...v.omit(attachmentSchema, ['filePath']).entries,
-  createdAt: v.optional(instant),
-  updatedAt: v.optional(instant),
-  mime: v.pipe(
-    v.string(),
-    v.trim(),
-    v.toLowerCase(),
-    v.picklist(['image/jpeg', 'image/jpg', 'image/png']),
+const attachmentEntry = v.pipe(
+  v.object({
+    ...v.omit(attachmentSchema, ['filePath', 'mime']).entries,
+    createdAt: v.optional(instant),
+    updatedAt: v.optional(instant),
+    ocrText: v.optional(v.string(), ''),
+    /** What the splitter leaves in place of `base64`. */
+    stagedName: v.optional(v.string(), ''),
+  }),
+  v.forward(
+    v.check(({documentId, contractId}) => Boolean(documentId ?? contractId)),
+    ['documentId'],
   ),
-  ocrText: v.optional(v.string(), ''),
-  /** The number that stands in for the image once it has been split off. */
-  base64: v.pipe(v.string(), v.digits(), v.transform(Number)),
-});
+);
 
-const deletions = v.optional(v.array(v.object({id, updatedAt: instant})), []);
-
-/** Unknown keys are dropped, and with them every value that belongs to one device. */
-export const backupFileSchema = v.object({
-  version: v.literal(BACKUP_VERSION),
-  exportedAt: instant,
-  profile: profileSchema,
+const entries = {
   documents: v.array(documentEntry),
   reminderRules: v.array(ruleEntry),
   contracts: v.array(contractEntry),
-  scans: v.array(scanEntry),
-  deletions: v.optional(
-    v.object({
-      documents: deletions,
-      reminderRules: deletions,
-      contracts: deletions,
-      scans: deletions,
-    }),
-    {},
-  ),
+  attachments: v.array(attachmentEntry),
+} satisfies Record<RecordKind, v.GenericSchema>;
+
+const deletion = v.object({id: anyId, updatedAt: instant});
+
+/** Unknown keys are dropped, and with them every value that belongs to one device. */
+export const backupFileSchema = v.object({
+  exportedAt: instant,
+  profile: profileSchema,
+  ...entries,
+  deletions: v.optional(v.record(v.string(), v.array(deletion)), {}),
+  usesCalendar: v.optional(v.boolean(), false),
 });
 
 export type BackupFile = v.InferOutput<typeof backupFileSchema>;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {day, id, instant, MAX_NOTES_LENGTH, stamp, text} from './fields';
+import {day, id, instant, stamp, text, textUpTo} from './fields';
 
 export const CATEGORIES = [
   'stcw',
@@ -13,23 +13,22 @@ export type Category = (typeof CATEGORIES)[number];
 
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_NUMBER_LENGTH = 60;
+export const MAX_NOTES_LENGTH = 2000;
 
 export const documentSchema = v.object({
   ...stamp,
   category: v.picklist(CATEGORIES),
-  title: v.pipe(
-    v.string(),
-    v.trim(),
-    v.nonEmpty(),
-    v.maxLength(MAX_TITLE_LENGTH),
-  ),
-  number: text(MAX_NUMBER_LENGTH),
-  holderName: text(),
-  issuer: text(),
+  title: v.pipe(textUpTo(MAX_TITLE_LENGTH), v.nonEmpty()),
+  number: v.optional(textUpTo(MAX_NUMBER_LENGTH), ''),
+  holderName: text,
+  issuer: text,
   issueDate: v.optional(day),
   expiryDate: v.optional(day),
-  notes: text(MAX_NOTES_LENGTH),
+  notes: v.optional(textUpTo(MAX_NOTES_LENGTH), ''),
   archived: v.optional(v.boolean(), false),
+  /** The user's answer to "Whose is it?". Unanswered, it counts as the user's. */
+  belongsTo: v.optional(v.picklist(['me', 'someoneElse'])),
+  hiddenFromCv: v.optional(v.boolean()),
   /** The document that this one took the place of. */
   renewedId: v.optional(id),
   createdAt: instant,

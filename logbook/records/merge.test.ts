@@ -1,5 +1,5 @@
 import {aDocument, aLogbook, aProfile} from '../../test/builders';
-import {mergeLogbooks, newerOf, newerProfile} from './merge';
+import {mergeLogbooks, newerOf} from './merge';
 import {tombstoneOf} from './stamps';
 
 const eitherWay = (choose, a, b) => [choose(a, b), choose(b, a)];

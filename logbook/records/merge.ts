@@ -1,27 +1,19 @@
-import type {Instant} from './fields';
-import {COLLECTIONS, type Logbook} from './logbook';
-import {isBlank, type Profile} from './profile';
-import {orphanTest} from './purge';
+import {contentOf} from './content';
+import {
+  type AnyRecord,
+  type Logbook,
+  mapRecords,
+  RECORD_KINDS,
+} from './logbook';
+import {mergeProfiles} from './mergeProfiles';
+import {ownedBy} from './owners';
 import {isTombstone, type Stamped} from './stamps';
-
-interface Version {
-  updatedAt: Instant;
-  deleted?: boolean;
-}
-
-const withSortedKeys = (_key: string, value: unknown): unknown =>
-  value && typeof value === 'object' && !Array.isArray(value)
-    ? Object.fromEntries(Object.entries(value).sort())
-    : value;
-
-const contentOf = (record: Version): string =>
-  JSON.stringify(record, withSortedKeys);
 
 /**
  * A tie goes to the deletion, then to the purge, then to a fixed order of
  * content, so that two devices choose alike. Equal copies give back `ours`.
  */
-export const newerOf = <T extends Version>(ours: T, theirs: T): T => {
+export const newerOf = <T extends Stamped>(ours: T, theirs: T): T => {
   if (ours.updatedAt !== theirs.updatedAt) {
     return ours.updatedAt > theirs.updatedAt ? ours : theirs;
   }
@@ -36,25 +28,6 @@ export const newerOf = <T extends Version>(ours: T, theirs: T): T => {
     return ours;
   }
   return contentOf(ours) >= contentOf(theirs) ? ours : theirs;
-};
-
-/** 0 after onboarding, 1 with a changed preference, 2 with edited details. */
-const effortIn = ({onboardedAt, updatedAt}: Profile): number => {
-  if (!onboardedAt) {
-    return 2;
-  }
-  return updatedAt === onboardedAt ? 0 : 1;
-};
-
-/** A profile fresh from onboarding never overwrites an established one. */
-export const newerProfile = (ours: Profile, theirs: Profile): Profile => {
-  if (isBlank(ours) || ours.onboardedAt === theirs.onboardedAt) {
-    return newerOf(ours, theirs);
-  }
-  if (effortIn(ours) !== effortIn(theirs)) {
-    return effortIn(ours) > effortIn(theirs) ? ours : theirs;
-  }
-  return (ours.onboardedAt ?? '') < (theirs.onboardedAt ?? '') ? ours : theirs;
 };
 
 /** Gives back `ours` itself when nothing in `theirs` is new. */
@@ -82,22 +55,28 @@ export const mergeLogbooks = (
   ours: Logbook,
   theirs: Partial<Logbook>,
 ): Logbook => {
-  const documents = mergeRecords(ours.documents, theirs.documents);
-  const isOrphan = orphanTest(documents);
-  const mergeChildren = <T extends Stamped>(known: T[], offered?: T[]): T[] =>
-    mergeRecords(
-      known.some(isOrphan) ? known.filter(record => !isOrphan(record)) : known,
-      offered?.filter(record => !isOrphan(record)),
-    );
+  const newest = mapRecords(kind =>
+    mergeRecords<AnyRecord>(ours[kind], theirs[kind]),
+  );
+  // What belonged to a purged record is dropped with no tombstone of its own,
+  // so that a later edit elsewhere revives its owner whole.
+  const isOrphan = ownedBy(newest, isTombstone);
+  const withoutOrphans = (records: AnyRecord[] = []): AnyRecord[] =>
+    records.some(isOrphan)
+      ? records.filter(record => !isOrphan(record))
+      : records;
   const merged: Logbook = {
-    profile: newerProfile(ours.profile, theirs.profile ?? ours.profile),
-    documents,
-    reminderRules: mergeChildren(ours.reminderRules, theirs.reminderRules),
-    contracts: mergeRecords(ours.contracts, theirs.contracts),
-    scans: mergeChildren(ours.scans, theirs.scans),
+    profile: theirs.profile
+      ? mergeProfiles(ours.profile, theirs.profile)
+      : ours.profile,
+    ...mapRecords(kind =>
+      newest[kind].some(isOrphan)
+        ? mergeRecords(withoutOrphans(ours[kind]), withoutOrphans(theirs[kind]))
+        : newest[kind],
+    ),
   };
   const unchanged =
     merged.profile === ours.profile &&
-    COLLECTIONS.every(name => merged[name] === ours[name]);
+    RECORD_KINDS.every(kind => merged[kind] === ours[kind]);
   return unchanged ? ours : merged;
 };

@@ -1,71 +1,78 @@
 import * as v from 'valibot';
-import {CATEGORIES} from './document';
 import {day, id, instant, text} from './fields';
-import {daysBeforeSchema} from './reminderRule';
+import {preferenceFields} from './preferences';
+import {stampAfter} from './stamps';
 
-export const LANGUAGES = ['en', 'pl', 'de', 'nl', 'fr', 'es', 'ru'] as const;
-export type Language = (typeof LANGUAGES)[number];
-
-/** The days on which a tax year can start, as `MM-dd`. */
-export const YEAR_STARTS = ['01-01', '04-01', '04-06', '07-01'] as const;
-export type YearStart = (typeof YEAR_STARTS)[number];
-
-export const COUNTING_METHODS = ['calendar', 'thirtyDay'] as const;
-export type CountingMethod = (typeof COUNTING_METHODS)[number];
-
-export const REPORT_SECTIONS = [
-  'summary',
-  'documents',
-  'timeline',
-  'seaService',
-  'earnings',
-  'scans',
-] as const;
-export type ReportSection = (typeof REPORT_SECTIONS)[number];
-
-const DEFAULT_REMINDER_DAYS = [90, 30, 7];
 const NEVER = '1970-01-01T00:00:00.000Z';
 
-const reportChoicesSchema = v.object({
-  language: v.optional(v.picklist(LANGUAGES), 'en'),
-  sections: v.optional(v.array(v.picklist(REPORT_SECTIONS)), [
-    'summary',
-    'documents',
-    'timeline',
-    'seaService',
-  ]),
-  scanCategories: v.optional(v.array(v.picklist(CATEGORIES)), [...CATEGORIES]),
+const profileValuesSchema = v.object({
+  fullName: text,
+  nationality: text,
+  rank: text,
+  dateOfBirth: v.optional(day),
+  email: text,
+  phone: text,
+  nearestAirport: text,
+  availableFrom: v.optional(day),
+  /** A small JPEG in base64, or empty. As a field it merges like any other. */
+  photo: v.optional(v.pipe(v.string(), v.regex(/^[\w+/=]*$/)), ''),
+  rankSought: text,
+  placeOfBirth: text,
+  address: text,
+  nextOfKin: text,
+  education: text,
+  spokenLanguages: text,
+  /** These four are text, since their units differ from country to country. */
+  height: text,
+  weight: text,
+  coverallSize: text,
+  shoeSize: text,
+  ...preferenceFields,
 });
 
-export type ReportChoices = v.InferOutput<typeof reportChoicesSchema>;
+/** What the user can change. */
+export type ProfileValues = v.InferOutput<typeof profileValuesSchema>;
+export type ProfileField = keyof ProfileValues;
+
+export const PROFILE_FIELDS = v.keyof(profileValuesSchema).options;
 
 export const profileSchema = v.object({
   id,
-  fullName: text(),
-  nationality: text(),
-  rank: text(),
-  dateOfBirth: v.optional(day),
-  email: text(),
-  phone: text(),
-  nearestAirport: text(),
-  availableFrom: v.optional(day),
-  language: v.picklist(LANGUAGES),
-  defaultReminderDays: v.optional(
-    v.array(daysBeforeSchema),
-    DEFAULT_REMINDER_DAYS,
-  ),
-  yearStart: v.optional(v.picklist(YEAR_STARTS), '01-01'),
-  countingMethod: v.optional(v.picklist(COUNTING_METHODS), 'calendar'),
-  report: v.optional(reportChoicesSchema, {}),
-  /** Present until the user has edited the details that onboarding asked for. */
-  onboardedAt: v.optional(instant),
   updatedAt: instant,
+  createdAt: instant,
+  ...profileValuesSchema.entries,
+  /** When the user last changed each field. Onboarding and defaults set no time. */
+  changedAt: v.optional(v.record(v.picklist(PROFILE_FIELDS), instant), {}),
 });
 
 export type Profile = v.InferOutput<typeof profileSchema>;
 
 export const blankProfile = (): Profile =>
-  v.parse(profileSchema, {id: 'blank', language: 'en', updatedAt: NEVER});
+  v.parse(profileSchema, {
+    id: 'blank',
+    language: 'en',
+    createdAt: NEVER,
+    updatedAt: NEVER,
+  });
 
 export const isBlank = (profile: Profile): boolean =>
-  profile.updatedAt === NEVER;
+  profile.id === 'blank' && profile.updatedAt === NEVER;
+
+/** Stamps exactly the fields that `changes` names. */
+export const editedProfile = (
+  profile: Profile,
+  changes: Partial<ProfileValues>,
+  now: Date,
+): Profile => {
+  const updatedAt = stampAfter(profile.updatedAt, now);
+  const stamps = PROFILE_FIELDS.filter(field => field in changes).map(field => [
+    field,
+    updatedAt,
+  ]);
+  return {
+    ...profile,
+    ...changes,
+    changedAt: {...profile.changedAt, ...Object.fromEntries(stamps)},
+    updatedAt,
+  };
+};

@@ -10,7 +10,7 @@ const deleted = aDocument({
 const logbook = aLogbook({
   documents: [deleted, aDocument()],
   reminderRules: [aRule({documentId: 'd'})],
-  scans: [anAttachment({documentId: 'd'})],
+  attachments: [anAttachment({documentId: 'd'})],
 });
 
 it('keeps a deleted record for 29 days', () => {
@@ -36,5 +36,5 @@ it('purges a document’s rules and scans with it', () => {
     duePurges(logbook, new Date('2027-01-31T12:00Z')),
   );
 
-  expect(purged).toMatchObject({reminderRules: [], scans: []});
+  expect(purged).toMatchObject({reminderRules: [], attachments: []});
 });

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {id, stamp} from './fields';
+import {anyId, id, stamp} from './fields';
 
 export const MAX_DAYS_BEFORE = 365;
 
@@ -12,6 +12,7 @@ export const daysBeforeSchema = v.pipe(
 
 export const reminderRuleSchema = v.object({
   ...stamp,
+  id: anyId,
   documentId: id,
   daysBefore: daysBeforeSchema,
 });

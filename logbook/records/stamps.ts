@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import {id, instant, type Instant} from './fields';
+import {anyId, instant, type Instant} from './fields';
 
 export interface Stamped {
   id: string;
@@ -8,7 +8,7 @@ export interface Stamped {
 }
 
 export const tombstoneSchema = v.object({
-  id,
+  id: anyId,
   updatedAt: instant,
   deleted: v.literal(true),
   purged: v.literal(true),
@@ -58,4 +58,17 @@ export const latestCopy = <T extends Stamped>(
     updatedAt: stored.updatedAt,
     deleted: false,
   };
+};
+
+/** The record to save for a form's changes, and none if there is nothing to change or revive. */
+export const editsOnLatest = <T extends Stamped>(
+  shown: T,
+  changes: Partial<T>,
+  records: (T | Tombstone)[],
+  now: Date,
+): T[] => {
+  const isLive = records.some(({id, deleted}) => id === shown.id && !deleted);
+  return isLive && Object.keys(changes).length === 0
+    ? []
+    : [edited(latestCopy(shown, records), changes, now)];
 };

@@ -4,69 +4,79 @@ import {
   backupOpening,
 } from '../../logbook/backup/write';
 import {dayOf} from '../../logbook/days';
+import {mimeOfBytes, SIGNATURE_BYTES} from '../../logbook/fileTypes';
 import {textPathOf} from '../../logbook/records/attachment';
-import {deviceChanged} from '../device';
+import {backupExported, selectDevice} from '../device';
+import {messages} from '../dialogs/messages';
+import {UserError} from '../errors';
 import {inAppFolder, storedFilePaths, withWorkFolder} from '../folders';
 import {selectAttachments, selectLogbook} from '../logbook';
-import {selectIsCovered} from '../selectors';
-import type {Thunk} from '../types';
-
-/** Called with the share of the work that is done, from 0 to 1. */
-export type OnProgress = (share: number) => void;
+import {assertNotCovered} from '../share';
+import type {OnProgress, Thunk} from '../types';
 
 interface Exported {
-  /** Scans left out because their image is not on this device. */
-  missingScans: number;
+  /** Attachments left out because their file is not on this device, or is damaged. */
+  missingFiles: number;
 }
 
-/** Holds one scan in memory at a time. */
+/** Holds one attachment in memory at a time. */
 const writeBackup =
   (path: string, onProgress: OnProgress): Thunk<Promise<Exported>> =>
   async (_dispatch, getState, {clock, files}) => {
     const state = getState();
     const here = await storedFilePaths(files);
-    const scans = selectAttachments(state).filter(scan =>
-      here.has(scan.filePath),
-    );
+    const attachments = selectAttachments(state);
+    const usesCalendar = selectDevice(state).calendarLinks.length > 0;
+    let written = 0;
 
     await files.writeBase64(
       path,
-      btoa(backupOpening(selectLogbook(state), clock.now())),
+      btoa(backupOpening(selectLogbook(state), usesCalendar, clock.now())),
     );
-    for (const [index, scan] of scans.entries()) {
-      const textPath = textPathOf(scan.filePath);
-      const ocrText = here.has(textPath)
-        ? await files.readText(inAppFolder(files, textPath))
+    for (const [index, attachment] of attachments.entries()) {
+      const {filePath} = attachment;
+      const base64 = here.has(filePath)
+        ? await files.readBase64(inAppFolder(files, filePath))
         : '';
-      const image = await files.readBase64(inAppFolder(files, scan.filePath));
-      const separator = index > 0 ? ',' : '';
-      await files.appendBase64(
-        path,
-        btoa(separator + backupAttachment(scan, ocrText, image)),
-      );
-      onProgress((index + 1) / scans.length);
+      // An import would refuse the whole backup for one file of no known type.
+      if (mimeOfBytes(atob(base64.slice(0, 2 * SIGNATURE_BYTES)))) {
+        const textPath = textPathOf(filePath);
+        const ocrText = here.has(textPath)
+          ? await files.readText(inAppFolder(files, textPath))
+          : '';
+        const separator = written > 0 ? ',' : '';
+        await files.appendBase64(
+          path,
+          btoa(separator + backupAttachment(attachment, ocrText, base64)),
+        );
+        written += 1;
+      }
+      onProgress((index + 1) / attachments.length);
     }
     await files.appendBase64(path, btoa(BACKUP_CLOSING));
-    return {missingScans: selectAttachments(state).length - scans.length};
+    return {missingFiles: attachments.length - written};
   };
 
 /** Resolves with nothing when the user cancels. */
 export const exportBackup =
   (onProgress: OnProgress): Thunk<Promise<Exported | undefined>> =>
-  (dispatch, getState, {clock, filePicker, files, enqueue}) =>
+  (dispatch, getState, {clock, filePicker, files, enqueue, logger}) =>
     withWorkFolder(files, async folder => {
-      const today = dayOf(clock.now());
-      const path = `${folder}/dittybox-backup-${today}.json`;
+      const startedAt = clock.now();
+      const path = `${folder}/dittybox-backup-${dayOf(startedAt)}.json`;
       const exported = await enqueue(() =>
         dispatch(writeBackup(path, onProgress)),
       );
-      // The system's picker would open above the lock.
-      if (selectIsCovered(getState())) {
-        throw new Error('The app was locked while the backup was written');
-      }
-      if (!(await filePicker.saveCopy(path, 'application/json'))) {
+      assertNotCovered(getState());
+      const isSaved = await filePicker
+        .saveCopy(path, 'application/json')
+        .catch(error => {
+          logger.error('export', error);
+          throw new UserError(messages.notSavedThere);
+        });
+      if (!isSaved) {
         return undefined;
       }
-      dispatch(deviceChanged({lastBackupDay: today}));
+      dispatch(backupExported(startedAt.toISOString()));
       return exported;
     });

@@ -1,23 +1,24 @@
 import {v4 as uuid} from 'uuid';
 import {type BackupContents, contentsOf} from '../../logbook/backup/contents';
 import {parseBackup} from '../../logbook/backup/parse';
-import {cleanBase64, createSplitter} from '../../logbook/backup/split';
-import {assertFits} from '../../logbook/records/size';
+import {createSplitter, decodeFile} from '../../logbook/backup/split';
+import {type Mime, mimeOfBytes} from '../../logbook/fileTypes';
+import {emptyLogbook} from '../../logbook/records/logbook';
+import {withinSizeLimit} from '../../logbook/records/size';
 import type {Files} from '../../services/files';
 import {makeWorkFolder} from '../folders';
-import type {Thunk} from '../types';
-import type {OnProgress} from './exportBackup';
+import type {OnProgress, Thunk} from '../types';
 
 const CHUNK_BYTES = 768 * 1024;
 
-/** A file that has been checked whole, with its images waiting in `folder`. */
+/** A backup that has been checked whole, with its files waiting in `folder`. */
 export interface StagedBackup extends BackupContents {
   folder: string;
 }
 
 /**
  * A whole file can be longer than Hermes's longest string. So it is read in
- * chunks, each image goes to a file as it closes, and only the rest is parsed.
+ * chunks, each attachment goes to a file as it closes, and only the rest is parsed.
  */
 export const stageBackup = async (
   files: Files,
@@ -26,35 +27,29 @@ export const stageBackup = async (
   chunkBytes: number = CHUNK_BYTES,
 ): Promise<StagedBackup> => {
   const size = await files.sizeOf(path);
-  const splitter = createSplitter();
-  const imageNames: (string | undefined)[] = [];
+  const splitter = createSplitter(uuid);
+  const mimes = new Map<string, Mime>();
 
   for (let start = 0; start < size; start += chunkBytes) {
     const length = Math.min(chunkBytes, size - start);
     const chunk = atob(await files.readBase64Range(path, start, length));
-    for (const image of splitter.take(chunk)) {
-      imageNames.push(await stageImage(files, folder, image));
+    for (const {name, base64} of splitter.take(chunk)) {
+      const bytes = decodeFile(base64);
+      const mime = mimeOfBytes(bytes);
+      if (mime) {
+        await files.writeBase64(`${folder}/${name}`, btoa(bytes));
+        mimes.set(name, mime);
+      }
     }
     onProgress((start + length) / size);
   }
 
-  const contents = contentsOf(parseBackup(splitter.remainder()), imageNames);
-  assertFits(contents.logbook);
-  return {...contents, folder};
-};
-
-const stageImage = async (
-  files: Files,
-  folder: string,
-  image: string,
-): Promise<string | undefined> => {
-  const base64 = cleanBase64(image);
-  if (base64 === undefined) {
-    return undefined;
-  }
-  const name = uuid();
-  await files.writeBase64(`${folder}/${name}`, base64);
-  return name;
+  const contents = contentsOf(parseBackup(splitter.remainder()), mimes);
+  return {
+    ...contents,
+    logbook: withinSizeLimit(contents.logbook, emptyLogbook()),
+    folder,
+  };
 };
 
 /** Changes nothing. Resolves with nothing when the user cancels. */

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import {
   type RestoreOutcome,
   restoreOutcome,
@@ -7,66 +8,68 @@ import {
   replacedEverywhere,
   replacedHere,
 } from '../../logbook/backup/restore';
-import type {Logbook} from '../../logbook/records/logbook';
-import {assertFits} from '../../logbook/records/size';
-import {nothingSynced} from '../../logbook/sync/progress';
-import {deviceChanged, selectDevice} from '../device';
-import {loadStoredState} from '../lifecycle';
+import {type Logbook, logbookSchema} from '../../logbook/records/logbook';
+import {withinSizeLimit} from '../../logbook/records/size';
+import type {Stamped} from '../../logbook/records/stamps';
+import {selectDevice, syncRestarted} from '../device';
+import {backupRestored} from '../events';
 import {logbookReplaced, selectLogbook} from '../logbook';
-import type {RootState} from '../rootReducer';
-import {imageArrived, selectSession} from '../session';
+import {replaceDamagedLogbook} from '../recovery';
+import {filesArrived, selectSession} from '../session';
 import type {Thunk} from '../types';
 import type {StagedBackup} from './readBackup';
 import {placeFiles, withFreePaths} from './restoredFiles';
 
 export type RestoreMode = 'replace' | 'merge';
 
-const restored = (
-  state: RootState,
-  backup: Logbook,
-  mode: RestoreMode,
-  now: Date,
-): Logbook => {
-  const ours = selectLogbook(state);
-  if (mode === 'merge') {
-    return mergedWithBackup(ours, backup);
-  }
-  const replace = selectDevice(state).syncEnabled
-    ? replacedEverywhere
-    : replacedHere;
-  return replace(ours, backup, now);
-};
-
-/** Sync starts afresh too, since its progress described the old logbook. */
 const saveRestoredLogbook =
   (logbook: Logbook): Thunk =>
   async (dispatch, getState, {persistence}) => {
-    const restartSync = deviceChanged({syncProgress: nothingSynced()});
-    if (selectSession(getState()).loaded) {
-      dispatch(restartSync);
-      await persistence.overwrite('logbook', logbook);
-      dispatch(logbookReplaced(logbook));
-    } else {
-      await persistence.overwrite('logbook', logbook);
-      await dispatch(loadStoredState());
-      dispatch(restartSync);
+    // Throws unless the next launch could read it.
+    v.assert(logbookSchema, logbook);
+    if (!selectSession(getState()).loaded) {
+      return dispatch(replaceDamagedLogbook(logbook));
     }
+    dispatch(syncRestarted());
+    await persistence.overwrite('logbook', logbook);
+    dispatch(logbookReplaced(logbook));
   };
 
 /**
  * The logbook is one stored value, so a restore happens in one write or not at
- * all. The next sweep removes the files of whichever logbook lost.
+ * all. Unused files are removed afterwards, whichever logbook lost.
  */
 export const restoreBackup =
-  (staged: StagedBackup, mode: RestoreMode): Thunk<Promise<RestoreOutcome>> =>
+  (
+    staged: StagedBackup,
+    mode: RestoreMode,
+    broughtBack: Stamped[] = [],
+  ): Thunk<Promise<RestoreOutcome>> =>
   (dispatch, getState, {clock, files, enqueue}) =>
     enqueue(async () => {
       const backup = await withFreePaths(files, staged);
       const before = selectLogbook(getState());
-      const after = restored(getState(), backup, mode, clock.now());
-      assertFits(after);
-      await placeFiles(files, staged, after);
+      const replace = selectDevice(getState()).syncEnabled
+        ? replacedEverywhere
+        : replacedHere;
+      const after = withinSizeLimit(
+        mode === 'merge'
+          ? mergedWithBackup(before, backup, broughtBack, clock.now())
+          : replace(before, backup, clock.now()),
+        before,
+      );
+      const placed = await placeFiles(files, staged, after);
       await dispatch(saveRestoredLogbook(after));
-      dispatch(imageArrived());
-      return restoreOutcome(before, backup, after);
+
+      const outcome = restoreOutcome(before, backup, after);
+      const backedUpAt = mode === 'replace' ? staged.exportedAt : undefined;
+      dispatch(filesArrived(placed));
+      dispatch(
+        backupRestored({
+          outcome,
+          usesCalendar: staged.usesCalendar,
+          backedUpAt,
+        }),
+      );
+      return outcome;
     });

@@ -1,70 +1,52 @@
-import {liveAttachments} from '../../logbook/documents/current';
-import {
-  attachmentPath,
-  mimeOf,
-  textPathOf,
-} from '../../logbook/records/attachment';
+import {attachmentPath, textPathOf} from '../../logbook/records/attachment';
 import type {Logbook} from '../../logbook/records/logbook';
+import {liveAttachments} from '../../logbook/records/owners';
 import {isTombstone} from '../../logbook/records/stamps';
 import type {Files} from '../../services/files';
 import {inAppFolder, storedFilePaths} from '../folders';
 import type {StagedBackup} from './readBackup';
 
-const haveSameBytes = async (
-  files: Files,
-  a: string,
-  b: string,
-): Promise<boolean> =>
-  (await files.readBase64(a)) === (await files.readBase64(b));
-
-/** The backup's logbook, with a fresh path wherever a different image has the usual one. */
+/** The backup's logbook, with a fresh path wherever a different file has the usual one. */
 export const withFreePaths = async (
   files: Files,
-  {folder, images, logbook}: StagedBackup,
+  {folder, stagedFiles, logbook}: StagedBackup,
 ): Promise<Logbook> => {
   const here = await storedFilePaths(files);
-  const scans = [...logbook.scans];
-  for (const [index, scan] of logbook.scans.entries()) {
-    const image = images.get(scan.id);
-    if (!image || isTombstone(scan) || !here.has(scan.filePath)) {
+  const attachments = [...logbook.attachments];
+  for (const [index, attachment] of logbook.attachments.entries()) {
+    const staged = stagedFiles.get(attachment.id);
+    if (!staged || isTombstone(attachment) || !here.has(attachment.filePath)) {
       continue;
     }
-    if (
-      !(await haveSameBytes(
-        files,
-        inAppFolder(files, scan.filePath),
-        `${folder}/${image.name}`,
-      ))
-    ) {
-      scans[index] = {
-        ...scan,
-        filePath: attachmentPath(image.name, mimeOf(scan.filePath)),
+    const ourHash = await files.hashOf(inAppFolder(files, attachment.filePath));
+    if (ourHash !== (await files.hashOf(`${folder}/${staged.name}`))) {
+      attachments[index] = {
+        ...attachment,
+        filePath: attachmentPath(staged.name, attachment.mime),
       };
     }
   }
-  return {...logbook, scans};
+  return {...logbook, attachments};
 };
 
-/** Only ever adds files, so the old logbook stays whole whatever happens next. */
+/** Only ever adds files, so the old logbook stays whole whatever happens next. Gives their paths. */
 export const placeFiles = async (
   files: Files,
-  {folder, images}: StagedBackup,
+  {folder, stagedFiles}: StagedBackup,
   logbook: Logbook,
-): Promise<void> => {
+): Promise<string[]> => {
   const here = await storedFilePaths(files);
-  for (const {id, filePath} of liveAttachments(
-    logbook.scans,
-    logbook.documents,
-  )) {
-    const image = images.get(id);
-    if (image && !here.has(filePath)) {
-      await files.move(`${folder}/${image.name}`, inAppFolder(files, filePath));
-      if (image.ocrText) {
-        await files.writeText(
-          inAppFolder(files, textPathOf(filePath)),
-          image.ocrText,
-        );
+  const placed: string[] = [];
+  for (const {id, filePath} of liveAttachments(logbook.attachments, logbook)) {
+    const staged = stagedFiles.get(id);
+    const path = inAppFolder(files, filePath);
+    if (staged && !here.has(filePath)) {
+      await files.move(`${folder}/${staged.name}`, path);
+      placed.push(path);
+      if (staged.ocrText) {
+        await files.writeText(textPathOf(path), staged.ocrText);
       }
     }
   }
+  return placed;
 };

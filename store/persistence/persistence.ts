@@ -7,12 +7,15 @@ import {
   type Storage,
 } from 'redux-persist';
 import {oneAtATime} from '../../logbook/queue';
-import type {KeyValueStore} from '../../services/keyValueStore';
-import {sessionChanged} from '../session';
+import {LOGBOOK_VERSION} from '../../logbook/records/upgrade';
+import type {Services} from '../../services/services';
+import {saveFinished} from '../session';
+import {moveOldCopies, setAside} from './setAside';
 import {
+  decodeStoredState,
+  type Loaded,
   type LoadError,
-  readStoredState,
-  STORED_VERSION,
+  STORED_KEYS,
   type StoredKey,
   withVersion,
 } from './storedState';
@@ -24,7 +27,11 @@ export interface Persistence {
   load(): Promise<LoadError | undefined>;
   /** Writes what is waiting, and tells whether the state is really stored. */
   save(): Promise<boolean>;
-  /** Stores a state before the app takes it up. Rejects if it could not. */
+  /**
+   * Stores a state before the app shows it, and rejects if it could not. Before a
+   * load has succeeded, it replaces only a value that it has read, found damaged
+   * and set aside.
+   */
   overwrite(key: StoredKey, state: object): Promise<void>;
 }
 
@@ -33,14 +40,15 @@ export interface Persistence {
  * a failed or slow read. So both keys are read and checked before it starts.
  */
 export const createPersistence = (
-  keyValueStore: KeyValueStore,
+  services: Services,
   getStore: () => Store,
 ): Persistence => {
+  const {keyValueStore, logger} = services;
   const checkedStates = new Map<string, PersistedState>();
   let persistor: Persistor | undefined;
 
-  const writer = createWriter(keyValueStore, saved =>
-    getStore().dispatch(sessionChanged({saveFailed: !saved})),
+  const writer = createWriter(services, saved =>
+    getStore().dispatch(saveFinished({failed: !saved})),
   );
 
   const storage: Storage = {
@@ -57,7 +65,7 @@ export const createPersistence = (
       {
         key,
         keyPrefix: '',
-        version: STORED_VERSION,
+        version: LOGBOOK_VERSION,
         timeout: 0,
         serialize: false,
         storage,
@@ -67,14 +75,28 @@ export const createPersistence = (
       reducer,
     ) as Reducer<State>;
 
-  const load = oneAtATime(async () => {
+  const read = async (key: StoredKey): Promise<Loaded> => {
+    try {
+      return decodeStoredState(key, await keyValueStore.read(key));
+    } catch (error) {
+      logger.error('load', error);
+      return {key, reason: 'unreadable'};
+    }
+  };
+
+  const load = oneAtATime(async (): Promise<LoadError | undefined> => {
     if (persistor) {
       return undefined;
     }
-    for (const key of ['logbook', 'device'] as const) {
-      const loaded = await readStoredState(keyValueStore, key);
+    for (const key of STORED_KEYS) {
+      const loaded = await read(key);
       if ('reason' in loaded) {
         return loaded;
+      }
+      if (loaded.wasUpgraded) {
+        await moveOldCopies(services).catch(error =>
+          logger.error('load', error),
+        );
       }
       checkedStates.set(key, loaded.state);
     }
@@ -89,17 +111,18 @@ export const createPersistence = (
     return writer.writeWaiting();
   };
 
-  const setAside = async (key: StoredKey): Promise<void> => {
-    // What cannot even be read cannot be kept, and must not bar a restore.
-    const unusable = await keyValueStore.read(key).catch(() => null);
-    if (unusable !== null) {
-      await keyValueStore.write(`${key}.unusable`, unusable);
+  const setDamagedAside = async (key: StoredKey): Promise<void> => {
+    const text = await keyValueStore.read(key);
+    const loaded = decodeStoredState(key, text);
+    if (text === null || !('reason' in loaded) || loaded.reason !== 'corrupt') {
+      throw new Error('Only a damaged value may be replaced');
     }
+    await setAside(services, key, text);
   };
 
   const overwrite = async (key: StoredKey, state: object): Promise<void> => {
     if (!persistor) {
-      await setAside(key);
+      await setDamagedAside(key);
     }
     if (!(await save())) {
       throw new Error('An earlier change is still not stored');

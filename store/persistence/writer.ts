@@ -1,5 +1,6 @@
 import {oneAtATime} from '../../logbook/queue';
-import type {KeyValueStore} from '../../services/keyValueStore';
+import type {Services} from '../../services/services';
+import {allSucceed} from '../errors';
 
 /** Both calls resolve with whether everything is now really stored. */
 interface Writer {
@@ -9,13 +10,15 @@ interface Writer {
 
 /** redux-persist forgets a write that failed. This keeps it for another try. */
 export const createWriter = (
-  keyValueStore: KeyValueStore,
+  {keyValueStore, logger}: Services,
   onOutcome: (saved: boolean) => void,
 ): Writer => {
   const waiting = new Map<string, string>();
 
   const writeWaiting = oneAtATime(async () => {
-    const results = await Promise.allSettled(
+    const saved = await allSucceed(
+      logger,
+      'save',
       [...waiting].map(async ([key, text]) => {
         await keyValueStore.write(key, text);
         if (waiting.get(key) === text) {
@@ -23,7 +26,7 @@ export const createWriter = (
         }
       }),
     );
-    const saved = results.every(result => result.status === 'fulfilled');
+
     onOutcome(saved);
     return saved;
   });

@@ -1,29 +1,63 @@
-import {LogbookFullError} from '../../logbook/records/size';
 import {isTombstone} from '../../logbook/records/stamps';
 import {
+  includesPushed,
+  restarted,
   type SyncProgress,
-  versionsIn,
+  type Versions,
+  versionsOf,
   waitingRecords,
 } from '../../logbook/sync/progress';
 import {
   fromSyncRecords,
   syncKeyOf,
   type SyncRecord,
-  validSyncRecords,
+  toSyncRecords,
 } from '../../logbook/sync/records';
-import {SyncError, type SyncStore} from '../../services/syncStore';
-import {deviceChanged, selectDevice} from '../device';
+import type {OwnRecords, SyncStore} from '../../services/syncStore';
+import {cloudCopyLost, selectDevice, syncProgressed} from '../device';
 import {mergeChecked} from '../edits';
 import {selectLogbook} from '../logbook';
+import type {RootState} from '../rootReducer';
 import type {Thunk} from '../types';
-import {pullFiles, pushFiles} from './files';
-import type {SyncHoldUp} from './slice';
+import {dropUnsyncedDeletions, pullFiles, pushFiles} from './files';
+import {recordsArrived, type SyncStatusError} from './slice';
 
-interface PassOutcome {
-  holdUp?: SyncHoldUp;
-  /** No write is left to be seen in iCloud, and no image is awaited from it. */
-  isSettled: boolean;
+export interface SyncResult {
+  error?: SyncStatusError;
+  /** Something was written, and has yet to be seen in iCloud. */
+  hasWritten?: boolean;
+  /** Some attachment's file is neither here nor in iCloud. */
+  lacksFiles?: boolean;
 }
+
+/** A logbook that lacks what was pushed from it has been lost, and iCloud refills it. */
+const progressToUse = (state: RootState): SyncProgress => {
+  const progress = selectDevice(state).syncProgress;
+  return includesPushed(toSyncRecords(selectLogbook(state)), progress.pushed)
+    ? progress
+    : restarted(progress);
+};
+
+const isCloudCopyLost = (
+  own: OwnRecords,
+  {pushed, hasPushed}: SyncProgress,
+): boolean =>
+  own.status === 'read'
+    ? !includesPushed(own.records, pushed)
+    : own.status === 'missing' && hasPushed;
+
+/** What iCloud has from this device. With no marker yet, everything is pushed. */
+const versionsInCloud = (
+  own: OwnRecords,
+  {pushed, marker}: SyncProgress,
+): Versions => {
+  if (own.status === 'unchanged') {
+    return pushed;
+  }
+  return own.status === 'read' && marker !== undefined
+    ? versionsOf(own.records)
+    : {};
+};
 
 const pushRecords = async (
   syncStore: SyncStore,
@@ -38,62 +72,63 @@ const pushRecords = async (
   }
 };
 
-const noteProgress =
-  (before: SyncProgress, after: SyncProgress): Thunk<void> =>
-  (dispatch, getState) => {
-    // A restore during the pass has reset the progress, and that must stand.
-    const wasReset = selectDevice(getState()).syncProgress !== before;
-    const hasMoved =
-      after.marker !== before.marker || after.pushed !== before.pushed;
-    if (hasMoved && !wasReset) {
-      dispatch(deviceChanged({syncProgress: after}));
-    }
-  };
+/** Pulls, merges, stores and pushes. Resolves with nothing when it was called off. */
+export const runSync =
+  (syncStore: SyncStore): Thunk<Promise<SyncResult | undefined>> =>
+  async (dispatch, getState, {clock, enqueue, persistence}) => {
+    const stored = selectDevice(getState()).syncProgress;
+    // A restore, or the switch, resets the progress and starts another run.
+    const wasReset = (): boolean =>
+      selectDevice(getState()).syncProgress !== stored;
 
-const exchange =
-  (syncStore: SyncStore): Thunk<Promise<PassOutcome>> =>
-  async (dispatch, getState, {enqueue, persistence}) => {
-    const progress = selectDevice(getState()).syncProgress;
-    const pulled = await syncStore.pull(progress.marker);
-    const arrivals = fromSyncRecords(validSyncRecords(pulled.records));
-    await enqueue(async () => dispatch(mergeChecked(arrivals)));
+    const progress = progressToUse(getState());
+    const {records, own, marker, fileNames, error} = await syncStore.pull(
+      progress.marker,
+    );
+    if (wasReset()) {
+      return undefined;
+    }
+    if (isCloudCopyLost(own, progress)) {
+      dispatch(cloudCopyLost());
+      return undefined;
+    }
+
+    const inCloud = new Set(fileNames);
+    const pushed = versionsInCloud(own, progress);
+    if (records.length > 0) {
+      await enqueue(async () => {
+        dispatch(dropUnsyncedDeletions(inCloud, pushed));
+        dispatch(mergeChecked(fromSyncRecords(records)));
+      });
+      dispatch(recordsArrived(clock.now().toISOString()));
+    }
     // The marker may move only once what it stands for is stored.
     if (!(await persistence.save())) {
-      return {holdUp: 'deviceFull', isSettled: false};
+      return {error: 'deviceFull'};
     }
-    const heldImages = new Set(pulled.images);
-    const missing = await dispatch(pullFiles(syncStore, heldImages));
+    const missing = await dispatch(pullFiles(syncStore, inCloud));
 
-    const pushed = pulled.holdsOurs ? progress.pushed : {};
+    dispatch(dropUnsyncedDeletions(inCloud, pushed));
     const logbook = selectLogbook(getState());
     const waiting = waitingRecords(logbook, pushed);
-    await pushRecords(syncStore, waiting);
-    dispatch(
-      noteProgress(progress, {
-        marker: pulled.marker,
-        pushed: waiting.length > 0 ? versionsIn(logbook) : pushed,
-      }),
-    );
-    await dispatch(pushFiles(syncStore, heldImages));
+    // Files go first, but one that fails must not hold the records back.
+    const hasPushedFiles = await dispatch(
+      pushFiles(syncStore, inCloud),
+    ).finally(() => pushRecords(syncStore, waiting));
+    if (!wasReset() && (waiting.length > 0 || marker !== progress.marker)) {
+      dispatch(
+        syncProgressed({
+          marker,
+          pushed: versionsOf(toSyncRecords(logbook)),
+          hasPushed: progress.hasPushed || waiting.length > 0,
+        }),
+      );
+    }
 
-    const isDownloading = missing.some(name => heldImages.has(name));
+    const isDownloading = missing.some(name => inCloud.has(name));
     return {
-      holdUp: pulled.trouble ?? (isDownloading ? 'unreachable' : undefined),
-      isSettled: waiting.length + missing.length === 0,
+      error: isDownloading ? 'unreachable' : error,
+      hasWritten: hasPushedFiles || waiting.length > 0,
+      lacksFiles: missing.length > 0,
     };
   };
-
-const holdUpFor = (error: unknown): SyncHoldUp => {
-  if (error instanceof SyncError) {
-    return error.trouble;
-  }
-  return error instanceof LogbookFullError ? 'deviceFull' : 'unreachable';
-};
-
-export const runSync =
-  (syncStore: SyncStore): Thunk<Promise<PassOutcome>> =>
-  dispatch =>
-    dispatch(exchange(syncStore)).catch(error => ({
-      holdUp: holdUpFor(error),
-      isSettled: false,
-    }));

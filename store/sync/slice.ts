@@ -1,43 +1,57 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Instant} from '../../logbook/records/fields';
 import type {SyncErrorReason} from '../../services/syncStore';
+import {syncToggled} from '../device';
 
-/** Besides iCloud's own troubles: no room here for what has arrived. */
-export type SyncHoldUp = SyncErrorReason | 'deviceFull';
+/** Besides iCloud's own: no room here for what has arrived, or a bug of ours. */
+export type SyncStatusError = SyncErrorReason | 'deviceFull' | 'unexpected';
 
 interface SyncStatus {
-  holdUp?: SyncHoldUp;
+  error?: SyncStatusError;
   lastSyncAt?: Instant;
-  recheckPlanned: boolean;
-  rechecks: number;
+  /** When a pull last brought records, whose files may still be on their way. */
+  lastArrivalAt?: Instant;
+  isRetryScheduled: boolean;
 }
 
-const initialState: SyncStatus = {recheckPlanned: false, rechecks: 0};
+const initialState: SyncStatus = {isRetryScheduled: false};
 
 export const syncStatusSlice = createSlice({
   name: 'syncStatus',
   initialState,
   reducers: {
-    passEnded: (
-      state,
-      action: PayloadAction<{holdUp?: SyncHoldUp; at: Instant}>,
-    ) => {
-      state.holdUp = action.payload.holdUp;
-      if (!state.holdUp) {
-        state.lastSyncAt = action.payload.at;
-      }
+    recordsArrived: (state, action: PayloadAction<Instant>) => {
+      state.lastArrivalAt = action.payload;
     },
-    recheckPlanned: state => {
-      state.recheckPlanned = true;
+    /** iCloud takes a write even offline. Only the next pull shows whether it went up. */
+    uploadStarted: state => {
+      state.error ??= 'unreachable';
     },
-    recheckDue: state => {
-      state.recheckPlanned = false;
-      state.rechecks += 1;
+    syncSucceeded: (state, action: PayloadAction<Instant>) => {
+      state.error = undefined;
+      state.lastSyncAt = action.payload;
+    },
+    syncFailed: (state, action: PayloadAction<SyncStatusError>) => {
+      state.error = action.payload;
+    },
+    retryScheduled: state => {
+      state.isRetryScheduled = true;
+    },
+    retryDue: state => {
+      state.isRetryScheduled = false;
     },
   },
+  extraReducers: builder => builder.addCase(syncToggled, () => initialState),
 });
 
-export const {passEnded, recheckPlanned, recheckDue} = syncStatusSlice.actions;
+export const {
+  recordsArrived,
+  uploadStarted,
+  syncSucceeded,
+  syncFailed,
+  retryScheduled,
+  retryDue,
+} = syncStatusSlice.actions;
 
 export const selectSyncStatus = (state: {syncStatus: SyncStatus}): SyncStatus =>
   state.syncStatus;

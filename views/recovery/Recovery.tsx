@@ -1,5 +1,6 @@
-import type {FC} from 'react';
+import {type FC, useState} from 'react';
 import {displayName} from '../../app.json';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {common} from '../../components/messages';
@@ -7,11 +8,12 @@ import {ScrollScreen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
 import {useSelect, useStoreDispatch} from '../../helpers/store';
-import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
+import {showAlert} from '../../store/dialogs/dialogs';
 import {loadStoredState} from '../../store/lifecycle';
 import {confirmReplace, resetDeviceSettings} from '../../store/recovery';
 import {selectSession} from '../../store/session';
+import {DamagedLogbook} from './DamagedLogbook';
 import {messages} from './messages';
 
 const REASONS = {
@@ -23,52 +25,55 @@ const REASONS = {
 export const Recovery: FC = () => {
   const {t} = useLocale();
   const dispatch = useStoreDispatch();
-  const navigation = useNavigation();
   const {loadError} = useSelect(selectSession);
+  const [hasRetried, setRetried] = useState(false);
   useTopBar({title: displayName});
 
   if (!loadError) {
     return null;
   }
-  const {key, reason} = loadError;
-  // Data from a newer version is whole, so nothing here may replace it.
-  const mayReplace = reason !== 'newerVersion';
+  const {key, reason, readable} = loadError;
+  const damaged = reason === 'corrupt' ? key : undefined;
 
-  const restore = async (): Promise<void> => {
-    if (await dispatch(confirmReplace())) {
-      await navigation.present({screen: 'Restore'});
+  const retry = async (): Promise<void> => {
+    setRetried(false);
+    await dispatch(loadStoredState());
+    setRetried(true);
+  };
+
+  const resetSettings = async (): Promise<void> => {
+    if (
+      (await dispatch(confirmReplace())) &&
+      !(await dispatch(resetDeviceSettings()))
+    ) {
+      await dispatch(
+        showAlert(messages.restoreProTitle, t(messages.restorePro)),
+      );
     }
   };
 
+  // What could not be read, or comes from a newer version, may be whole. Nothing here replaces it.
   return (
     <ScrollScreen>
       <EmptyState
         icon="database"
         title={t(
-          key === 'logbook' ? messages.logbookTitle : messages.deviceTitle,
+          damaged === 'device' ? messages.deviceTitle : messages.logbookTitle,
         )}
         text={t(REASONS[reason])}>
-        <Button
-          icon="reload"
-          label={t(common.retry)}
-          onPress={() => dispatch(loadStoredState())}
-        />
-        {mayReplace && key === 'logbook' && (
-          <Button
-            variant="secondary"
-            label={t(common.restoreBackup)}
-            onPress={restore}
-          />
-        )}
-        {mayReplace && key === 'device' && (
+        {damaged === 'logbook' && <DamagedLogbook readable={readable} />}
+        {damaged === 'device' && (
           <Section note={t(messages.resetNote)}>
-            <Button
-              variant="secondary"
-              label={t(messages.reset)}
-              onPress={() => dispatch(resetDeviceSettings())}
-            />
+            <Button label={t(messages.reset)} onPress={resetSettings} />
           </Section>
         )}
+        <Button
+          variant={reason === 'corrupt' ? 'plain' : 'primary'}
+          icon="reload"
+          label={t(common.retry)}
+          onPress={retry}
+        />
+        {hasRetried && <Banner kind="error" text={t(messages.retryFailed)} />}
       </EmptyState>
     </ScrollScreen>
   );

@@ -27,6 +27,39 @@ export const messages = defineMessages({
   resetNote: {
     id: 'recovery.resetNote',
     defaultMessage:
-      'Your documents, scans and contracts are whole. A reset turns off only the app lock, sync and calendar updates.',
+      'Your documents, scans and contracts are not touched. A reset turns off only the app lock, sync and calendar updates.',
+  },
+  retryFailed: {
+    id: 'recovery.retryFailed',
+    defaultMessage: 'That did not help. It still cannot be opened.',
+  },
+  restoreProTitle: {
+    id: 'recovery.restoreProTitle',
+    defaultMessage: 'Pro needs restoring',
+  },
+  restorePro: {
+    id: 'recovery.restorePro',
+    defaultMessage:
+      'If you have Pro, its record was lost with the settings. It comes back when you open Dittybox with a connection, or choose Restore purchases.',
+  },
+  leftOut: {id: 'recovery.leftOut', defaultMessage: 'Damaged, and left out'},
+  openReadable: {
+    id: 'recovery.openReadable',
+    defaultMessage: 'Open what is readable',
+  },
+  afresh: {id: 'recovery.afresh', defaultMessage: 'Start afresh'},
+  afreshTitle: {
+    id: 'recovery.afreshTitle',
+    defaultMessage: 'Start with an empty logbook?',
+  },
+  afreshMessage: {
+    id: 'recovery.afreshMessage',
+    defaultMessage:
+      'If sync is on, iCloud fills it again. Otherwise your records will no longer be in the app.',
+  },
+  keptNote: {
+    id: 'recovery.keptNote',
+    defaultMessage:
+      'Whichever you choose, a copy of the damaged data and its scans stays on this device for {days} days.',
   },
 });

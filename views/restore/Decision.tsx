@@ -5,20 +5,24 @@ import {LabelledValue} from '../../components/LabelledValue';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
 import {useSelect, useStoreDispatch} from '../../helpers/store';
-import {countedRecords, mergeRemoves} from '../../logbook/backup/outcome';
+import {recordKindNames} from '../../i18n/messages';
 import {dayOf} from '../../logbook/days';
+import {RECORD_KINDS} from '../../logbook/records/logbook';
+import {visibleRecords} from '../../logbook/records/owners';
+import type {Stamped} from '../../logbook/records/stamps';
 import type {StagedBackup} from '../../store/backup/readBackup';
 import type {RestoreMode} from '../../store/backup/restoreBackup';
 import {selectDevice} from '../../store/device';
-import {confirmDestructive} from '../../store/dialogs/dialogs';
-import {selectLogbook} from '../../store/logbook';
+import {askToConfirm} from '../../store/dialogs/dialogs';
 import {selectIsOnboarded} from '../../store/selectors';
 import {selectSession} from '../../store/session';
+import {selectIsSyncPaused} from '../../store/sync/selectors';
+import {MergeChoice} from './MergeChoice';
 import {messages} from './messages';
 
 interface Props {
   staged: StagedBackup;
-  onDecide(mode: RestoreMode): Promise<void>;
+  onDecide(mode: RestoreMode, broughtBack?: Stamped[]): Promise<void>;
 }
 
 export const Decision: FC<Props> = ({
@@ -28,34 +32,20 @@ export const Decision: FC<Props> = ({
   const {t, date, number} = useLocale();
   const dispatch = useStoreDispatch();
   const {syncEnabled} = useSelect(selectDevice);
-  const ours = useSelect(selectLogbook);
+  const syncedMessage = useSelect(selectIsSyncPaused)
+    ? messages.replacePausedMessage
+    : messages.replaceSyncedMessage;
   const hasLogbook = useSelect(selectIsOnboarded);
   const isFreshInstall = useSelect(selectSession).loaded && !hasLogbook;
-  const {documents, contracts, scans} = countedRecords(logbook);
-
-  const merge = async (): Promise<void> => {
-    const question = {
-      title: messages.mergeTitle,
-      message: messages.mergeMessage,
-      confirm: messages.merge,
-    };
-    if (
-      !mergeRemoves(ours, logbook) ||
-      (await dispatch(confirmDestructive(question)))
-    ) {
-      await onDecide('merge');
-    }
-  };
+  const records = visibleRecords(logbook);
 
   const replace = async (): Promise<void> => {
     const question = {
       title: messages.replaceTitle,
-      message: syncEnabled
-        ? messages.replaceSyncedMessage
-        : messages.replaceMessage,
+      message: syncEnabled ? syncedMessage : messages.replaceMessage,
       confirm: messages.replace,
     };
-    if (isFreshInstall || (await dispatch(confirmDestructive(question)))) {
+    if (isFreshInstall || (await dispatch(askToConfirm(question)))) {
       await onDecide('replace');
     }
   };
@@ -69,24 +59,20 @@ export const Decision: FC<Props> = ({
             label={t(messages.owner)}
             value={logbook.profile.fullName}
           />
-          <LabelledValue
-            label={t(messages.documents)}
-            value={number(documents.length)}
-          />
-          <LabelledValue
-            label={t(messages.contracts)}
-            value={number(contracts.length)}
-          />
-          <LabelledValue
-            label={t(messages.scans)}
-            value={number(scans.length)}
-          />
+          {RECORD_KINDS.map(kind => (
+            <LabelledValue
+              key={kind}
+              label={t(recordKindNames[kind])}
+              value={number(records[kind].length)}
+            />
+          ))}
         </Card>
       </Section>
       {hasLogbook && (
-        <Section note={t(messages.mergeNote)}>
-          <Button label={t(messages.merge)} onPress={merge} />
-        </Section>
+        <MergeChoice
+          backup={logbook}
+          onMerge={broughtBack => onDecide('merge', broughtBack)}
+        />
       )}
       <Section note={t(messages.replaceNote)}>
         <Button

@@ -1,37 +1,35 @@
 import type {FC} from 'react';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Loading} from '../../components/Loading';
 import {common} from '../../components/messages';
 import {ScrollScreen} from '../../components/Screen';
 import {useLocale} from '../../helpers/locale';
+import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
 import {Decision} from './Decision';
-import {Failure} from './Failure';
 import {messages} from './messages';
-import {Outcome} from './Outcome';
 import {useRestore} from './useRestore';
 
 export const Restore: FC = () => {
   const {t} = useLocale();
-  const {state, chooseFile, restore, close} = useRestore();
+  const navigation = useNavigation();
+  const {state, chooseFile, restore} = useRestore();
   useTopBar({
     title: t(messages.title),
     left: {
       label: t(common.close),
-      onPress: close,
+      onPress: () => state.step !== 'restoring' && navigation.close(),
     },
   });
 
   return (
-    <ScrollScreen
-      footer={
-        state.step === 'done' && (
-          <Button grow label={t(messages.done)} onPress={close} />
-        )
-      }>
-      {state.step === 'failed' && <Failure error={state.error} />}
-      {(state.step === 'choose' || state.step === 'failed') && (
+    <ScrollScreen>
+      {state.step === 'choose' && state.error && (
+        <Banner kind="error" {...state.error} />
+      )}
+      {state.step === 'choose' && (
         <EmptyState
           icon="import"
           title={t(messages.introTitle)}
@@ -49,11 +47,12 @@ export const Restore: FC = () => {
       {state.step === 'decide' && (
         <Decision
           staged={state.staged}
-          onDecide={mode => restore(state.staged, mode)}
+          onDecide={(mode, broughtBack) =>
+            restore(state.staged, mode, broughtBack)
+          }
         />
       )}
       {state.step === 'restoring' && <Loading label={t(messages.restoring)} />}
-      {state.step === 'done' && <Outcome outcome={state.outcome} />}
     </ScrollScreen>
   );
 };

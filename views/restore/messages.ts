@@ -15,54 +15,26 @@ export const messages = defineMessages({
   checking: {id: 'restore.checking', defaultMessage: 'Checking the file…'},
   restoring: {id: 'restore.restoring', defaultMessage: 'Restoring…'},
   invalid: {id: 'restore.invalid', defaultMessage: 'Not a valid backup'},
-  empty: {id: 'restore.empty', defaultMessage: 'The file is empty.'},
-  notUtf8: {
-    id: 'restore.notUtf8',
-    defaultMessage:
-      'The file is not UTF-8 text. Choose the .json file just as Dittybox exported it.',
-  },
-  notJson: {
-    id: 'restore.notJson',
-    defaultMessage:
-      'The file is not JSON. Choose the .json file that Dittybox exported.',
-  },
-  cutOff: {
-    id: 'restore.cutOff',
-    defaultMessage:
-      'The file is cut off or damaged. Copy or download it again.',
-  },
-  otherFormat: {
-    id: 'restore.otherFormat',
-    defaultMessage: 'The file is JSON, but not a Dittybox backup.',
-  },
-  badValue: {
-    id: 'restore.badValue',
-    defaultMessage: 'A value in the file is missing or wrong: {place}',
-  },
-  tooMuchText: {
-    id: 'restore.tooMuchText',
-    defaultMessage:
-      'Besides its scans, the file holds more than {textLimit} MB of data.',
-  },
-  scanTooLarge: {
-    id: 'restore.scanTooLarge',
-    defaultMessage: 'One scan in the file is larger than {scanLimit} MB.',
-  },
   updateTitle: {
     id: 'restore.updateTitle',
     defaultMessage: 'Update Dittybox first',
   },
-  newerVersion: {
-    id: 'restore.newerVersion',
-    defaultMessage:
-      'A newer version of Dittybox made this backup. Update the app, then try again.',
-  },
   failed: {id: 'restore.failed', defaultMessage: 'The backup was not restored'},
   madeOn: {id: 'restore.madeOn', defaultMessage: 'Backup of {date}'},
   owner: {id: 'restore.owner', defaultMessage: 'Name'},
-  documents: {id: 'restore.documents', defaultMessage: 'Documents'},
-  contracts: {id: 'restore.contracts', defaultMessage: 'Contracts'},
-  scans: {id: 'restore.scans', defaultMessage: 'Scans'},
+  deletedHere: {
+    id: 'restore.deletedHere',
+    defaultMessage: 'Deleted since this backup',
+  },
+  deletedHereNote: {
+    id: 'restore.deletedHereNote',
+    defaultMessage: 'Tick any that Merge should bring back.',
+  },
+  profileWillChange: {
+    id: 'restore.profileWillChange',
+    defaultMessage:
+      '{count, plural, one {Merge also takes # newer detail or preference from the backup’s profile.} other {Merge also takes # newer details or preferences from the backup’s profile.}}',
+  },
   merge: {id: 'restore.merge', defaultMessage: 'Merge'},
   mergeNote: {
     id: 'restore.mergeNote',
@@ -73,7 +45,7 @@ export const messages = defineMessages({
   mergeMessage: {
     id: 'restore.mergeMessage',
     defaultMessage:
-      'This backup says that some of your records were deleted later. Merging deletes them here too.',
+      'This backup says that some of your records were deleted later. Merging deletes them here too.\n\n{removed}',
   },
   replace: {id: 'restore.replace', defaultMessage: 'Replace all'},
   replaceNote: {
@@ -94,15 +66,49 @@ export const messages = defineMessages({
     defaultMessage:
       'Sync is on, so this replaces your records on your other devices too. Whatever is not in the backup will be lost on all of them.',
   },
-  restored: {id: 'restore.restored', defaultMessage: 'Backup restored'},
-  added: {id: 'restore.added', defaultMessage: 'Added'},
-  updated: {id: 'restore.updated', defaultMessage: 'Updated'},
-  skipped: {id: 'restore.skipped', defaultMessage: 'Skipped'},
-  removed: {id: 'restore.removed', defaultMessage: 'Removed'},
-  skippedNote: {
-    id: 'restore.skippedNote',
+  replacePausedMessage: {
+    id: 'restore.replacePausedMessage',
     defaultMessage:
-      'A record is skipped when this device has the same or a newer version of it, or deleted it later.',
+      'Whatever is not in the backup will be lost. Sync is paused. Once it goes on, this replaces your records on your other devices too.',
   },
-  done: {id: 'restore.done', defaultMessage: 'Done'},
+});
+
+export const backupErrors = defineMessages({
+  empty: {id: 'restore.empty', defaultMessage: 'The file is empty.'},
+  notUtf8: {
+    id: 'restore.notUtf8',
+    defaultMessage:
+      'The file is not UTF-8 text. Choose the .json file just as Dittybox exported it.',
+  },
+  notJson: {
+    id: 'restore.notJson',
+    defaultMessage:
+      'The file is not JSON. Choose the .json file that Dittybox exported.',
+  },
+  cutOff: {
+    id: 'restore.cutOff',
+    defaultMessage:
+      'The file is cut off or damaged. Copy or download it again.',
+  },
+  otherFormat: {
+    id: 'restore.otherFormat',
+    defaultMessage: 'The file is JSON, but not a Dittybox backup.',
+  },
+  newerVersion: {
+    id: 'restore.newerVersion',
+    defaultMessage:
+      'A newer version of Dittybox made this backup. Update the app, then try again.',
+  },
+  badValue: {
+    id: 'restore.badValue',
+    defaultMessage: 'A value in the file is missing or wrong: {place}',
+  },
+  tooMuchData: {
+    id: 'restore.tooMuchData',
+    defaultMessage: 'The file holds far more records than a logbook can.',
+  },
+  fileTooLarge: {
+    id: 'restore.fileTooLarge',
+    defaultMessage: 'One scan in the file is larger than {megabytes} MB.',
+  },
 });

@@ -1,42 +1,55 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
+import {useLocale} from '../../helpers/locale';
 import {useStoreDispatch} from '../../helpers/store';
-import {useNavigation} from '../../helpers/useNavigation';
 import {useWorkFolders} from '../../helpers/useWorkFolders';
-import type {RestoreOutcome} from '../../logbook/backup/outcome';
+import {BackupError} from '../../logbook/backup/format';
+import {MAX_FILE_MEGABYTES} from '../../logbook/records/attachment';
+import type {Stamped} from '../../logbook/records/stamps';
 import {pickBackup, type StagedBackup} from '../../store/backup/readBackup';
 import {
   restoreBackup,
   type RestoreMode,
 } from '../../store/backup/restoreBackup';
-import {sessionChanged} from '../../store/session';
+import {reportError} from '../../store/dialogs/dialogs';
+import {backupErrors, messages} from './messages';
 
 type RestoreState =
-  | {step: 'choose'}
-  | {step: 'failed'; error: unknown}
+  | {step: 'choose'; error?: {title: string; text: string}}
   | {step: 'checking'; share?: number}
   | {step: 'decide'; staged: StagedBackup}
-  | {step: 'restoring'}
-  | {step: 'done'; outcome: RestoreOutcome};
+  | {step: 'restoring'};
 
 interface Restoring {
   state: RestoreState;
   chooseFile(): Promise<void>;
-  restore(staged: StagedBackup, mode: RestoreMode): Promise<void>;
-  close(): Promise<void>;
+  /** Once it has worked, the app closes this screen and shows the result. */
+  restore(
+    staged: StagedBackup,
+    mode: RestoreMode,
+    broughtBack?: Stamped[],
+  ): Promise<void>;
 }
 
 export const useRestore = (): Restoring => {
+  const {t} = useLocale();
   const dispatch = useStoreDispatch();
-  const navigation = useNavigation();
   const workFolders = useWorkFolders();
   const [state, setState] = useState<RestoreState>({step: 'choose'});
 
-  useEffect(() => {
-    dispatch(sessionChanged({restoreScreenOpen: true}));
-    return () => {
-      dispatch(sessionChanged({restoreScreenOpen: false}));
-    };
-  }, [dispatch]);
+  const describe = (error: unknown): {title: string; text: string} =>
+    error instanceof BackupError
+      ? {
+          title: t(
+            error.reason === 'newerVersion'
+              ? messages.updateTitle
+              : messages.invalid,
+          ),
+          text: t(backupErrors[error.reason], {
+            place: error.place,
+            megabytes: MAX_FILE_MEGABYTES,
+          }),
+        }
+      : {title: t(messages.failed), text: dispatch(reportError(error))};
 
   const chooseFile: Restoring['chooseFile'] = async () => {
     setState({step: 'checking'});
@@ -49,30 +62,19 @@ export const useRestore = (): Restoring => {
       }
       setState(staged ? {step: 'decide', staged} : {step: 'choose'});
     } catch (error) {
-      setState({step: 'failed', error});
+      setState({step: 'choose', error: describe(error)});
     }
   };
 
-  const restore: Restoring['restore'] = async (staged, mode) => {
+  const restore: Restoring['restore'] = async (staged, mode, broughtBack) => {
     setState({step: 'restoring'});
     try {
-      setState({
-        step: 'done',
-        outcome: await dispatch(restoreBackup(staged, mode)),
-      });
+      await dispatch(restoreBackup(staged, mode, broughtBack));
     } catch (error) {
-      setState({step: 'failed', error});
+      setState({step: 'choose', error: describe(error)});
     }
     workFolders.removeAll();
   };
 
-  const close: Restoring['close'] = async () => {
-    if (state.step !== 'restoring') {
-      await navigation.close();
-      // iOS may unmount a dismissed screen much later.
-      dispatch(sessionChanged({restoreScreenOpen: false}));
-    }
-  };
-
-  return {state, chooseFile, restore, close};
+  return {state, chooseFile, restore};
 };
