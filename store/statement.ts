@@ -1,18 +1,19 @@
-import {statementRows} from '../logbook/sea-time/statement';
+import {statementFor} from '../logbook/sea-time/statement';
 import {yearName, yearPeriod} from '../logbook/sea-time/years';
 import {statementCsv, statementName} from '../report/statement/statementCsv';
 import {makeSharePath} from './folders';
 import {selectContracts, selectLocale, selectProfile} from './logbook';
 import {selectToday} from './session';
+import {shareFiles} from './share';
 import type {Thunk} from './types';
 
 export const shareStatement =
   (year: number): Thunk =>
-  async (_dispatch, getState, {files, sharer}) => {
+  async (dispatch, getState, {files}) => {
     const state = getState();
     const locale = selectLocale(state);
     const {yearStart} = selectProfile(state);
-    const rows = statementRows(
+    const statement = statementFor(
       selectContracts(state),
       yearPeriod(year, yearStart),
       selectToday(state),
@@ -22,6 +23,6 @@ export const shareStatement =
       statementName(yearName(year, yearStart), locale),
       'csv',
     );
-    await files.writeText(path, statementCsv(rows, locale));
-    await sharer.share(path, 'text/csv');
+    await files.writeText(path, statementCsv(statement, locale));
+    await dispatch(shareFiles([path], 'text/csv'));
   };

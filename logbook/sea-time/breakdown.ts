@@ -1,15 +1,19 @@
 import type {Day} from '../days';
+import {groupBy} from '../groupBy';
+import {memoised} from '../memoised';
 import type {Contract} from '../records/contract';
-import type {CountingMethod} from '../records/profile';
-import {fold, tidy} from '../text';
-import {newestFirst} from './contracts';
+import type {CountingMethod} from '../records/preferences';
+import {plainWords, tidy} from '../text';
+import {type ContractFields, newestFirst} from './contracts';
 import {
   creditedDays,
   inMonthsAndDays,
   type MonthsAndDays,
 } from './monthsAndDays';
 import {totalDays} from './periods';
+import {recogniseRank} from './ranks';
 import {periodsAtSea} from './seaDays';
+import {recogniseVesselType} from './vesselTypes';
 
 interface SeaTime {
   seaDays: number;
@@ -21,10 +25,21 @@ export interface SeaTimeGroup extends SeaTime {
   name: string;
 }
 
-export type Grouping = 'rank' | 'vesselType' | 'flag';
+export type Grouping = 'rank' | 'vesselType' | 'flag' | 'company';
+
+const plainWordsOf = memoised(plainWords);
+
+/** Contracts with the same key are one group. */
+export const GROUP_KEYS: Record<Grouping, (contract: Contract) => unknown> = {
+  rank: ({rank}) => recogniseRank(rank) ?? plainWordsOf(rank),
+  vesselType: ({vesselType}) =>
+    recogniseVesselType(vesselType) ?? plainWordsOf(vesselType),
+  flag: ({flag}) => flag,
+  company: ({company}) => plainWordsOf(company),
+};
 
 export const seaTimeOf = (
-  contracts: Contract[],
+  contracts: ContractFields[],
   method: CountingMethod,
   today: Day,
 ): SeaTime => {
@@ -42,13 +57,7 @@ export const seaTimeBy = (
   method: CountingMethod,
   today: Day,
 ): SeaTimeGroup[] => {
-  const groups = new Map<string, Contract[]>();
-  for (const contract of newestFirst(contracts)) {
-    const key = fold(contract[grouping]);
-    const members = groups.get(key) ?? [];
-    members.push(contract);
-    groups.set(key, members);
-  }
+  const groups = groupBy(newestFirst(contracts), GROUP_KEYS[grouping]);
   return [...groups.values()]
     .map(members => ({
       name: tidy(members[0][grouping]),

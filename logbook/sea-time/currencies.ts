@@ -1,23 +1,13 @@
 import {data} from 'currency-codes';
 
-interface Currency {
-  code: string;
-  /** In English, as ISO 4217 gives it. */
-  name: string;
-  digits: number;
-}
+export const USUAL_CURRENCY = 'USD';
 
 const USUAL_DIGITS = 2;
 
-export const CURRENCIES: Currency[] = [
-  ...data.map(({code, currency, digits}) => ({code, name: currency, digits})),
-  // Newer than the library's list.
-  {code: 'XCG', name: 'Caribbean Guilder', digits: USUAL_DIGITS},
-];
+// The Caribbean guilder is newer than the library's list.
+export const CURRENCY_CODES = [...data.map(({code}) => code), 'XCG'].sort();
 
-const digitsByCode = new Map(
-  CURRENCIES.map(({code, digits}) => [code, digits]),
-);
+const digitsByCode = new Map(data.map(({code, digits}) => [code, digits]));
 
 /** How many decimals a currency has: none for JPY, three for KWD. */
 export const minorUnitDigits = (currency: string): number =>

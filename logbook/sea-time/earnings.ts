@@ -1,9 +1,11 @@
-import {type Day, daysBetween} from '../days';
-import type {Contract} from '../records/contract';
+import {type Day, daysBetween, plusDays} from '../days';
+import {groupBy} from '../groupBy';
+import {type Contract, PAY_BASES, type PayBasis} from '../records/contract';
 import {compareText} from '../text';
+import {bookedPeriod} from './contracts';
 import {toMinorUnits} from './currencies';
 import {DAYS_IN_MONTH} from './monthsAndDays';
-import type {Period} from './periods';
+import {ALL_TIME, daysIn, overlapOf, type Period} from './periods';
 import {servedPeriod} from './seaDays';
 
 /** Amounts are whole minor units of the currency. */
@@ -14,41 +16,65 @@ export interface Earnings {
   unpaid: number;
 }
 
-const earnedInFirst = (
-  days: number,
-  {monthlyWage = 0, currency}: Contract,
-): number =>
-  Math.round((toMinorUnits(monthlyWage, currency) * days) / DAYS_IN_MONTH);
+export const payBasisOf = (contract: Partial<Contract>): PayBasis | undefined =>
+  PAY_BASES.filter(basis => contract[basis] !== undefined).at(-1);
 
-/** A partial payment covers the earliest days first. */
-const paidOutOf = (
-  earned: number,
-  {paidStatus, amountPaid = 0, currency}: Contract,
-): number => {
-  if (paidStatus === 'partial') {
-    return Math.min(earned, toMinorUnits(amountPaid, currency));
+const receivedOf = ({paidStatus, amountPaid = 0, currency}: Contract): number =>
+  paidStatus === 'unpaid' ? 0 : toMinorUnits(amountPaid, currency);
+
+/** False when no money was entered, which is not the same as earning nothing. */
+export const hasPay = (contract: Contract): boolean =>
+  payBasisOf(contract) !== undefined || receivedOf(contract) > 0;
+
+const earnedThrough = (day: Day, contract: Contract, today: Day): number => {
+  const basis = payBasisOf(contract);
+  if (!basis) {
+    return 0;
   }
-  return paidStatus === 'paid' ? earned : 0;
+  const daysPaidFor = {
+    monthlyWage: DAYS_IN_MONTH,
+    dayRate: 1,
+    totalPay: daysIn(bookedPeriod(contract, today)),
+  };
+  const days = Math.max(0, daysBetween(contract.signOn, day) + 1);
+  return Math.round(
+    (toMinorUnits(contract[basis] ?? 0, contract.currency) * days) /
+      daysPaidFor[basis],
+  );
 };
 
 /**
- * What a part of the contract's served days earned. It is the difference between
- * two rounded running totals, so the parts add up to the whole exactly.
+ * What the contract earned within a period, if it has pay and falls there. It is
+ * the difference between two rounded running totals, so the parts add up to the
+ * whole exactly. Money received covers the earliest days first, and whatever is
+ * beyond the estimate falls on the latest day: today, for an advance.
  */
-export const earningsDuring = (
+export const earningsWithin = (
   contract: Contract,
-  served: Period,
-): Earnings => {
-  const before = earnedInFirst(
-    daysBetween(contract.signOn, served.from),
-    contract,
-  );
-  const through = earnedInFirst(
-    daysBetween(contract.signOn, served.to) + 1,
-    contract,
+  today: Day,
+  within: Period = ALL_TIME,
+): Earnings | undefined => {
+  const whole =
+    servedPeriod(contract, today) ??
+    (receivedOf(contract) > 0 ? {from: today, to: today} : undefined);
+  const part = whole && hasPay(contract) && overlapOf(whole, within);
+  if (!part) {
+    return undefined;
+  }
+  const received = receivedOf(contract);
+  const before =
+    part.from === whole.from
+      ? 0
+      : earnedThrough(plusDays(part.from, -1), contract, today);
+  const through = Math.max(
+    earnedThrough(part.to, contract, today),
+    part.to === whole.to ? received : 0,
   );
   const earned = through - before;
-  const paid = paidOutOf(through, contract) - paidOutOf(before, contract);
+  const paid =
+    contract.paidStatus === 'paid'
+      ? earned
+      : Math.min(through, received) - Math.min(before, received);
   return {currency: contract.currency, earned, paid, unpaid: earned - paid};
 };
 
@@ -58,24 +84,20 @@ export const earningsByCurrency = (
   today: Day,
   within?: Period,
 ): Earnings[] => {
-  const totals = new Map<string, Earnings>();
-  for (const contract of contracts) {
-    const served = servedPeriod(contract, today, within);
-    if (served && contract.monthlyWage) {
-      const {currency, earned, paid, unpaid} = earningsDuring(contract, served);
-      const total = totals.get(currency) ?? {
-        currency,
-        earned: 0,
-        paid: 0,
-        unpaid: 0,
-      };
-      total.earned += earned;
-      total.paid += paid;
-      total.unpaid += unpaid;
-      totals.set(currency, total);
-    }
-  }
-  return [...totals.values()].sort((a, b) =>
-    compareText(a.currency, b.currency),
+  const all = contracts.flatMap(
+    contract => earningsWithin(contract, today, within) ?? [],
   );
+  return [...groupBy(all, ({currency}) => currency)]
+    .map(([currency, parts]) => {
+      const sum = (amount: 'earned' | 'paid' | 'unpaid'): number =>
+        parts.reduce((total, part) => total + part[amount], 0);
+      return {
+        currency,
+        earned: sum('earned'),
+        paid: sum('paid'),
+        unpaid: sum('unpaid'),
+      };
+    })
+    .filter(({earned}) => earned > 0)
+    .sort((a, b) => compareText(a.currency, b.currency));
 };

@@ -2,7 +2,7 @@ import {differenceInCalendarMonths} from 'date-fns/differenceInCalendarMonths';
 import {parseISO} from 'date-fns/parseISO';
 import {type Day, daysBetween, lastDayOfMonths, plusDays} from '../days';
 import {memoised} from '../memoised';
-import type {CountingMethod} from '../records/profile';
+import type {CountingMethod} from '../records/preferences';
 import {type Period, totalDays} from './periods';
 
 export const DAYS_IN_MONTH = 30;

@@ -1,44 +1,79 @@
 import {type Day, plusDays, plusMonths} from '../days';
 import type {Contract} from '../records/contract';
-import type {CountingMethod} from '../records/profile';
+import type {CountingMethod} from '../records/preferences';
+import {isAtLeast, recogniseRank} from './ranks';
+import {type RouteProgress, routeProgress} from './requirements';
 import {
-  creditedDays,
-  DAYS_IN_MONTH,
-  inMonthsAndDays,
-  type MonthsAndDays,
-} from './monthsAndDays';
-import {periodsAtSea} from './seaDays';
+  isTankerFor,
+  recogniseVesselType,
+  type TankerCargo,
+} from './vesselTypes';
 
-/** The two sea-service routes of the STCW Code, section A-I/11. */
-const ROUTES = {
-  fiveYears: {monthsNeeded: 12, withinMonths: 60},
-  sixMonths: {monthsNeeded: 3, withinMonths: 6},
+/** The two sea-service routes of the STCW Code, section A-I/11, and its tanker endorsements. */
+const ROUTES: Record<
+  'fiveYears' | 'sixMonths' | TankerCargo,
+  {months: number; withinMonths: number; cargo?: TankerCargo}
+> = {
+  fiveYears: {months: 12, withinMonths: 60},
+  sixMonths: {months: 3, withinMonths: 6},
+  oil: {months: 3, withinMonths: 60, cargo: 'oil'},
+  chemical: {months: 3, withinMonths: 60, cargo: 'chemical'},
+  gas: {months: 3, withinMonths: 60, cargo: 'gas'},
 };
 
-export interface RouteProgress {
-  isMet: boolean;
-  served: MonthsAndDays;
-  toGo: MonthsAndDays;
-  percent: number;
-}
+export type RevalidationRouteName = keyof typeof ROUTES;
+
+const isAsOfficer = (contract: Contract): boolean => {
+  const rank = recogniseRank(contract.rank);
+  return rank !== undefined && isAtLeast('officer', rank);
+};
+
+const countsFor = (
+  route: RevalidationRouteName,
+  contract: Contract,
+): boolean => {
+  const {cargo} = ROUTES[route];
+  return (
+    isAsOfficer(contract) &&
+    (!cargo || isTankerFor([cargo], contract.vesselType))
+  );
+};
+
+/** The routes for which the user has ever served: none for someone who has not sailed as an officer. */
+export const revalidationRoutes = (
+  contracts: Contract[],
+  today: Day,
+): RevalidationRouteName[] =>
+  (Object.keys(ROUTES) as RevalidationRouteName[]).filter(route =>
+    contracts.some(
+      contract => contract.signOn <= today && countsFor(route, contract),
+    ),
+  );
 
 export const revalidationProgress = (
-  route: keyof typeof ROUTES,
+  route: RevalidationRouteName,
   contracts: Contract[],
   method: CountingMethod,
   today: Day,
 ): RouteProgress => {
-  const {monthsNeeded, withinMonths} = ROUTES[route];
+  const {months, withinMonths} = ROUTES[route];
   const from = plusDays(plusMonths(today, -withinMonths), 1);
-  const served = creditedDays(
-    periodsAtSea(contracts, today, {from, to: today}),
+  return routeProgress(
+    [{months, counts: contract => countsFor(route, contract)}],
+    contracts,
     method,
+    {from, to: today},
   );
-  const needed = monthsNeeded * DAYS_IN_MONTH;
-  return {
-    isMet: served >= needed,
-    served: inMonthsAndDays(served),
-    toGo: inMonthsAndDays(Math.max(0, needed - served)),
-    percent: Math.min(100, Math.floor((100 * served) / needed)),
-  };
 };
+
+/** Service that counts toward nothing that goes by rank or ship type, because its text is not known. */
+export const unrecognisedService = (
+  contracts: Contract[],
+  today: Day,
+): Contract[] =>
+  contracts.filter(
+    ({signOn, rank, vesselType}) =>
+      signOn <= today &&
+      (!recogniseRank(rank) ||
+        (vesselType !== '' && !recogniseVesselType(vesselType))),
+  );

@@ -1,6 +1,6 @@
 import type {Day} from '../days';
 import type {Contract} from '../records/contract';
-import {live} from '../records/stamps';
+import type {ContractFields} from './contracts';
 import {
   ALL_TIME,
   mergePeriods,
@@ -11,7 +11,7 @@ import {
 
 /** Only days up to today count, so a planned contract has none yet. */
 export const servedPeriod = (
-  {signOn, signOff}: Contract,
+  {signOn, signOff}: ContractFields,
   today: Day,
   within: Period = ALL_TIME,
 ): Period | undefined =>
@@ -22,14 +22,14 @@ export const servedPeriod = (
 
 /** The time at sea with no day in it twice. */
 export const periodsAtSea = (
-  contracts: Contract[],
+  contracts: (ContractFields & {deleted?: boolean})[],
   today: Day,
   within?: Period,
 ): Period[] =>
   mergePeriods(
-    live(contracts).flatMap(
-      contract => servedPeriod(contract, today, within) ?? [],
-    ),
+    contracts
+      .filter(({deleted}) => !deleted)
+      .flatMap(contract => servedPeriod(contract, today, within) ?? []),
   );
 
 export const totalSeaDays = (

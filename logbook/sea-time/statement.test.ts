@@ -2,9 +2,8 @@ import fc from 'fast-check';
 import {aContract} from '../../test/builders';
 import {anyContractDates, SEEDED} from '../../test/properties';
 import {PAID_STATUSES} from '../records/contract';
-import {YEAR_STARTS} from '../records/profile';
+import {YEAR_STARTS} from '../records/preferences';
 import {ALL_TIME} from './periods';
-import {statementRows} from './statement';
 import {yearPeriod, yearsOf} from './years';
 
 const TODAY = '2029-06-01';

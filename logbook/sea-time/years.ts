@@ -1,8 +1,10 @@
 import {type Day, plusDays} from '../days';
 import type {Contract} from '../records/contract';
-import type {YearStart} from '../records/profile';
+import type {YearStart} from '../records/preferences';
 import type {Period} from './periods';
 import {servedPeriod} from './seaDays';
+
+const MOST_YEARS_AWAY = 100;
 
 /** A year is known by the calendar year in which it starts. */
 export const yearOf = (day: Day, start: YearStart): number =>
@@ -23,6 +25,7 @@ export const yearsOf = (
   start: YearStart,
   today: Day,
 ): number[] => {
+  const thisYear = yearOf(today, start);
   const years = new Set<number>();
   for (const contract of contracts) {
     const last = yearOf(
@@ -33,5 +36,8 @@ export const yearsOf = (
       years.add(year);
     }
   }
-  return [...years].sort((a, b) => b - a);
+  // A backup can bring any year at all.
+  return [...years]
+    .filter(year => Math.abs(year - thisYear) <= MOST_YEARS_AWAY)
+    .sort((a, b) => b - a);
 };

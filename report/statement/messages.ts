@@ -8,5 +8,14 @@ export const messages = defineMessages({
   from: {id: 'statement.from', defaultMessage: 'From'},
   to: {id: 'statement.to', defaultMessage: 'To'},
   days: {id: 'statement.days', defaultMessage: 'Days'},
+  basis: {id: 'statement.basis', defaultMessage: 'Basis'},
+  estimate: {id: 'statement.estimate', defaultMessage: 'Estimate'},
+  actual: {id: 'statement.actual', defaultMessage: 'Actual'},
+  sharedDays: {
+    id: 'statement.sharedDays',
+    defaultMessage: 'Days shared by two contracts',
+  },
+  totalDays: {id: 'statement.totalDays', defaultMessage: 'Total sea days'},
+  total: {id: 'statement.total', defaultMessage: 'Total'},
   currency: {id: 'statement.currency', defaultMessage: 'Currency'},
 });

@@ -1,11 +1,11 @@
 import type {FC} from 'react';
 import {AppText} from '../../components/AppText';
+import {Bar} from '../../components/Bar';
 import {Card} from '../../components/Card';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
 import {terms} from '../../i18n/messages';
 import type {SeaTimeGroup} from '../../logbook/sea-time/breakdown';
-import {Bar} from './Bar';
 
 interface Props {
   title: string;

@@ -23,8 +23,29 @@ export const messages = defineMessages({
   revalidationNote: {
     id: 'breakdown.revalidationNote',
     defaultMessage:
-      'Either route is enough. Your administration decides which service counts.',
+      'Only service as an officer counts, and either route is enough. Your administration decides.',
   },
+  byCompany: {id: 'breakdown.byCompany', defaultMessage: 'By company'},
+  tankers: {id: 'breakdown.tankers', defaultMessage: 'Tanker endorsements'},
+  tankersNote: {
+    id: 'breakdown.tankersNote',
+    defaultMessage:
+      'Each needs 3 months as an officer on that type in the last five years.',
+  },
+  experienceNote: {
+    id: 'breakdown.experienceNote',
+    defaultMessage:
+      'Time with the company is in calendar years, leave included. The others are years on board.',
+  },
+  notCounted: {id: 'breakdown.notCounted', defaultMessage: 'Not counted'},
+  notCountedNote: {
+    id: 'breakdown.notCountedNote',
+    defaultMessage:
+      'These are in your total sea time, but not in what depends on the rank or vessel type.',
+  },
+});
+
+export const routeNames = defineMessages({
   fiveYears: {
     id: 'breakdown.fiveYears',
     defaultMessage: '12 months in the last five years',
@@ -33,7 +54,7 @@ export const messages = defineMessages({
     id: 'breakdown.sixMonths',
     defaultMessage: '3 months in the last six months',
   },
-  met: {id: 'breakdown.met', defaultMessage: 'Met'},
-  toGo: {id: 'breakdown.toGo', defaultMessage: '{length} to go'},
-  served: {id: 'breakdown.served', defaultMessage: 'Served: {length}'},
+  oil: {id: 'breakdown.oil', defaultMessage: 'Oil tankers'},
+  chemical: {id: 'breakdown.chemical', defaultMessage: 'Chemical tankers'},
+  gas: {id: 'breakdown.gas', defaultMessage: 'Liquefied gas tankers'},
 });

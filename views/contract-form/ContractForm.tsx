@@ -1,74 +1,111 @@
-import {type FC, useMemo, useState} from 'react';
+import type {FC} from 'react';
 import {Card} from '../../components/Card';
 import {DeleteButton} from '../../components/DeleteButton';
 import {Form} from '../../components/forms/Form';
 import {FormScreen} from '../../components/forms/FormScreen';
 import {TextField} from '../../components/forms/TextField';
+import {ValidatingButton} from '../../components/forms/ValidatingButton';
+import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
-import {useSelect, useStoreDispatch} from '../../helpers/store';
+import {useSnapshot, useStoreDispatch} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
+import {useWithinLimit} from '../../helpers/usePro';
+import {changedFields} from '../../logbook/records/content';
 import type {ScreenParams} from '../../services/navigator';
+import {addContract, deleteContract, editContract} from '../../store/contracts';
 import {
-  addContract,
-  changeContract,
-  deleteContract,
-} from '../../store/contracts';
-import {selectContracts, selectProfile} from '../../store/logbook';
+  selectContract,
+  selectContracts,
+  selectProfile,
+} from '../../store/logbook';
+import {EvidenceSection} from './EvidenceSection';
 import {messages} from './messages';
-import {MoreDetails} from './MoreDetails';
 import {PaySection} from './PaySection';
 import {contractRules} from './rules';
 import {ServiceSection} from './ServiceSection';
-import {type ContractValues, fieldsOf, valuesOf} from './values';
+import {ShipDetails} from './ShipDetails';
+import {type ContractValues, fieldsOf, repeatOf, valuesOf} from './values';
 import {VesselSection} from './VesselSection';
 
-export const ContractForm: FC<ScreenParams['ContractForm']> = ({
-  contractId,
-}) => {
-  const {decimalMark} = useLocale();
+type Props = ScreenParams['ContractForm'];
+
+const OneContractForm: FC<Props> = ({contractId, repeatedId}) => {
+  const {t, decimalMark} = useLocale();
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
-  const profile = useSelect(selectProfile);
-  // As they were when the form opened, whatever sync does to them meanwhile.
-  const [contracts] = useState(useSelect(selectContracts));
-  const contract = contracts.find(({id}) => id === contractId);
-  const others = useMemo(
-    () => contracts.filter(each => each !== contract),
-    [contracts, contract],
+  const contract = useSnapshot(state => selectContract(state, contractId));
+  const others = useSnapshot(state =>
+    selectContracts(state).filter(({id}) => id !== contractId),
   );
-  const last = others.at(0);
-  const known = contract ?? {
-    rank: last?.rank || profile.rank,
-    currency: last?.currency,
-  };
+  const withinLimit = useWithinLimit('contracts', others.length + 1);
+  const initialValues = useSnapshot(state => {
+    const repeated = selectContract(state, repeatedId);
+    const usual = {
+      rank: others.at(0)?.rank || selectProfile(state).rank,
+      currency: others.at(0)?.currency,
+    };
+    return valuesOf(
+      contract ?? (repeated ? repeatOf(repeated) : usual),
+      decimalMark,
+    );
+  });
+
+  const store = (values: ContractValues): Promise<void> =>
+    dispatch(
+      contract
+        ? editContract(
+            contract,
+            changedFields(fieldsOf(initialValues), fieldsOf(values)),
+            values,
+          )
+        : addContract(fieldsOf(values), values.drafts),
+    );
 
   const save = async (values: ContractValues): Promise<void> => {
-    const fields = fieldsOf(values);
-    dispatch(contract ? changeContract(contract, fields) : addContract(fields));
+    await store(values);
     await navigation.close();
   };
 
+  const repeat = (values: ContractValues): unknown =>
+    withinLimit(async () => {
+      await store(values);
+      await navigation.replace({
+        screen: 'ContractForm',
+        repeatedId: contractId,
+      });
+    });
+
   return (
-    <Form
-      initialValues={valuesOf(known, decimalMark)}
-      rules={contractRules}
-      onSubmit={save}>
+    <Form initialValues={initialValues} rules={contractRules} onSubmit={save}>
       <FormScreen title={contract ? messages.editTitle : messages.addTitle}>
         <VesselSection others={others} />
         <ServiceSection others={others} />
-        <PaySection />
-        <MoreDetails />
+        <PaySection others={others} isNew={!contract} />
+        <ShipDetails others={others} />
         <Card>
           <TextField name="notes" label={messages.notes} kind="notes" />
         </Card>
+        <EvidenceSection contractId={contractId} />
         {contract && (
-          <DeleteButton
-            title={messages.deleteTitle}
-            message={messages.deleteMessage}
-            onDelete={() => dispatch(deleteContract(contract))}
-          />
+          <Section>
+            <ValidatingButton
+              icon="retweet"
+              label={t(messages.repeat)}
+              onPress={repeat}
+            />
+            <DeleteButton
+              title={messages.deleteTitle}
+              message={messages.deleteMessage}
+              onDelete={() => dispatch(deleteContract(contract))}
+            />
+          </Section>
         )}
       </FormScreen>
     </Form>
   );
 };
+
+// "Repeat this contract" starts a fresh form in the same place.
+export const ContractForm: FC<Props> = props => (
+  <OneContractForm key={props.repeatedId} {...props} />
+);

@@ -1,42 +1,63 @@
 import {useFormikContext} from 'formik';
-import type {FC} from 'react';
+import {type FC, useEffect} from 'react';
 import {Card} from '../../components/Card';
+import {currencyOptions} from '../../components/contracts/currencyOptions';
 import {ChoiceField} from '../../components/forms/ChoiceField';
 import {ListField} from '../../components/forms/ListField';
 import {TextField} from '../../components/forms/TextField';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
+import {useSelect} from '../../helpers/store';
 import {paidStatusNames} from '../../i18n/messages';
-import {PAID_STATUSES} from '../../logbook/records/contract';
-import {CURRENCIES} from '../../logbook/sea-time/currencies';
-import type {PickerOption} from '../../services/navigator';
-import {messages} from './messages';
+import {isDay} from '../../logbook/days';
+import {
+  type Contract,
+  PAID_STATUSES,
+  PAY_BASES,
+} from '../../logbook/records/contract';
+import {selectToday} from '../../store/session';
+import {basisNames, messages, payNames} from './messages';
 import type {ContractValues} from './values';
 
-const LISTED_FIRST = ['EUR', 'GBP', 'USD'];
+export const PaySection: FC<{others: Contract[]; isNew: boolean}> = ({
+  others,
+  isNew,
+}) => {
+  const {t, language} = useLocale();
+  const today = useSelect(selectToday);
+  const {values, touched, setFieldValue} = useFormikContext<ContractValues>();
+  const {paidStatus, payBasis, signOff} = values;
 
-const currencyOptions = (): PickerOption[] =>
-  [
-    ...CURRENCIES.filter(({code}) => LISTED_FIRST.includes(code)),
-    ...CURRENCIES.filter(({code}) => !LISTED_FIRST.includes(code)),
-  ].map(({code, name}) => ({value: code, label: code, detail: name}));
+  // A new contract that has already ended starts as paid, until the user chooses.
+  const usualStatus = isDay(signOff) && signOff <= today ? 'paid' : 'unpaid';
+  const followsSignOff =
+    isNew && !touched.paidStatus && paidStatus !== usualStatus;
+  useEffect(() => {
+    if (followsSignOff) {
+      setFieldValue('paidStatus', usualStatus);
+    }
+  }, [followsSignOff, usualStatus, setFieldValue]);
 
-export const PaySection: FC = () => {
-  const {t} = useLocale();
-  const {paidStatus} = useFormikContext<ContractValues>().values;
   return (
     <Section title={t(messages.pay)}>
       <Card>
         <ListField
           name="currency"
           label={messages.currency}
-          options={currencyOptions}
+          options={() => currencyOptions(others, language)}
           required
         />
+        <ChoiceField
+          name="payBasis"
+          label={messages.payBasis}
+          values={PAY_BASES}
+          labelOf={basis => t(basisNames[basis])}
+        />
         <TextField
-          name="monthlyWage"
-          label={messages.monthlyWage}
+          name="pay"
+          label={payNames[payBasis]}
           kind="decimal"
+          hint={payBasis === 'totalPay' ? t(messages.totalHint) : undefined}
         />
         <ChoiceField
           name="paidStatus"
@@ -44,11 +65,12 @@ export const PaySection: FC = () => {
           values={PAID_STATUSES}
           labelOf={status => t(paidStatusNames[status])}
         />
-        {paidStatus === 'partial' && (
+        {paidStatus !== 'unpaid' && (
           <TextField
             name="amountPaid"
             label={messages.amountPaid}
             kind="decimal"
+            required={paidStatus === 'partial'}
           />
         )}
       </Card>

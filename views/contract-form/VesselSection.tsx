@@ -1,5 +1,5 @@
 import {useFormikContext} from 'formik';
-import {type FC, useMemo} from 'react';
+import {type FC, useMemo, useRef} from 'react';
 import {Card} from '../../components/Card';
 import {ListField} from '../../components/forms/ListField';
 import {TextField} from '../../components/forms/TextField';
@@ -7,14 +7,14 @@ import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
 import {COUNTRY_CODES, countryNames} from '../../i18n/countries';
 import type {Contract} from '../../logbook/records/contract';
-import type {Language} from '../../logbook/records/profile';
+import type {Language} from '../../logbook/records/preferences';
 import {shipsSailed} from '../../logbook/sea-time/contracts';
 import {
   bareImo,
   hasValidImoCheckDigit,
   isSevenDigits,
 } from '../../logbook/sea-time/imo';
-import {USUAL_VESSEL_TYPES} from '../../logbook/sea-time/usualValues';
+import {usualVesselTypes} from '../../logbook/sea-time/vesselTypes';
 import {compareText, fold} from '../../logbook/text';
 import type {PickerOption} from '../../services/navigator';
 import {messages} from './messages';
@@ -39,12 +39,17 @@ export const VesselSection: FC<{others: Contract[]}> = ({others}) => {
   const failsCheck =
     isSevenDigits(bareImo(values.imo)) && !hasValidImoCheckDigit(values.imo);
 
+  // What the user typed stays. Only what another ship filled in gives way.
+  const filledIn = useRef<Record<string, string>>({});
   const fillInShip = (name: string): void => {
     const ship = valuesOf(ships[shipNames.indexOf(name)], decimalMark);
     const particulars = Object.fromEntries(
-      SHIP_FIELDS.map(field => [field, ship[field]]),
+      SHIP_FIELDS.filter(
+        field => !values[field] || values[field] === filledIn.current[field],
+      ).map(field => [field, ship[field]]),
     );
-    setValues(current => ({...current, ...particulars}), true);
+    filledIn.current = particulars;
+    setValues({...values, ...particulars, vesselName: name}, true);
   };
 
   return (
@@ -72,7 +77,7 @@ export const VesselSection: FC<{others: Contract[]}> = ({others}) => {
         <TextField
           name="vesselType"
           label={messages.vesselType}
-          suggestions={USUAL_VESSEL_TYPES}
+          suggestions={usualVesselTypes(language)}
         />
       </Card>
     </Section>

@@ -44,7 +44,23 @@ export const messages = defineMessages({
   },
   pay: {id: 'contractForm.pay', defaultMessage: 'Pay'},
   currency: {id: 'contractForm.currency', defaultMessage: 'Currency'},
-  monthlyWage: {id: 'contractForm.monthlyWage', defaultMessage: 'Monthly wage'},
+  payBasis: {id: 'contractForm.payBasis', defaultMessage: 'Pay is stated'},
+  totalHint: {
+    id: 'contractForm.totalHint',
+    defaultMessage:
+      'All that the whole contract pays, from your payslips: overtime, leave pay, bonuses and salary while ashore too.',
+  },
+  amountNeeded: {
+    id: 'contractForm.amountNeeded',
+    defaultMessage: 'Enter how much has been paid.',
+  },
+  evidence: {id: 'contractForm.evidence', defaultMessage: 'Evidence'},
+  evidenceNote: {
+    id: 'contractForm.evidenceNote',
+    defaultMessage:
+      'The discharge page, a testimonial, the agreement or payslips.',
+  },
+  repeat: {id: 'contractForm.repeat', defaultMessage: 'Repeat this contract'},
   paidStatus: {id: 'contractForm.paidStatus', defaultMessage: 'Paid status'},
   amountPaid: {id: 'contractForm.amountPaid', defaultMessage: 'Amount paid'},
   moreDetails: {id: 'contractForm.moreDetails', defaultMessage: 'More details'},
@@ -63,24 +79,6 @@ export const messages = defineMessages({
     defaultMessage: 'Engine power in kW',
   },
   notes: {id: 'contractForm.notes', defaultMessage: 'Notes'},
-  notANumber: {
-    id: 'contractForm.notANumber',
-    defaultMessage: 'Enter a number, in digits only.',
-  },
-  ambiguous: {
-    id: 'contractForm.ambiguous',
-    defaultMessage:
-      'This could mean thousands or decimals. For thousands, leave out the separator. For decimals, add a zero at the end.',
-  },
-  tooManyDecimals: {
-    id: 'contractForm.tooManyDecimals',
-    defaultMessage:
-      '{digits, plural, =0 {Enter a whole number.} other {Use at most # decimal places.}}',
-  },
-  tooLarge: {
-    id: 'contractForm.tooLarge',
-    defaultMessage: 'This number is too large.',
-  },
   deleteTitle: {
     id: 'contractForm.deleteTitle',
     defaultMessage: 'Delete this contract?',
@@ -88,6 +86,18 @@ export const messages = defineMessages({
   deleteMessage: {
     id: 'contractForm.deleteMessage',
     defaultMessage:
-      'Its sea days and earnings leave your totals. This cannot be undone.',
+      'Its sea days and earnings leave your totals, and its evidence goes with it. This cannot be undone.',
   },
+});
+
+export const basisNames = defineMessages({
+  monthlyWage: {id: 'payBasis.monthlyWage', defaultMessage: 'By the month'},
+  dayRate: {id: 'payBasis.dayRate', defaultMessage: 'By the day'},
+  totalPay: {id: 'payBasis.totalPay', defaultMessage: 'In total'},
+});
+
+export const payNames = defineMessages({
+  monthlyWage: {id: 'pay.monthlyWage', defaultMessage: 'Monthly wage'},
+  dayRate: {id: 'pay.dayRate', defaultMessage: 'Day rate'},
+  totalPay: {id: 'pay.totalPay', defaultMessage: 'Actual total'},
 });

@@ -1,42 +1,28 @@
-import {type ObjectShape, string, type StringSchema} from 'yup';
+import {type ObjectShape, string} from 'yup';
 import {
-  dayNotBefore,
+  amountRule,
+  dayRule,
   optionalText,
   requiredText,
 } from '../../components/forms/rules';
-import type {Locale, Message} from '../../i18n/locale';
-import {MAX_NOTES_LENGTH} from '../../logbook/records/fields';
-import {type AmountError, readAmount} from '../../logbook/sea-time/amounts';
+import type {Locale} from '../../i18n/locale';
+import type {Day} from '../../logbook/days';
+import {MAX_NOTES_LENGTH} from '../../logbook/records/document';
 import {minorUnitDigits} from '../../logbook/sea-time/currencies';
 import {bareImo, isSevenDigits} from '../../logbook/sea-time/imo';
 import {messages} from './messages';
-import {type ContractValues, MEASURE_DECIMALS} from './values';
+import {MEASURE_DECIMALS} from './values';
 
-const AMOUNT_ERRORS: Record<AmountError, Message> = {
-  notANumber: messages.notANumber,
-  ambiguous: messages.ambiguous,
-  tooManyDecimals: messages.tooManyDecimals,
-  tooLarge: messages.tooLarge,
-};
+const MOST_YEARS_AHEAD = 5;
 
-const amountRule = (
-  {t}: Locale,
-  digitsFor: (values: ContractValues) => number,
-): StringSchema =>
-  string()
-    .trim()
-    .test('amount', (typed, {parent, createError}) => {
-      const digits = digitsFor(parent);
-      const error = typed && readAmount(typed, digits).error;
-      return error
-        ? createError({message: t(AMOUNT_ERRORS[error], {digits})})
-        : true;
-    });
-
-export const contractRules = (locale: Locale): ObjectShape => {
+export const contractRules = (locale: Locale, today: Day): ObjectShape => {
   const money = amountRule(locale, ({currency}) => minorUnitDigits(currency));
   const measure = amountRule(locale, () => MEASURE_DECIMALS);
-  const afterSignOn = dayNotBefore(locale, 'signOn', messages.beforeSignOn);
+  const limits = {today, yearsAhead: MOST_YEARS_AHEAD};
+  const afterSignOn = dayRule(locale, {
+    ...limits,
+    notBefore: {field: 'signOn', message: messages.beforeSignOn},
+  });
   return {
     vesselName: requiredText(locale),
     imo: string()
@@ -48,11 +34,16 @@ export const contractRules = (locale: Locale): ObjectShape => {
       ),
     vesselType: optionalText(locale),
     rank: optionalText(locale),
-    signOn: requiredText(locale),
+    signOn: dayRule(locale, {...limits, required: true}),
     plannedEnd: afterSignOn,
     signOff: afterSignOn,
-    monthlyWage: money,
-    amountPaid: string().when('paidStatus', {is: 'partial', then: () => money}),
+    pay: money,
+    amountPaid: string()
+      .when('paidStatus', {
+        is: 'partial',
+        then: () => money.required(locale.t(messages.amountNeeded)),
+      })
+      .when('paidStatus', {is: 'paid', then: () => money}),
     company: optionalText(locale),
     grossTonnage: measure,
     deadweight: measure,

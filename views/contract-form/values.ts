@@ -1,17 +1,28 @@
-import type {Contract, PaidStatus} from '../../logbook/records/contract';
+import type {AttachmentChanges} from '../../logbook/attachments/edits';
+import {asDay} from '../../logbook/days';
+import type {
+  Contract,
+  PaidStatus,
+  PayBasis,
+} from '../../logbook/records/contract';
 import {readAmount, writeAmount} from '../../logbook/sea-time/amounts';
 import type {ContractFields} from '../../logbook/sea-time/contracts';
-import {minorUnitDigits} from '../../logbook/sea-time/currencies';
+import {
+  minorUnitDigits,
+  USUAL_CURRENCY,
+} from '../../logbook/sea-time/currencies';
+import {payBasisOf} from '../../logbook/sea-time/earnings';
 import {bareImo} from '../../logbook/sea-time/imo';
 
-/** Every field as text, empty when it is not set. */
-export type ContractValues = Record<keyof ContractFields, string> & {
-  paidStatus: PaidStatus;
-};
+/** Every field as text, empty when it is not set. `pay` is the amount of the chosen basis. */
+export type ContractValues = Record<
+  Exclude<keyof ContractFields, PayBasis> | 'pay',
+  string
+> &
+  AttachmentChanges & {paidStatus: PaidStatus; payBasis: PayBasis};
 
 /** What stays the same from one contract on a ship to the next. */
 export const SHIP_FIELDS = [
-  'vesselName',
   'imo',
   'flag',
   'vesselType',
@@ -24,14 +35,13 @@ export const SHIP_FIELDS = [
 
 export const MEASURE_DECIMALS = 2;
 
-const USUAL_CURRENCY = 'USD';
-
 export const valuesOf = (
   contract: Partial<Contract>,
   decimalMark: string,
 ): ContractValues => {
   const text = (amount?: number): string =>
     amount === undefined ? '' : writeAmount(amount, decimalMark);
+  const payBasis = payBasisOf(contract) ?? 'monthlyWage';
   return {
     vesselName: contract.vesselName ?? '',
     imo: contract.imo ?? '',
@@ -42,7 +52,8 @@ export const valuesOf = (
     plannedEnd: contract.plannedEnd ?? '',
     signOff: contract.signOff ?? '',
     currency: contract.currency ?? USUAL_CURRENCY,
-    monthlyWage: text(contract.monthlyWage),
+    payBasis,
+    pay: text(contract[payBasis]),
     paidStatus: contract.paidStatus ?? 'unpaid',
     amountPaid: text(contract.amountPaid),
     company: contract.company ?? '',
@@ -51,22 +62,48 @@ export const valuesOf = (
     engineType: contract.engineType ?? '',
     enginePowerKw: text(contract.enginePowerKw),
     notes: contract.notes ?? '',
+    drafts: [],
+    removedAttachmentIds: [],
   };
 };
 
+/** The next hitch: the same ship, rank and pay. */
+export const repeatOf = (contract: Contract): Partial<Contract> => ({
+  ...contract,
+  signOn: undefined,
+  signOff: undefined,
+  plannedEnd: undefined,
+  paidStatus: undefined,
+  amountPaid: undefined,
+  notes: undefined,
+});
+
 export const fieldsOf = (values: ContractValues): ContractFields => {
+  const {currency, paidStatus} = values;
   const money = (typed: string): number | undefined =>
-    readAmount(typed, minorUnitDigits(values.currency)).amount;
+    readAmount(typed, minorUnitDigits(currency)).amount;
   const measure = (typed: string): number | undefined =>
     readAmount(typed, MEASURE_DECIMALS).amount;
+  const payAs = (basis: PayBasis): number | undefined =>
+    basis === values.payBasis ? money(values.pay) : undefined;
   return {
-    ...values,
+    vesselName: values.vesselName,
+    flag: values.flag,
+    vesselType: values.vesselType,
+    rank: values.rank,
+    signOn: values.signOn,
+    currency,
+    paidStatus,
+    company: values.company,
+    engineType: values.engineType,
+    notes: values.notes,
     imo: bareImo(values.imo) || undefined,
-    plannedEnd: values.plannedEnd || undefined,
-    signOff: values.signOff || undefined,
-    monthlyWage: money(values.monthlyWage),
-    amountPaid:
-      values.paidStatus === 'partial' ? money(values.amountPaid) : undefined,
+    plannedEnd: asDay(values.plannedEnd),
+    signOff: asDay(values.signOff),
+    monthlyWage: payAs('monthlyWage'),
+    dayRate: payAs('dayRate'),
+    totalPay: payAs('totalPay'),
+    amountPaid: paidStatus === 'unpaid' ? undefined : money(values.amountPaid),
     grossTonnage: measure(values.grossTonnage),
     deadweight: measure(values.deadweight),
     enginePowerKw: measure(values.enginePowerKw),

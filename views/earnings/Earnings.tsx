@@ -1,8 +1,11 @@
 import {type FC, useState} from 'react';
+import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card, RowCard} from '../../components/Card';
 import {ChipChoice} from '../../components/Chips';
+import {SignOffNotice} from '../../components/contracts/SignOffNotice';
+import {useSignOffCheck} from '../../components/contracts/useSignOffCheck';
 import {LabelledValue} from '../../components/LabelledValue';
 import {ScrollScreen} from '../../components/Screen';
 import {Section} from '../../components/Section';
@@ -11,8 +14,7 @@ import {useLocale} from '../../helpers/locale';
 import {useSelect, useStoreDispatch} from '../../helpers/store';
 import {useTopBar} from '../../helpers/useTopBar';
 import {terms} from '../../i18n/messages';
-import {earningsByCurrency} from '../../logbook/sea-time/earnings';
-import {totalSeaDays} from '../../logbook/sea-time/seaDays';
+import {statementFor} from '../../logbook/sea-time/statement';
 import {
   yearName,
   yearOf,
@@ -34,13 +36,14 @@ export const Earnings: FC<ScreenParams['Earnings']> = props => {
   const [chosenYear, setChosenYear] = useState(
     props.year ?? yearOf(today, yearStart),
   );
+  const checkSignOff = useSignOffCheck();
   useTopBar({title: t(messages.title)});
 
   const years = yearsOf(contracts, yearStart, today);
   const year =
     years.find(each => each <= chosenYear) ?? years.at(-1) ?? chosenYear;
   const period = yearPeriod(year, yearStart);
-  const earnings = earningsByCurrency(contracts, today, period);
+  const {seaDays, totals: earnings} = statementFor(contracts, period, today);
 
   return (
     <ScrollScreen
@@ -49,10 +52,11 @@ export const Earnings: FC<ScreenParams['Earnings']> = props => {
           grow
           icon="share-alt"
           label={t(messages.share)}
-          onPress={() => dispatch(shareStatement(year))}
+          onPress={() => checkSignOff(() => dispatch(shareStatement(year)))}
         />
       }>
       <Section>
+        <SignOffNotice />
         <RowCard>
           <YearStartRow />
         </RowCard>
@@ -69,10 +73,10 @@ export const Earnings: FC<ScreenParams['Earnings']> = props => {
         title={dates(period.from, period.to)}
         note={t(terms.earningsFormula)}>
         <Card>
-          <LabelledValue
-            label={t(messages.seaDays)}
-            value={number(totalSeaDays(contracts, today, period))}
-          />
+          <LabelledValue label={t(messages.seaDays)} value={number(seaDays)} />
+          <AppText size="caption" color="muted">
+            {t(messages.notDaysAbroad)}
+          </AppText>
         </Card>
         {earnings.map(({currency, earned, paid, unpaid}) => (
           <Card key={currency}>

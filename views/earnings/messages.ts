@@ -8,6 +8,11 @@ export const messages = defineMessages({
   noWages: {
     id: 'earnings.noWages',
     defaultMessage:
-      'No earnings in this year. A contract earns once it has a monthly wage and days at sea.',
+      'No earnings in this year. A contract earns once it has pay and days at sea.',
+  },
+  notDaysAbroad: {
+    id: 'earnings.notDaysAbroad',
+    defaultMessage:
+      'Sea days are not days abroad. Tax offices count those by rules of their own.',
   },
 });

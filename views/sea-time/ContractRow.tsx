@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {AppText} from '../../components/AppText';
 import {ListItem} from '../../components/ListItem';
 import {ProgressBar} from '../../components/ProgressBar';
-import {SpaceBetween} from '../../components/SpaceBetween';
+import {RowLine} from '../../components/RowLine';
 import {StatusChip} from '../../components/StatusChip';
 import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
@@ -13,6 +13,8 @@ import {paidStatusNames, terms} from '../../i18n/messages';
 import type {Day} from '../../logbook/days';
 import type {Contract} from '../../logbook/records/contract';
 import {phaseOf, progressPercent} from '../../logbook/sea-time/contracts';
+import {hasPay} from '../../logbook/sea-time/earnings';
+import type {Period} from '../../logbook/sea-time/periods';
 import {totalSeaDays} from '../../logbook/sea-time/seaDays';
 import {selectToday} from '../../store/session';
 import type {Tone} from '../../theme/colors';
@@ -28,13 +30,19 @@ const chipFor = (
       ? {tone: 'success', message: terms.onBoard}
       : {tone: 'neutral', message: terms.planned};
   }
-  const isOwed = contract.monthlyWage && contract.paidStatus !== 'paid';
+  const isOwed = hasPay(contract) && contract.paidStatus !== 'paid';
   return isOwed
     ? {tone: 'warning', message: paidStatusNames[contract.paidStatus]}
     : undefined;
 };
 
-export const ContractRow = memo<{contract: Contract}>(({contract}) => {
+interface Props {
+  contract: Contract;
+  /** The year whose days are shown, under a filter. */
+  within?: Period;
+}
+
+export const ContractRow = memo<Props>(({contract, within}) => {
   const {t, dates, country} = useLocale();
   const navigation = useNavigation();
   const today = useSelect(selectToday);
@@ -43,7 +51,7 @@ export const ContractRow = memo<{contract: Contract}>(({contract}) => {
 
   const chip = chipFor(contract, today);
   const period = dates(signOn, signOff ?? plannedEnd);
-  const days = totalSeaDays([contract], today);
+  const days = totalSeaDays([contract], today, within);
   const length = days > 0 && t(terms.days, {days});
   const percent = progressPercent(contract, today);
   const progress = percent !== undefined && t(messages.percent, {percent});
@@ -61,21 +69,25 @@ export const ContractRow = memo<{contract: Contract}>(({contract}) => {
       onPress={() =>
         navigation.present({screen: 'ContractForm', contractId: id})
       }>
-      <SpaceBetween>
-        <AppText bold>{vesselName}</AppText>
-        {chip && <StatusChip tone={chip.tone} label={t(chip.message)} />}
-      </SpaceBetween>
+      <RowLine
+        end={chip && <StatusChip tone={chip.tone} label={t(chip.message)} />}>
+        <AppText size="detail" bold>
+          {vesselName}
+        </AppText>
+      </RowLine>
       {rank || vesselType || flag ? (
-        <AppText size="detail" color="muted">
+        <AppText size="caption" color="muted">
           {dotted(rank, vesselType, country(flag))}
         </AppText>
       ) : null}
-      <SpaceBetween>
-        <AppText size="detail">{period}</AppText>
-        <AppText size="detail" bold>
-          {dotted(length, progress)}
-        </AppText>
-      </SpaceBetween>
+      <RowLine
+        end={
+          <AppText size="caption" bold>
+            {dotted(length, progress)}
+          </AppText>
+        }>
+        <AppText size="caption">{period}</AppText>
+      </RowLine>
       {percent !== undefined && (
         <ProgressBar label={t(messages.progress)} percent={percent} />
       )}

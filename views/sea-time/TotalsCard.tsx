@@ -1,24 +1,24 @@
-import {memo} from 'react';
-import {Card, RowCard} from '../../components/Card';
+import {memo, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
 import {Figure} from '../../components/Figure';
-import {NavyTheme} from '../../components/NavyTheme';
-import {ButtonRow} from '../../components/Row';
-import {Section} from '../../components/Section';
+import {FigureText} from '../../components/FigureText';
 import {SpaceBetween} from '../../components/SpaceBetween';
 import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
-import {useNavigation} from '../../helpers/useNavigation';
+import {dotted, spoken} from '../../i18n/lists';
 import {terms} from '../../i18n/messages';
 import {earningsByCurrency} from '../../logbook/sea-time/earnings';
 import {totalSeaDays} from '../../logbook/sea-time/seaDays';
 import {yearName, yearOf, yearPeriod} from '../../logbook/sea-time/years';
 import {selectContracts, selectProfile} from '../../store/logbook';
 import {selectToday} from '../../store/session';
+import {space} from '../../theme/sizes';
 import {messages} from './messages';
 
 export const TotalsCard = memo<{year?: number}>(({year}) => {
   const {t, number, money} = useLocale();
-  const navigation = useNavigation();
   const contracts = useSelect(selectContracts);
   const today = useSelect(selectToday);
   const yearStart = useSelect(state => selectProfile(state).yearStart);
@@ -31,59 +31,53 @@ export const TotalsCard = memo<{year?: number}>(({year}) => {
     today,
     year ? period : undefined,
   );
-  const amounts = (part: 'paid' | 'unpaid'): string =>
-    earnings.map(each => money(each[part], each.currency)).join('\n');
+
+  // Small and plain, since this screen is opened in the mess room.
+  const payLine = (part: 'paid' | 'unpaid', label: string): ReactNode => {
+    const amounts = earnings
+      .filter(each => each[part] > 0)
+      .map(each => money(each[part], each.currency));
+    return (
+      amounts.length > 0 && (
+        <FigureText
+          size="caption"
+          color="muted"
+          aria-label={spoken(label, ...amounts)}>
+          {`${label}: ${dotted(...amounts)}`}
+        </FigureText>
+      )
+    );
+  };
 
   return (
-    <Section note={earnings.length > 0 ? t(terms.earningsFormula) : undefined}>
-      <NavyTheme>
-        <RowCard>
-          <Card>
-            <SpaceBetween>
-              {!year && (
-                <Figure
-                  label={t(messages.totalDays)}
-                  value={number(totalSeaDays(contracts, today))}
-                />
-              )}
-              <Figure
-                label={
-                  isThisCalendarYear
-                    ? t(messages.daysThisYear)
-                    : t(messages.daysInYear, {
-                        year: yearName(shownYear, yearStart),
-                      })
-                }
-                value={number(totalSeaDays(contracts, today, period))}
-              />
-            </SpaceBetween>
-            {earnings.length > 0 && (
-              <SpaceBetween>
-                <Figure
-                  size="detail"
-                  label={t(terms.paid)}
-                  value={amounts('paid')}
-                />
-                <Figure
-                  size="detail"
-                  label={t(terms.unpaid)}
-                  value={amounts('unpaid')}
-                />
-              </SpaceBetween>
-            )}
-          </Card>
-          <ButtonRow
-            icon="bar-chart"
-            title={t(messages.breakdown)}
-            onPress={() => navigation.push({screen: 'Breakdown'})}
+    <Card>
+      <SpaceBetween>
+        {!year && (
+          <Figure
+            label={t(messages.totalDays)}
+            value={number(totalSeaDays(contracts, today))}
           />
-          <ButtonRow
-            icon="bank"
-            title={t(messages.earningsForTax)}
-            onPress={() => navigation.push({screen: 'Earnings', year})}
-          />
-        </RowCard>
-      </NavyTheme>
-    </Section>
+        )}
+        <Figure
+          label={
+            isThisCalendarYear
+              ? t(messages.daysThisYear)
+              : t(messages.daysInYear, {year: yearName(shownYear, yearStart)})
+          }
+          value={number(totalSeaDays(contracts, today, period))}
+        />
+      </SpaceBetween>
+      {earnings.length > 0 && (
+        <View style={styles.pay}>
+          {payLine('paid', t(terms.paid))}
+          {payLine('unpaid', t(terms.unpaid))}
+          <AppText size="caption" color="muted">
+            {t(messages.estimated)}
+          </AppText>
+        </View>
+      )}
+    </Card>
   );
 });
+
+const styles = StyleSheet.create({pay: {gap: 2, marginTop: -space.s}});

@@ -25,18 +25,42 @@ export const messages = defineMessages({
   },
   percent: {id: 'seaTime.percent', defaultMessage: '{percent, number} %'},
   progress: {id: 'seaTime.progress', defaultMessage: 'Progress'},
-  overdue: {
-    id: 'seaTime.overdue',
+  daysLeft: {
+    id: 'seaTime.daysLeft',
     defaultMessage:
-      '{vessel} was planned to end on {date}. Have you signed off?',
+      '{days, plural, =0 {Last day on board} one {# day left} other {# days left}}',
   },
-  overtaken: {
-    id: 'seaTime.overtaken',
+  dayOnBoard: {
+    id: 'seaTime.dayOnBoard',
+    defaultMessage: 'Day {day, number} on board',
+  },
+  joiningIn: {
+    id: 'seaTime.joiningIn',
     defaultMessage:
-      '{vessel} has no sign-off date, yet a later contract has begun. Have you signed off?',
+      '{days, plural, one {Joining in # day} other {Joining in # days}}',
   },
-  enterSignOff: {
-    id: 'seaTime.enterSignOff',
-    defaultMessage: 'Enter the sign-off date',
+  estimated: {
+    id: 'seaTime.estimated',
+    defaultMessage: 'Wages are estimated from your sea days.',
   },
+  chooseGoal: {
+    id: 'seaTime.chooseGoal',
+    defaultMessage: 'Choose a licence to aim for',
+  },
+  importSheet: {
+    id: 'seaTime.importSheet',
+    defaultMessage: 'Bring in a spreadsheet',
+  },
+  shareSheet: {
+    id: 'seaTime.shareSheet',
+    defaultMessage: 'Share as a spreadsheet',
+  },
+  wagesTitle: {id: 'seaTime.wagesTitle', defaultMessage: 'Include your wages?'},
+  wagesMessage: {
+    id: 'seaTime.wagesMessage',
+    defaultMessage:
+      'The spreadsheet has every contract with its particulars and your notes.',
+  },
+  withWages: {id: 'seaTime.withWages', defaultMessage: 'With wages'},
+  withoutWages: {id: 'seaTime.withoutWages', defaultMessage: 'Without wages'},
 });

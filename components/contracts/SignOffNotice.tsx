@@ -1,18 +1,18 @@
 import type {FC} from 'react';
-import {Banner} from '../../components/Banner';
 import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
-import {forgottenSignOff} from '../../logbook/sea-time/contracts';
-import {selectContracts} from '../../store/logbook';
+import {selectForgottenSignOff} from '../../store/seaTime';
 import {selectToday} from '../../store/session';
+import {Banner} from '../Banner';
 import {messages} from './messages';
 
-export const OverdueNotice: FC = () => {
+/** Goes wherever sea time or earnings are shown. */
+export const SignOffNotice: FC = () => {
   const {t, date} = useLocale();
   const navigation = useNavigation();
   const today = useSelect(selectToday);
-  const contract = forgottenSignOff(useSelect(selectContracts), today);
+  const contract = useSelect(selectForgottenSignOff);
 
   if (!contract) {
     return null;
@@ -21,7 +21,7 @@ export const OverdueNotice: FC = () => {
   const question =
     plannedEnd && plannedEnd < today
       ? t(messages.overdue, {vessel, date: date(plannedEnd)})
-      : t(messages.overtaken, {vessel});
+      : t(messages.stillOpen, {vessel});
   const open = (): Promise<void> =>
     navigation.present({screen: 'ContractForm', contractId: id});
   return (
