@@ -1,25 +1,27 @@
-import {type FC, useState} from 'react';
+import type {FC} from 'react';
 import {Image, type ImageStyle, View} from 'react-native';
 import {useLocale} from '../../helpers/locale';
-import {useServices} from '../../helpers/screen';
 import {useSelect} from '../../helpers/store';
 import {themedSheet} from '../../helpers/theme';
-import {selectIsSyncing} from '../../store/selectors';
-import {selectSession} from '../../store/session';
+import type {Page} from '../../logbook/attachments/pages';
+import type {ImageSize} from '../../services/images';
+import type {PageImageSize} from '../../store/attachments/pageImages';
+import {selectIsSyncing} from '../../store/sync/selectors';
 import {space} from '../../theme/sizes';
 import {AppText} from '../AppText';
-import {messages} from '../documents/messages';
 import {Icon} from '../Icon';
+import {messages} from './messages';
+import {usePageImage} from './usePageImage';
 
 interface Props {
-  path: string;
-  /** Whole and at full resolution, for zooming. Otherwise cropped and scaled down. */
-  full?: boolean;
-  size: {width: number; height: number};
+  page: Page;
+  /** `full` is whole and sharp, for zooming. A thumbnail fills its box. */
+  size: PageImageSize;
+  box: ImageSize;
 }
 
-/** iOS decodes a picture at its view's size, so this is twice as large, scaled back. */
-const sharpAt = ({width, height}: Props['size']): ImageStyle => ({
+/** iOS decodes an image at its view's size, so this is twice as large, scaled back. */
+const sharpAt = ({width, height}: ImageSize): ImageStyle => ({
   width: 2 * width,
   height: 2 * height,
   marginHorizontal: -width / 2,
@@ -27,38 +29,37 @@ const sharpAt = ({width, height}: Props['size']): ImageStyle => ({
   transform: [{scale: 0.5}],
 });
 
-export const PageImage: FC<Props> = ({path, full, size}) => {
+export const PageImage: FC<Props> = ({page, size, box}) => {
   const {t} = useLocale();
-  const {files} = useServices();
   const styles = useSheet();
-  const isSyncing = useSelect(selectIsSyncing);
-  const arrivals = useSelect(state => selectSession(state).imageArrivals);
-  const attempt = `${path} ${arrivals}`;
-  const [failedAttempt, setFailedAttempt] = useState<string>();
+  const image = usePageImage(page, size);
+  const isOnItsWay = useSelect(selectIsSyncing) && image.status === 'missing';
 
-  if (failedAttempt === attempt) {
-    return (
-      <View
-        style={[
-          styles.placeholder,
-          {width: size.width, minHeight: size.height},
-        ]}>
-        <Icon name={isSyncing ? 'cloud-download' : 'file-unknown'} size={24} />
-        <AppText size="caption" color="muted" centred>
-          {t(isSyncing ? messages.imageOnItsWay : messages.imageMissing)}
-        </AppText>
-      </View>
+  if (image.status === 'ready') {
+    return size === 'full' ? (
+      <Image
+        testID="page-image"
+        source={{uri: image.uri}}
+        resizeMode="contain"
+        resizeMethod="resize"
+        style={sharpAt(box)}
+      />
+    ) : (
+      <Image testID="page-image" source={{uri: image.uri}} style={box} />
     );
   }
+  if (image.status === 'loading') {
+    return <View style={box} />;
+  }
+  const reason =
+    image.status === 'missing' ? messages.missing : messages.notShown;
   return (
-    <Image
-      testID="page-image"
-      source={{uri: files.uriOf(path)}}
-      resizeMode={full ? 'contain' : 'cover'}
-      resizeMethod={full ? 'none' : 'resize'}
-      onError={() => setFailedAttempt(attempt)}
-      style={full ? sharpAt(size) : size}
-    />
+    <View style={[styles.placeholder, box]}>
+      <Icon name={isOnItsWay ? 'cloud-download' : 'file-unknown'} size={24} />
+      <AppText size="caption" color="muted" centred maxFontSize={16}>
+        {t(isOnItsWay ? messages.onItsWay : reason)}
+      </AppText>
+    </View>
   );
 };
 

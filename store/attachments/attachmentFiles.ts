@@ -1,89 +1,57 @@
-import {v4 as uuid} from 'uuid';
-import type {
-  DraftAttachment,
-  NewAttachment,
-} from '../../logbook/documents/edits';
-import {attachmentPath, textPathOf} from '../../logbook/records/attachment';
-import type {Logbook} from '../../logbook/records/logbook';
+import type {AttachmentFile} from '../../logbook/attachments/edits';
+import type {Attachment} from '../../logbook/records/attachment';
 import type {Files} from '../../services/files';
-import {applyEdits} from '../edits';
-import {
-  clearSharedFiles,
-  inAppFolder,
-  makeAttachmentsFolder,
-  storedFilePaths,
-} from '../folders';
+import {clearSharedFiles, inAppFolder, storedFilePaths} from '../folders';
 import {selectAttachments} from '../logbook';
 import {selectIsOnboarded} from '../selectors';
 import type {Reconciler, Thunk} from '../types';
 
-const storeDraft = async (
+export const attachmentFileOf = (
   files: Files,
-  {path, lines, width, height}: DraftAttachment,
-): Promise<NewAttachment> => {
-  const id = uuid();
-  const filePath = attachmentPath(id, 'image/jpeg');
-  await makeAttachmentsFolder(files);
-  // A copy, so that the form still has its page if the save fails.
-  await files.copy(path, inAppFolder(files, filePath));
-  if (lines.length > 0) {
-    await files.writeText(
-      inAppFolder(files, textPathOf(filePath)),
-      lines.join('\n'),
-    );
-  }
-  return {id, filePath, width, height};
-};
+  {filePath, mime, pageCount}: Attachment,
+): AttachmentFile => ({
+  path: inAppFolder(files, filePath),
+  mime,
+  pageCount,
+});
 
-/** Stores the pages' files first, and then the edits that refer to them. */
-export const withStoredDrafts =
-  (
-    drafts: DraftAttachment[],
-    editsFor: (pages: NewAttachment[]) => Partial<Logbook>,
-  ): Thunk =>
-  (dispatch, _getState, {files, enqueue}) =>
-    enqueue(async () => {
-      const pages = await Promise.all(
-        drafts.map(draft => storeDraft(files, draft)),
-      );
-      dispatch(applyEdits(editsFor(pages)));
-    });
+/** A file's text and thumbnails are named after it: scans/a.pdf.txt belongs to scans/a.pdf. */
+const ownerPathOf = (path: string): string => path.split('.', 2).join('.');
 
-/** Removes the files that no scan needs, once the stored state agrees. */
+/** Removes the files that no attachment needs, once the stored state agrees. */
 const removeUnusedFiles: Thunk = async (
   _dispatch,
   getState,
   {files, enqueue, persistence},
 ) => {
-  const scans = selectAttachments(getState());
+  const attachments = selectAttachments(getState());
   if (!selectIsOnboarded(getState()) || !(await persistence.save())) {
     return;
   }
   await enqueue(async () => {
-    if (scans !== selectAttachments(getState())) {
+    if (attachments !== selectAttachments(getState())) {
       return;
     }
-    const needed = new Set(
-      scans.flatMap(({filePath}) => [filePath, textPathOf(filePath)]),
+    const needed = new Set(attachments.map(({filePath}) => filePath));
+    const unused = [...(await storedFilePaths(files))].filter(
+      path => !needed.has(ownerPathOf(path)),
     );
-    const unneeded = [...(await storedFilePaths(files))].filter(
-      path => !needed.has(path),
-    );
-    if (unneeded.length > 0) {
-      // A page or a report that was shared may hold a copy of one.
+    if (unused.length > 0) {
+      // A file that was shared may hold one of them.
       await clearSharedFiles(files);
     }
-    for (const path of unneeded) {
+    for (const path of unused) {
       await files.remove(inAppFolder(files, path));
     }
   });
 };
 
 export const attachmentFilesReconciler: Reconciler = {
-  watches: ({logbook, session}) => [
-    logbook.scans,
-    logbook.documents,
-    session.saveFailed,
+  watches: state => [
+    state.logbook.attachments,
+    state.logbook.documents,
+    state.logbook.contracts,
+    state.session.saveFailed,
   ],
   run: removeUnusedFiles,
 };

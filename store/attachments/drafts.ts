@@ -1,26 +1,20 @@
-import type {DraftAttachment} from '../../logbook/documents/edits';
-import {inReadingOrder} from '../../logbook/reader/readingOrder';
+import type {DraftAttachment} from '../../logbook/attachments/edits';
+import type {ImageFile} from '../../services/images';
 import {makeWorkFolder} from '../folders';
 import {selectLocale} from '../logbook';
 import type {Thunk} from '../types';
 import {messages} from './messages';
+import {recogniseLines} from './recognise';
 
-type PageThunk = Thunk<Promise<DraftAttachment | undefined>>;
+type DraftThunk = Thunk<Promise<DraftAttachment | undefined>>;
 
-const readLines =
-  (path: string): Thunk<Promise<string[]>> =>
-  async (_dispatch, _getState, {textRecogniser}) => {
-    try {
-      return inReadingOrder(await textRecogniser.recognise(path));
-    } catch {
-      // The user is told that nothing was read, and keeps the picture.
-      return [];
-    }
-  };
-
-const cropAndRead =
-  (source: string): PageThunk =>
-  async (dispatch, getState, {files, images}) => {
+/** Lets the user crop the image, and hands the result to `use` before it is cleaned up. */
+export const withCropped =
+  <Result>(
+    source: string,
+    use: (cropped: ImageFile) => Promise<Result>,
+  ): Thunk<Promise<Result | undefined>> =>
+  async (_dispatch, getState, {images}) => {
     const {t} = selectLocale(getState());
     try {
       const cropped = await images.crop(source, {
@@ -28,20 +22,32 @@ const cropAndRead =
         confirm: t(messages.cropConfirm),
         cancel: t(messages.cropCancel),
       });
-      if (!cropped) {
-        return undefined;
-      }
-      const folder = await makeWorkFolder(files);
-      const path = `${folder}/page.jpg`;
-      await files.move(cropped.path, path);
-      return {...cropped, folder, path, lines: await dispatch(readLines(path))};
+      return cropped && (await use(cropped));
     } finally {
       await images.cleanUp();
     }
   };
 
+const cropAndRead =
+  (source: string): DraftThunk =>
+  (dispatch, _getState, {files}) =>
+    dispatch(
+      withCropped<DraftAttachment>(source, async cropped => {
+        const folder = await makeWorkFolder(files);
+        const path = `${folder}/page.jpg`;
+        await files.move(cropped.path, path);
+        return {
+          ...cropped,
+          folder,
+          path,
+          mime: 'image/jpeg',
+          pages: [await dispatch(recogniseLines(path))],
+        };
+      }),
+    );
+
 export const draftFromCamera =
-  (photoPath: string): PageThunk =>
+  (photoPath: string): DraftThunk =>
   async (dispatch, _getState, {files}) => {
     try {
       return await dispatch(cropAndRead(photoPath));
@@ -51,7 +57,7 @@ export const draftFromCamera =
   };
 
 export const draftFromLibrary =
-  (): PageThunk =>
+  (): DraftThunk =>
   async (dispatch, _getState, {images}) => {
     const picked = await images.pickFromLibrary();
     return picked ? dispatch(cropAndRead(picked)) : undefined;

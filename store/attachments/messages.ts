@@ -1,7 +1,7 @@
 import {defineMessages} from 'react-intl';
 
 export const messages = defineMessages({
-  cropTitle: {id: 'crop.cropTitle', defaultMessage: 'Crop the page'},
+  cropTitle: {id: 'crop.cropTitle', defaultMessage: 'Crop'},
   cropConfirm: {id: 'crop.cropConfirm', defaultMessage: 'Use'},
   cropCancel: {id: 'crop.cropCancel', defaultMessage: 'Cancel'},
 });

@@ -1,12 +1,14 @@
-import {mimeOf} from '../../logbook/records/attachment';
+import type {AttachmentFile} from '../../logbook/attachments/edits';
+import {EXTENSIONS} from '../../logbook/fileTypes';
 import {makeSharePath} from '../folders';
+import {shareFiles} from '../share';
 import type {Thunk} from '../types';
 
+/** Shares the file unchanged, under this name. */
 export const shareAttachment =
-  (path: string, name: string): Thunk =>
-  async (_dispatch, _getState, {files, sharer}) => {
-    const extension = path.slice(path.lastIndexOf('.') + 1);
-    const copy = await makeSharePath(files, name, extension);
-    await files.copy(path, copy);
-    await sharer.share(copy, mimeOf(path));
+  ({path, mime}: AttachmentFile, name: string): Thunk =>
+  async (dispatch, _getState, {files}) => {
+    const named = await makeSharePath(files, name, EXTENSIONS[mime]);
+    await files.copy(path, named);
+    await dispatch(shareFiles([named], mime));
   };

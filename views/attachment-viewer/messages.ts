@@ -1,8 +1,5 @@
 import {defineMessages} from 'react-intl';
 
 export const messages = defineMessages({
-  title: {id: 'pageViewer.title', defaultMessage: 'Page {page} of {pages}'},
-  share: {id: 'pageViewer.share', defaultMessage: 'Share'},
-  previous: {id: 'pageViewer.previous', defaultMessage: 'Previous'},
-  next: {id: 'pageViewer.next', defaultMessage: 'Next'},
+  title: {id: 'attachmentViewer.title', defaultMessage: '{number} of {count}'},
 });

@@ -6,31 +6,44 @@ import {common} from '../../components/messages';
 import {Screen} from '../../components/Screen';
 import {useLocale} from '../../helpers/locale';
 import {useServices} from '../../helpers/screen';
+import {useOnAction} from '../../helpers/store';
 import {useLoaded} from '../../helpers/useLoaded';
-import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
-import type {DraftAttachment} from '../../logbook/documents/edits';
+import type {DraftAttachment} from '../../logbook/attachments/edits';
+import {appOpened} from '../../store/events';
 import {messages} from './messages';
 import {NoCamera} from './NoCamera';
 import {useCapture} from './useCapture';
 import {Viewfinder} from './Viewfinder';
 
 interface Props {
-  onPage(page: DraftAttachment): Promise<void>;
+  onDraft(draft: DraftAttachment): Promise<void>;
+  onCancel(): unknown;
   onSkip(): unknown;
 }
 
-export const Capture: FC<Props> = ({onPage, onSkip}) => {
+export const Capture: FC<Props> = ({onDraft, onCancel, onSkip}) => {
   const {t} = useLocale();
   const {images, system} = useServices();
-  const navigation = useNavigation();
+
   const request = useLoaded(images.requestCamera);
   const [hasFailed, setFailed] = useState(false);
   const {camera, isReading, isLibraryDenied, takePhoto, choosePhoto} =
-    useCapture(onPage);
+    useCapture(onDraft);
   useTopBar({
     title: t(messages.title),
-    left: {label: t(common.cancel), onPress: navigation.close},
+    left: {label: t(common.cancel), onPress: onCancel},
+  });
+
+  // The user may have allowed the camera in the system's settings meanwhile.
+  useOnAction(appOpened, () => {
+    if (
+      request.status === 'ready' &&
+      request.value === 'denied' &&
+      images.isCameraGranted()
+    ) {
+      request.retry();
+    }
   });
 
   if (isReading || request.status === 'loading') {

@@ -1,63 +1,92 @@
 import {type FC, useState} from 'react';
+import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useWorkFolders} from '../../helpers/useWorkFolders';
-import type {DraftAttachment} from '../../logbook/documents/edits';
+import {translatedReading} from '../../i18n/titles';
+import type {DraftAttachment} from '../../logbook/attachments/edits';
+import {type Reading, readPage} from '../../logbook/import/reading';
 import {
-  suggestFields,
-  type Suggestions,
-} from '../../logbook/reader/suggestFields';
-import {isSameName} from '../../logbook/text';
-import type {Scanned, ScreenParams} from '../../services/navigator';
+  hasValuesToReview,
+  type Scanned,
+  SUGGESTED_FIELDS,
+  suggestionsFor,
+} from '../../logbook/import/scanned';
+import type {ScreenParams} from '../../services/navigator';
 import {selectProfile} from '../../store/logbook';
 import {selectToday} from '../../store/session';
 import {Capture} from './Capture';
 import {Review} from './Review';
 
-export const Scan: FC<ScreenParams['Scan']> = ({attachOnly, onScanned}) => {
+export const Scan: FC<ScreenParams['Scan']> = ({
+  openFields: openInForm = SUGGESTED_FIELDS,
+  onScanned,
+}) => {
+  const locale = useLocale();
   const navigation = useNavigation();
   const workFolders = useWorkFolders();
   const today = useSelect(selectToday);
   const {fullName} = useSelect(selectProfile);
-  const [underReview, setUnderReview] = useState<Required<Scanned>>();
+  const [accepted, setAccepted] = useState<Scanned[]>([]);
+  const [underReview, setUnderReview] = useState<{
+    draft: DraftAttachment;
+    reading: Reading;
+  }>();
+  const openFields = openInForm.filter(
+    field =>
+      !accepted.some(
+        ({suggested, corrected}) => suggested[field] ?? corrected?.[field],
+      ),
+  );
 
-  const goToForm = (scanned?: Scanned): Promise<void> => {
-    if (scanned) {
-      workFolders.handOver(scanned.page.folder);
-      onScanned?.(scanned);
-    }
+  const goToForm = (scanned: Scanned[]): Promise<void> => {
+    scanned.forEach(({draft}) => workFolders.handOver(draft.folder));
+    onScanned?.(scanned);
     return onScanned
       ? navigation.close()
       : navigation.replace({screen: 'DocumentForm', scanned});
   };
 
-  const readValues = (page: DraftAttachment): Suggestions => {
-    const values = suggestFields(page.lines, today);
-    const isOwn = values.holderName && isSameName(values.holderName, fullName);
-    return isOwn ? {...values, holderName: fullName} : values;
-  };
-
-  const takePage = async (page: DraftAttachment): Promise<void> => {
-    workFolders.hold(page.folder);
+  const takeDraft = async (draft: DraftAttachment): Promise<void> => {
+    workFolders.hold(draft.folder);
     if (!workFolders.isOpen) {
       return;
     }
-    const values = attachOnly ? undefined : readValues(page);
-    if (values && Object.keys(values).length > 0) {
-      setUnderReview({page, values});
+    const reading = translatedReading(
+      readPage(draft.pages[0], today, fullName),
+      locale,
+    );
+    if (hasValuesToReview(reading, openFields)) {
+      setUnderReview({draft, reading});
     } else {
-      await goToForm({page, values});
+      await goToForm([
+        ...accepted,
+        {draft, suggested: suggestionsFor(openFields, reading.suggestions)},
+      ]);
     }
   };
 
-  const retake = (): void => {
-    workFolders.removeAll();
+  const addPage = (scanned: Scanned): void => {
+    setAccepted([...accepted, scanned]);
     setUnderReview(undefined);
   };
 
   return underReview ? (
-    <Review scanned={underReview} onAccept={goToForm} onRetake={retake} />
+    <Review
+      {...underReview}
+      openFields={openFields}
+      onAccept={scanned => goToForm([...accepted, scanned])}
+      onAddPage={addPage}
+      onRetake={() => setUnderReview(undefined)}
+    />
   ) : (
-    <Capture onPage={takePage} onSkip={() => goToForm()} />
+    <Capture
+      onDraft={takeDraft}
+      onSkip={() => goToForm(accepted)}
+      // Pages that were accepted are not lost by cancelling a further one.
+      onCancel={() =>
+        accepted.length > 0 ? goToForm(accepted) : navigation.close()
+      }
+    />
   );
 };

@@ -6,10 +6,9 @@ import {useLocale} from '../../helpers/locale';
 import {useNativeViews} from '../../helpers/screen';
 import {useSelect} from '../../helpers/store';
 import type {CameraHandle} from '../../services/nativeViews';
-import {selectLock} from '../../store/lock/slice';
-import {selectIsLocked} from '../../store/selectors';
+import {selectIsInBackground, selectIsLocked} from '../../store/lock/selectors';
 import {brand} from '../../theme/colors';
-import {MAX_PINNED_TEXT_SCALE, space} from '../../theme/sizes';
+import {MAX_PINNED_FONT_SIZE, space} from '../../theme/sizes';
 import {messages} from './messages';
 
 interface Props {
@@ -21,7 +20,7 @@ export const Viewfinder: FC<Props> = ({camera, onError}) => {
   const {t} = useLocale();
   const {Camera} = useNativeViews();
   const isInView = useSelect(
-    state => !selectIsLocked(state) && selectLock(state).leftAt === undefined,
+    state => !selectIsLocked(state) && !selectIsInBackground(state),
   );
   return (
     <View style={styles.viewfinder}>
@@ -32,7 +31,7 @@ export const Viewfinder: FC<Props> = ({camera, onError}) => {
         <AppText
           size="caption"
           centred
-          maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
+          maxFontSize={MAX_PINNED_FONT_SIZE}
           style={styles.help}>
           {t(messages.help)} {t(messages.latinOnly)}
         </AppText>

@@ -42,9 +42,6 @@ export const messages = defineMessages({
     defaultMessage:
       'The highlighted values were read from the page. Compare them with the original, above all the expiry date.',
   },
-  otherDates: {
-    id: 'scan.otherDates',
-    defaultMessage: 'Dates on the page: {label}',
-  },
+  addPage: {id: 'scan.addPage', defaultMessage: 'Add a page'},
   retake: {id: 'scan.retake', defaultMessage: 'Scan again'},
 });

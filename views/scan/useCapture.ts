@@ -1,7 +1,7 @@
 import {type RefObject, useRef, useState} from 'react';
 import {useStoreDispatch} from '../../helpers/store';
 import {useAction} from '../../helpers/useAction';
-import type {DraftAttachment} from '../../logbook/documents/edits';
+import type {DraftAttachment} from '../../logbook/attachments/edits';
 import {LibraryDeniedError} from '../../services/images';
 import type {CameraHandle} from '../../services/nativeViews';
 import {
@@ -19,7 +19,7 @@ interface Capturing {
 }
 
 export const useCapture = (
-  onPage: (page: DraftAttachment) => Promise<void>,
+  onDraft: (draft: DraftAttachment) => Promise<void>,
 ): Capturing => {
   const dispatch = useStoreDispatch();
   const {run} = useAction();
@@ -33,9 +33,9 @@ export const useCapture = (
     setReading(true);
     setLibraryDenied(false);
     try {
-      const page = await reading;
-      if (page) {
-        await onPage(page);
+      const draft = await reading;
+      if (draft) {
+        await onDraft(draft);
       }
     } catch (error) {
       if (!(error instanceof LibraryDeniedError)) {

@@ -1,0 +1,55 @@
+import {pagesOf} from '../../logbook/attachments/pages';
+import {groupBy} from '../../logbook/groupBy';
+import {
+  type ImportedPage,
+  type ImportItem,
+  pageKeyOf,
+} from '../../logbook/import/items';
+import {
+  draftsFromFiles,
+  type PickedFile,
+  type ReadListener,
+  type RefusedFile,
+} from '../attachments/readFile';
+import {storedFilePaths} from '../folders';
+import {selectAttachments} from '../logbook';
+import type {Thunk} from '../types';
+
+export interface Batch {
+  /** For each file that has any, its pages that are not known yet. */
+  filesPages: ImportedPage[][];
+  refused: RefusedFile[];
+  /** How many files were imported before, or chosen twice. */
+  knownFiles: number;
+}
+
+/** `listed` are the items that the import screen already has. */
+export const readBatch =
+  (
+    picked: PickedFile[],
+    listed: ImportItem[],
+    listener: ReadListener,
+  ): Thunk<Promise<Batch>> =>
+  async (dispatch, getState, {files}) => {
+    const {drafts, refused} = await dispatch(draftsFromFiles(picked, listener));
+    const here = await storedFilePaths(files);
+    const known = new Set([
+      // A file that is missing here, as on a new phone, may be imported again.
+      ...selectAttachments(getState()).flatMap(({filePath, source}) =>
+        source && here.has(filePath)
+          ? source.pages.map(index => pageKeyOf(source.hash, index))
+          : [],
+      ),
+      ...listed.flatMap(({pages}) =>
+        pages.map(({file, index}) => pageKeyOf(file.hash, index)),
+      ),
+    ]);
+    const filesPages = [...groupBy(drafts, ({hash}) => hash).values()]
+      .map(([file]) =>
+        pagesOf(file).filter(
+          ({index}) => !known.has(pageKeyOf(file.hash, index)),
+        ),
+      )
+      .filter(pages => pages.length > 0);
+    return {filesPages, refused, knownFiles: drafts.length - filesPages.length};
+  };

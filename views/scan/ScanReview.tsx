@@ -1,0 +1,18 @@
+import type {FC} from 'react';
+import {useNavigation} from '../../helpers/useNavigation';
+import type {Scanned} from '../../logbook/import/scanned';
+import type {ScreenParams} from '../../services/navigator';
+import {Review} from './Review';
+
+/** The review by itself, for a file that was attached in a form. */
+export const ScanReview: FC<ScreenParams['ScanReview']> = ({
+  onAccept,
+  ...props
+}) => {
+  const navigation = useNavigation();
+  const accept = (scanned: Scanned): Promise<void> => {
+    onAccept(scanned);
+    return navigation.close();
+  };
+  return <Review {...props} onAccept={accept} />;
+};
