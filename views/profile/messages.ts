@@ -13,6 +13,13 @@ export const messages = defineMessages({
   },
   badEmail: {
     id: 'profile.badEmail',
-    defaultMessage: 'An email address has an @ and no spaces.',
+    defaultMessage: 'Check the address. It should look like name@example.com.',
   },
+  more: {
+    id: 'profile.more',
+    defaultMessage: 'Photo and more for agencies’ forms',
+  },
+  photo: {id: 'profile.photo', defaultMessage: 'Photo'},
+  choosePhoto: {id: 'profile.choosePhoto', defaultMessage: 'Choose a photo'},
+  removePhoto: {id: 'profile.removePhoto', defaultMessage: 'Remove the photo'},
 });

@@ -1,33 +1,51 @@
 import {type FC, useCallback} from 'react';
 import {Button} from '../../components/Button';
+import {useSignOffCheck} from '../../components/contracts/useSignOffCheck';
 import {EmptyState} from '../../components/EmptyState';
 import {Loading} from '../../components/Loading';
 import {common} from '../../components/messages';
 import {Screen, ScrollScreen} from '../../components/Screen';
 import {useLocale} from '../../helpers/locale';
-import {useSelect, useStoreDispatch} from '../../helpers/store';
+import {useAppStore, useSelect, useStoreDispatch} from '../../helpers/store';
 import {useLoaded} from '../../helpers/useLoaded';
 import {useNavigation} from '../../helpers/useNavigation';
+import {useProGate} from '../../helpers/usePro';
 import {useTopBar} from '../../helpers/useTopBar';
-import {
-  MAX_REPORT_SCAN_MEGABYTES,
-  printReport,
-  TooManyScansError,
-} from '../../store/report';
-import {selectIsPro} from '../../store/selectors';
+import {terms} from '../../i18n/messages';
+import type {Career} from '../../report/cv/career';
+import {printReportToShare, selectCareer} from '../../store/report';
+import {shareFiles} from '../../store/share';
 import {messages} from './messages';
 import {PrintedPages} from './PrintedPages';
 
-const Printing: FC = () => {
+const Printing: FC<{career: Career}> = ({career}) => {
   const {t} = useLocale();
   const dispatch = useStoreDispatch();
-  const navigation = useNavigation();
   const report = useLoaded(
-    useCallback(() => dispatch(printReport()), [dispatch]),
+    useCallback(() => dispatch(printReportToShare(career)), [dispatch, career]),
   );
 
-  if (report.status === 'ready') {
-    return <PrintedPages report={report.value} />;
+  const store = useAppStore();
+  const needPro = useProGate('report');
+  const checkSignOff = useSignOffCheck();
+  const path = report.status === 'ready' ? report.value : undefined;
+
+  // After a purchase it is printed again, so that it leaves without the preview mark.
+  const share = (): unknown =>
+    checkSignOff(() =>
+      needPro(async () => {
+        const clean =
+          path && !career.isPreview
+            ? path
+            : await dispatch(
+                printReportToShare(selectCareer(store.getState())),
+              );
+        await dispatch(shareFiles([clean], 'application/pdf'));
+      }),
+    );
+
+  if (path) {
+    return <PrintedPages path={path} onShare={share} />;
   }
   if (report.status === 'loading') {
     return (
@@ -38,29 +56,13 @@ const Printing: FC = () => {
   }
   return (
     <ScrollScreen>
-      {report.error instanceof TooManyScansError ? (
-        <EmptyState
-          announced
-          icon="file-image"
-          title={t(messages.tooManyScansTitle)}
-          text={t(messages.tooManyScans, {
-            megabytes: report.error.megabytes,
-            limit: MAX_REPORT_SCAN_MEGABYTES,
-          })}>
-          <Button
-            label={t(messages.chooseCategories)}
-            onPress={navigation.close}
-          />
-        </EmptyState>
-      ) : (
-        <EmptyState
-          announced
-          icon="file-pdf"
-          title={t(messages.failedTitle)}
-          text={t(messages.failed)}>
-          <Button label={t(common.retry)} onPress={report.retry} />
-        </EmptyState>
-      )}
+      <EmptyState
+        announced
+        icon="file-pdf"
+        title={t(messages.failedTitle)}
+        text={t(messages.failed)}>
+        <Button label={t(common.retry)} onPress={report.retry} />
+      </EmptyState>
     </ScrollScreen>
   );
 };
@@ -68,12 +70,23 @@ const Printing: FC = () => {
 export const ReportPreview: FC = () => {
   const {t} = useLocale();
   const navigation = useNavigation();
-  const isPro = useSelect(selectIsPro);
+  const career = useSelect(selectCareer);
   useTopBar({
     title: t(messages.title),
     left: {label: t(common.close), onPress: navigation.close},
   });
 
-  // Buying Pro from here prints the report again, without its preview mark.
-  return <Printing key={isPro ? 'pro' : 'free'} />;
+  return career.profile.reportSections.length > 0 ? (
+    <Printing career={career} />
+  ) : (
+    <ScrollScreen>
+      <EmptyState
+        announced
+        icon="file-pdf"
+        title={t(messages.noSectionsTitle)}
+        text={t(terms.noSections)}>
+        <Button label={t(messages.chooseSections)} onPress={navigation.close} />
+      </EmptyState>
+    </ScrollScreen>
+  );
 };

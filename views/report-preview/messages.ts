@@ -11,18 +11,13 @@ export const messages = defineMessages({
     id: 'reportPreview.failed',
     defaultMessage: 'Check that the device has free space, then try again.',
   },
-  tooManyScansTitle: {
-    id: 'reportPreview.tooManyScansTitle',
-    defaultMessage: 'Too many copies for one PDF',
+  noSectionsTitle: {
+    id: 'reportPreview.noSectionsTitle',
+    defaultMessage: 'Nothing to print',
   },
-  tooManyScans: {
-    id: 'reportPreview.tooManyScans',
-    defaultMessage:
-      'The chosen scans come to {megabytes, number} MB, and a report holds up to {limit, number} MB so that it fits in an email. Choose fewer categories.',
-  },
-  chooseCategories: {
-    id: 'reportPreview.chooseCategories',
-    defaultMessage: 'Choose categories',
+  chooseSections: {
+    id: 'reportPreview.chooseSections',
+    defaultMessage: 'Choose sections',
   },
   notShown: {
     id: 'reportPreview.notShown',
@@ -32,7 +27,7 @@ export const messages = defineMessages({
     id: 'reportPreview.summary',
     defaultMessage: 'Career PDF of {name}, with these sections: {sections}',
   },
-  share: {id: 'reportPreview.share', defaultMessage: 'Share'},
+
   previewOnly: {
     id: 'reportPreview.previewOnly',
     defaultMessage:

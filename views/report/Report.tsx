@@ -1,9 +1,8 @@
 import type {FC} from 'react';
-import {BrandCard} from '../../components/BrandCard';
 import {Button} from '../../components/Button';
-import {Card, RowCard} from '../../components/Card';
-import {Chip} from '../../components/Chip';
-import {Chips} from '../../components/Chips';
+import {RowCard} from '../../components/Card';
+import {SignOffNotice} from '../../components/contracts/SignOffNotice';
+import {HolderQuestion} from '../../components/documents/HolderQuestion';
 import {LanguageRow} from '../../components/LanguageRow';
 import {ButtonRow, SwitchRow} from '../../components/Row';
 import {ScrollScreen} from '../../components/Screen';
@@ -13,44 +12,56 @@ import {useSelect, useStoreDispatch} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
 import {dotted} from '../../i18n/lists';
-import {categoryNames, sectionNames} from '../../i18n/messages';
-import {CATEGORIES} from '../../logbook/records/document';
+import {sectionNames} from '../../i18n/messages';
 import {
   REPORT_SECTIONS,
-  type ReportChoices,
-} from '../../logbook/records/profile';
-import {selectProfile} from '../../store/logbook';
+  type ReportSection,
+} from '../../logbook/records/preferences';
+import {selectCurrentDocuments, selectProfile} from '../../store/logbook';
 import {changeProfile} from '../../store/profile';
+import {FirstPage} from './FirstPage';
 import {messages} from './messages';
-
-const toggled = <Item,>(items: Item[], item: Item): Item[] =>
-  items.includes(item)
-    ? items.filter(other => other !== item)
-    : [...items, item];
 
 export const Report: FC = () => {
   const {t} = useLocale();
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
-  const {report, email, phone} = useSelect(selectProfile);
-  const {sections, scanCategories} = report;
+  const {reportLanguage, reportSections, reportJoinsHitches, email, phone} =
+    useSelect(selectProfile);
   useTopBar({title: t(messages.title)});
 
-  const choose = (choices: Partial<ReportChoices>): void =>
-    dispatch(changeProfile({report: {...report, ...choices}}));
+  const toggle = (toggled: ReportSection, isOn: boolean): void =>
+    dispatch(
+      changeProfile({
+        reportSections: REPORT_SECTIONS.filter(section =>
+          section === toggled ? isOn : reportSections.includes(section),
+        ),
+      }),
+    );
 
   return (
     <ScrollScreen
       footer={
-        <Button
-          grow
-          icon="file-pdf"
-          label={t(messages.preview)}
-          onPress={() => navigation.present({screen: 'ReportPreview'})}
-        />
+        <>
+          <Button
+            grow
+            icon="file-pdf"
+            label={t(messages.preview)}
+            onPress={() => navigation.present({screen: 'ReportPreview'})}
+          />
+          <Button
+            grow
+            variant="secondary"
+            icon="mail"
+            label={t(messages.send)}
+            onPress={() => navigation.present({screen: 'SendDocuments'})}
+          />
+        </>
       }>
       <Section>
-        <BrandCard title={t(messages.heading)} text={t(messages.pitch)} />
+        <SignOffNotice />
+        <HolderQuestion documents={useSelect(selectCurrentDocuments)} />
+        <FirstPage />
         <RowCard>
           <ButtonRow
             icon="user"
@@ -60,8 +71,10 @@ export const Report: FC = () => {
           />
           <LanguageRow
             title={t(messages.language)}
-            selected={report.language}
-            onPick={language => choose({language})}
+            selected={reportLanguage}
+            onPick={language =>
+              dispatch(changeProfile({reportLanguage: language}))
+            }
           />
         </RowCard>
       </Section>
@@ -71,29 +84,20 @@ export const Report: FC = () => {
             <SwitchRow
               key={section}
               title={t(sectionNames[section])}
-              value={sections.includes(section)}
-              onChange={() => choose({sections: toggled(sections, section)})}
+              value={reportSections.includes(section)}
+              onChange={isOn => toggle(section, isOn)}
             />
           ))}
-          {sections.includes('scans') && (
-            <Card>
-              <Chips label={t(messages.scanCategories)}>
-                {CATEGORIES.map(category => (
-                  <Chip
-                    key={category}
-                    role="checkbox"
-                    label={t(categoryNames[category])}
-                    checked={scanCategories.includes(category)}
-                    onPress={() =>
-                      choose({
-                        scanCategories: toggled(scanCategories, category),
-                      })
-                    }
-                  />
-                ))}
-              </Chips>
-            </Card>
-          )}
+        </RowCard>
+        <RowCard>
+          <SwitchRow
+            title={t(messages.joinHitches)}
+            detail={t(messages.joinHitchesDetail)}
+            value={reportJoinsHitches}
+            onChange={isOn =>
+              dispatch(changeProfile({reportJoinsHitches: isOn}))
+            }
+          />
         </RowCard>
       </Section>
     </ScrollScreen>

@@ -2,11 +2,13 @@ import {defineMessages} from 'react-intl';
 
 export const messages = defineMessages({
   title: {id: 'reportTab.title', defaultMessage: 'Report'},
-  heading: {id: 'reportTab.heading', defaultMessage: 'Your career PDF'},
-  pitch: {
-    id: 'reportTab.pitch',
-    defaultMessage:
-      'An A4 CV with your certificates and sea service, ready for a crewing agency.',
+  firstPage: {
+    id: 'reportTab.firstPage',
+    defaultMessage: 'The first page of your CV',
+  },
+  notShown: {
+    id: 'reportTab.notShown',
+    defaultMessage: 'The page could not be drawn. Tap to open the preview.',
   },
   contact: {
     id: 'reportTab.contact',
@@ -23,9 +25,12 @@ export const messages = defineMessages({
     id: 'reportTab.sectionsNote',
     defaultMessage: 'Your notes and archived documents never appear.',
   },
-  scanCategories: {
-    id: 'reportTab.scanCategories',
-    defaultMessage: 'Copies to include',
+  joinHitches: {id: 'reportTab.joinHitches', defaultMessage: 'Join hitches'},
+  joinHitchesDetail: {
+    id: 'reportTab.joinHitchesDetail',
+    defaultMessage:
+      'Consecutive contracts in one rank on one ship print as one row',
   },
+  send: {id: 'reportTab.send', defaultMessage: 'Send documents'},
   preview: {id: 'reportTab.preview', defaultMessage: 'Preview PDF'},
 });
