@@ -1,22 +1,33 @@
 import {phraseFinder} from './phrases';
-import {APPROVAL_PHRASES, APPROVED_BY} from './vocabulary/dateLabels';
+import {APPROVAL_PHRASES} from './vocabulary/approvals';
 import {keyWordsOf} from './words';
 
-// "…an accredited centre. This certificate is valid until"
-const OWN_DOCUMENT = /this (?:certificate|document|endorsement)/i;
-// "…approved by the Agency. Valid until"
-const NEW_SENTENCE = /\. [A-Z][a-z]/;
+// "This certificate is valid", "has completed" or "Issued by".
+const OWN_DOCUMENT =
+  /this (?:certificate|document|endorsement)|completed|certified that|^ *issued (?:by|to)/i;
+// The space in "approved by the Agency. Valid until", but not in "Dr. Renner".
+const BETWEEN_SENTENCES = /(?<=\S{3}\.) (?=[A-Z][a-z])/;
 
-const findApproval = phraseFinder({
-  approval: APPROVAL_PHRASES,
-  approvedBy: APPROVED_BY,
-});
+const findPhrases = phraseFinder(APPROVAL_PHRASES);
 
 /** Whether the text ends on the approval of a training centre or doctor, not on its own document. */
-export const isAboutApproval = (text: string): boolean =>
-  findApproval(keyWordsOf(text)).some(({kind, end}) => {
-    const after = text.slice(end);
-    return kind === 'approval'
-      ? !OWN_DOCUMENT.test(after)
-      : !OWN_DOCUMENT.test(text) && !NEW_SENTENCE.test(after);
-  });
+export const isAboutApproval = (text: string): boolean => {
+  const found = findPhrases(keyWordsOf(text));
+  if (found.length === 0) {
+    return false;
+  }
+  const approval = found.filter(({kind}) => kind === 'approval').at(-1);
+  if (approval) {
+    return !OWN_DOCUMENT.test(text.slice(approval.end));
+  }
+  const sentence = text.split(BETWEEN_SENTENCES).at(-1) ?? '';
+  const has = (wanted: keyof typeof APPROVAL_PHRASES): boolean =>
+    found.some(
+      ({kind, start}) =>
+        kind === wanted && start >= text.length - sentence.length,
+    );
+  return (
+    !OWN_DOCUMENT.test(sentence) &&
+    (has('approvedBy') || (has('provider') && has('permission')))
+  );
+};

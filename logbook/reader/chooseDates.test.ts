@@ -80,6 +80,7 @@ it.each([
   ['The school is approved by the Agency until 30.09.2028'],
   ['Harbour Academy holds an accreditation', 'valid until 30.09.2028'],
   ['Centre approval No. 58', 'Valid until 30.09.2028'],
+  ['Licence of the clinic No. 58 valid until 30.09.2028'],
   ['Zulassung gültig bis 30.09.2028'],
 ])('passes over the centre\'s own date in "%s"', (...lines) => {
   expect(read('Issued 02.04.2025', ...lines)).toEqual({
@@ -89,6 +90,7 @@ it.each([
 
 it.each([
   'We are an accredited centre. This certificate is valid until 01.04.2030',
+  'Issued by an approved school and valid until 01.04.2030',
   'The course is approved by the Agency. Valid until 01.04.2030',
 ])('keeps the expiry that follows talk of an approval in "%s"', line => {
   expect(read(line).expiryDate).toBe('2030-04-01');

@@ -11,9 +11,15 @@ const SURELY_MONTH_FIRST =
 // "U.S. Coast Guard" or "46 CFR 11.305".
 const AMERICAN_AUTHORITY =
   /\b(?:(?:U\.? ?S\.?|United States) Coast Guard|USCG|46 CFR)\b/i;
-// "Norfolk, VA 23510" or "Norfolk, Virginia", but not "Seafarer ID 23510".
+// "VA" or "VA.,"
+const STATE = `\\b(?:${STATE_CODES})\\.?,?`;
+// "Norfolk, VA 23510", "VA 23510-1204", "VA, USA" or "Norfolk, Virginia", but not "No. VA 23510".
 const AMERICAN_ADDRESS = new RegExp(
-  `(?:, ?|[a-z](?<![Nn]umber|[Cc]ertificate|No) (?!ID))(?:${STATE_CODES})\\.?,? (?:\\d{5}|USA)\\b|, (?:${STATE_NAMES}|${STATE_NAMES.toUpperCase()})\\b`,
+  [
+    `, ?${STATE} \\d{5}\\b`,
+    `${STATE} (?:\\d{5}-\\d{4}|U\\.?S\\.?A)\\b`,
+    `, (?:${STATE_NAMES}|${STATE_NAMES.toUpperCase()})\\b`,
+  ].join('|'),
 );
 // "Fecha de expedición" or "United Kingdom".
 const FROM_DAY_FIRST_COUNTRY = new RegExp(`\\b(?:${DAY_FIRST_WORDS})`, 'i');

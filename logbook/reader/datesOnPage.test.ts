@@ -35,6 +35,7 @@ it.each([
   "12'' March 2027",
   '12 MARIMAR 27',
   '2027 03 12',
+  'No. 7302/12.03.27',
   'No. 7302/12.03.2027',
   'Expires: 20270312',
   'Expires\t12032027',
@@ -52,6 +53,13 @@ it.each([
   'Certificate No. 20270312',
 ])('finds no date in %s', printed => {
   expect(read(printed)).toEqual([]);
+});
+
+it('reads both ends of a validity printed as bare digits', () => {
+  expect(read('Valid from 20270312 to 20320311')).toEqual([
+    '2027-03-12',
+    '2032-03-11',
+  ]);
 });
 
 it('puts a two-digit year far ahead in the last century', () => {

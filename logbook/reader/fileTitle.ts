@@ -7,7 +7,7 @@ import {keyWordsOf, tokensOf} from './words';
 
 /** What cameras, scanners and messengers call a file. */
 const AUTOMATIC_WORDS = `img|image|images|photo|picture|pic|pxl|skm|skmbt|dsc|dscn|dscf|dcim|mvimg|screenshot|screen|shot|capture,
-  scan|scanned|scanner|camscanner|adobe|whatsapp|telegram|signal|viber|doc|document|documents|file|attachment|download,
+  scan|scanned|scanner|camscanner|cam|adobe|whatsapp|whats|app|telegram|signal|viber|doc|document|documents|file|attachment|download,
   untitled|unnamed|new|copy|final|page|pdf|jpg, skan|zdjęcie|obraz|dokument|kopia, bild|foto|kopie|afbeelding,
   numérisation|copie, imagen|documento|escaneo|copia, скан|фото|документ|изображение|копия`;
 

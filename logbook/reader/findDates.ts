@@ -24,7 +24,7 @@ const FULL_YEAR = `(?:[1Il]9|2[0Oo])${DIGIT}{2}`;
 // "2027" or "27".
 const YEAR = `(${FULL_YEAR}|\\d${DIGIT}|O\\d)`;
 // "12", "12th", or "12™" where the "th" is raised.
-const DAY = `${SHORT}(?: ?(?:st|nd|rd|th|ST|ND|RD|TH|er|[tm]h?\\b|[º°"»”“™®'’‘*^%]{1,2}h?))?`;
+const DAY = `${SHORT}(?: ?(?:st|nd|rd|th|ST|ND|RD|TH|er|[º°"»”™])|[^\\dA-Z .,:/–-]{1,3}(?=[ ,]))?`;
 // "March" or "0CT."
 const NAME = `[${LETTERS}0]{2}[${LETTERS}6]{0,10}[${LETTERS}]\\.?`;
 // "MAA/MAR": passports print the month twice, and one of the two may be unreadable.
@@ -38,9 +38,9 @@ const MARK = ' ?[.,/–-] ?';
 
 // Not the end of "2.1.14.27", though a date may follow a number, as in "7302/12.03.2027".
 const NOT_AFTER_DIGITS =
-  '\\b(?:(?<!\\d[./])|(?<=/)(?=\\d\\d?[.-]\\d\\d[.-]\\d{4}))';
-// Not the end of "731-02-11-26".
-const NOT_IN_A_CODE = '(?<!\\w[/-])';
+  '\\b(?:(?<!\\d[./])|(?<=/)(?=\\d{1,4}[.-]\\d\\d[.-]\\d\\d))';
+// Not the end of "731-02-11-26", though "7302/12.03.27" ends in a date.
+const NOT_IN_A_CODE = '(?:(?<!\\w[/-])|(?<=/)(?=\\d\\d\\.))';
 // Not the start of "12.03.27.55". "12.03.2027r" and "12.03.2027-11.03.2032" are dates.
 const NOT_BEFORE_MORE = '(?![\\dA-Za-qs-z]|[./:]\\d|-\\d{3,9}(?![\\d-]))';
 

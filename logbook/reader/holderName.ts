@@ -1,24 +1,30 @@
 import type {Cell} from './cells';
-import {type Zone, zoneLines} from './machineZone';
+import type {Zone} from './machineZone';
 import type {Page} from './page';
 import {printedName} from './printedName';
 import {printShowsName, zoneShowsName} from './showsName';
 import {tokensOf} from './words';
+import {zoneLines} from './zoneText';
 
 /** A zone's name of this length may have been cut to fit. */
 const FULL_ZONE_NAME = 29;
 
 const agrees = (
   printed: string,
-  {holderName: inZone, nameLine = ''}: Zone,
-): boolean =>
-  inZone &&
-  inZone.length >= FULL_ZONE_NAME &&
-  printShowsName([printed], tokensOf(inZone).slice(0, -1).join(' '))
-    ? true
-    : zoneShowsName([nameLine], printed) &&
-      tokensOf(printed.replaceAll('-', ' ')).length >=
-        tokensOf(inZone ?? '').length;
+  {holderName: inZone = '', nameLine = ''}: Zone,
+): boolean => {
+  const zoneWords = tokensOf(inZone);
+  if (
+    inZone.length >= FULL_ZONE_NAME &&
+    printShowsName([printed], zoneWords.slice(0, -1).join(' '))
+  ) {
+    return true;
+  }
+  return (
+    zoneShowsName([nameLine], printed) &&
+    tokensOf(printed.replaceAll('-', ' ')).length >= zoneWords.length
+  );
+};
 
 /** The zone's name, spelt as the page prints it where the two agree. */
 const nameAsRead = (cells: Cell[], zone: Zone): string | undefined => {

@@ -20,6 +20,7 @@ interface Known {
 
 /** A letterhead's lines, and the heading under it, are within so many rows. */
 const LETTERHEAD_ROWS = 4;
+const LONGEST_MISREAD_LOGO = 2;
 
 // The word before the label in "Maritime Authority" or "under the authority".
 const WORD_BEFORE = /[^\s\d/!.:] $/;
@@ -118,7 +119,9 @@ const letterhead = (
   {title, holder}: Known,
 ): string | undefined => {
   const [first, ...next] = cells
-    .filter(({text}) => !PAGE_NOTE.test(text))
+    .filter(
+      ({text}) => text.length > LONGEST_MISREAD_LOGO && !PAGE_NOTE.test(text),
+    )
     .slice(0, LETTERHEAD_ROWS);
   const isLetterhead =
     first &&

@@ -27,6 +27,8 @@ interface ValueReader {
 }
 
 const MOST_LABELS_IN_ROW = 10;
+// The ": " of "Nama: Ines Marlowe".
+const COLON = /: ?/;
 
 const leadingText = (cell?: Cell): string =>
   cell?.segments[0]?.kind === 'text' ? cell.segments[0].text : '';
@@ -54,7 +56,7 @@ const textOver = (cell: Cell): string => {
   ) {
     return '';
   }
-  const [text, afterForeignLabel] = leadingText(above).split(/: ?/);
+  const [text, afterForeignLabel] = leadingText(above).split(COLON);
   const isTaken = above.above && hasOnlyLabels(above.above);
   return afterForeignLabel ?? (isTaken ? '' : text);
 };

@@ -1,8 +1,8 @@
 import type {Day} from '../days';
 import {combinations, DIGITS_READ_AS, passesCheck} from './checkDigit';
 import {dayFrom} from './dateParts';
-import {tokensOf} from './words';
 import {zoneNumber} from './zoneNumber';
+import {CARD_WIDTH, FILLERS, PASSPORT_WIDTH, zoneTextIn} from './zoneText';
 
 /** What a machine-readable zone says. A value that fails its check is left out. */
 export interface Zone {
@@ -25,24 +25,14 @@ const DATE_WIDTH = 7;
 const NUMBER_WIDTH = 10;
 const STATE_WIDTH = 3;
 const CODE_WIDTH = 2;
-const CARD_WIDTH = 30;
-const PASSPORT_WIDTH = 44;
 const LETTER_FOR_DIGIT = 'OIZEASGTBG';
 
-// The brackets in "INES(<‹<".
-const LIKE_FILLER = /[‹([{]/g;
-// The spaces and marks in "| HB73021652 NOR".
-const NOT_IN_A_ZONE = /[^A-Z\d<]/g;
-// The "i " or "( " that the page's edge leaves in "i P<NORMARLOWE<<INES".
-const STRAY_START = /^(?:(?:[^A-Z\d\s]{1,2}|\S{1,2}(?= P<)) )+/;
 // Birth date, sex and expiry date in every format: "9106042F3106132".
 const DATES = /(?=([A-Z\d]{7})([MFXHNEK<])([A-Z\d]{7}))/g;
 // "9106" in "91O6042F3106132".
 const DIGIT_RUN = /\d[\dO]{2}\d/;
 // A line worth trying: "2NOR9106042F31" or "<<04", but not "born 04.06.1991".
 const DATA_LINE = /[<«]|\d ?[MFH] ?\d|[A-Z\d]{15}/;
-// The end of "P<NORMARLOWE<<INES<<<", also when read as "INESCCLLLL".
-const FILLERS = /[<«]|[CKL]{4}/i;
 // "MARLOWE<<INES<KARI", then "<<<K<<" or the end of the line.
 const NAME_AND_FILLERS =
   /^([A-Z]+(?:<[A-Z]+)*<<[A-Z]+(?:<[A-Z]+)*)(?:<<<[<CK]*|<*)$/;
@@ -56,34 +46,6 @@ const LONG_NUMBER = /^([A-Z\d]{9})<([A-Z\d]{2,})</;
 const PASSPORT_END = /<{3}\d\d$/;
 // "VNUSAMARLOWE<<INES"
 const AMERICAN_VISA = /^V.USA/;
-
-const asZoneText = (text: string): string =>
-  text
-    .replace(STRAY_START, '')
-    .toUpperCase()
-    .replaceAll('«', '<<')
-    .replaceAll('$', 'S')
-    .replaceAll('@', 'Q')
-    .replace(LIKE_FILLER, '<')
-    .replace(NOT_IN_A_ZONE, '');
-
-/** Other print may share a row with the zone, and a space may fall inside it. */
-const zoneTextIn = (line = ''): string => {
-  const whole = asZoneText(line);
-  const column = line
-    .split('\t')
-    .map(asZoneText)
-    .find(text => text.length >= CARD_WIDTH && text.includes('<'));
-  const word = tokensOf(line)
-    .filter(({length}) => length === CARD_WIDTH || length >= PASSPORT_WIDTH)
-    .map(asZoneText)
-    .find(text => whole.indexOf('<') > whole.indexOf(text));
-  return (whole.length !== PASSPORT_WIDTH && word) || column || whole;
-};
-
-/** The lines that look like part of a zone, even of one that fails its checks. */
-export const zoneLines = (lines: string[]): string[] =>
-  lines.filter(line => FILLERS.test(line)).map(zoneTextIn);
 
 /** A name has no check digit, so it counts only where its line was read well. */
 const nameFrom = (field: string): string | undefined => {

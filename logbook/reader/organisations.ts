@@ -20,7 +20,7 @@ const COMPANY_SUFFIX =
   /[a-z] (?:AS|AB|Oy|Limited|Company)\b| (?:A\/S|S\.[AL]\.|LIMITED$|COMPANY$)/;
 // "a course approved by the" or "on behalf of the".
 const LEADS_TO_THIRD_PARTY =
-  /(?:(?:approved|accredited|recogni[sz]ed|authori[sz]ed|certified|licensed) by|(?:behalf|authority|approval|requirements) of|(?:agréé|homologado|aprobado) p[ao]r|employer:|company:)(?: the)? ?$/i;
+  /(?:(?:approved|accredited|recogni[sz]ed|authori[sz]ed|certified|licensed) by|(?:(?<!and on )behalf|authority|approval|requirements) of|(?:agréé|homologado|aprobado) p[ao]r|employer:|company:)(?: the)? ?$/i;
 // "MINISTRY OF", with "FOREIGN AFFAIRS" on the next line.
 const UNFINISHED = / (?:of|and|for|&|de|für)$/i;
 // "THE GOVERNMENT" in "THE GOVERNMENT CERTIFIES THAT".

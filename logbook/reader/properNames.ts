@@ -8,7 +8,7 @@ export interface ProperName extends Span {
 const CAPITALISED = `(?:[dl]['’])?[("„“«]?\\p{Lu}[${LETTERS}\\d'’&./)"”»-]*`;
 // The small words of "Maritime and Port Authority of Singapore".
 const JOINING =
-  'of|the|and|for|in|on|at|to|&|-|–|\\d|w|i|für|und|der|van|voor|en|de|des|du|la|et|del|y|di|e';
+  'of|the|and|for|in|on|at|to|&|-|–|\\d|w|i|für|fiir|und|der|van|voor|en|de|des|du|la|et|del|y|di|e';
 // "Urząd Morski w Gdyni" or "Harbour Training, Inc."
 const PROPER_NAME = new RegExp(
   `(?<![^ :])${CAPITALISED}(?:(?: (?:${JOINING})){0,3} ${CAPITALISED}|, (?:Inc|INC|Ltd|LTD|LLC)\\.?){0,15}`,

@@ -8,10 +8,11 @@ const LONG_WORD = 7;
 /** What a recogniser may give for a letter. */
 const MISREADINGS: Record<string, string | undefined> = {
   b: '[b8]',
+  c: '[c¢]',
   d: '[do0]',
   e: '[ef]',
   g: '[g6c]',
-  i: '[il1t|]',
+  i: '[il1t|[]',
   j: '[ji]',
   l: '[li1t|]',
   m: '(?:[mhn]|rn)',

@@ -14,7 +14,7 @@ export interface Word extends Span {
 export const LETTERS = 'A-Za-zÀ-ÖØ-öø-ɏḀ-ỿЀ-ӿ';
 
 // "N°", "#" or "№", which the phone reads as in "Ne 7302".
-const NUMBER_SIGN = '[Nn]\\.? ?[°º]|[№#]|N[eg](?= \\d{3})|No(?=\\d{3})';
+const NUMBER_SIGN = '[Nn]\\.? ?[°º]|[№#]|N[eg](?= \\d{3}| de )|No(?=\\d{3})';
 // "D.O.B"
 const DOTTED_INITIALS = '[A-Z](?:\\.[A-Z]){2,4}\\b';
 // "Seaman's" or "7302". A colon counts too, so that no phrase reaches across one.

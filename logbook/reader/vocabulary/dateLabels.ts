@@ -66,22 +66,6 @@ export const DATE_LABELS = {
 
 export type DateLabel = keyof typeof DATE_LABELS;
 
-/** What shows a sentence to be about the standing of a training centre or doctor. */
-export const APPROVAL_PHRASES = `
-  iso|iso9001|accreditation|accredited|qms, quality management|system|standard|standards,
-  approval valid|expires|expiry|is|no|number|certificate|period|until,
-  approved|authorised|authorized|licensed|recognised|recognized until|till|through,
-  centre|center|provider|school|institute|academy|clinic approval|approved|certified|licence|license|licensed|authorised|authorized|recognised|registration|recognition|authorisation|authorization,
-  centre|center|provider|school|institute|academy|clinic is approved|certified|licensed|authorised|authorized|recognised,
-  approved training centre|center|provider, doctor|physician|practitioner licence|license|registration, course approval,
-  akredytacja|akredytacji|uznanie|uznania|uznany, zulassung|zugelassen|zertifiziert|akkreditiert|akkreditierung,
-  erkenning|geaccrediteerd|gecertificeerd, agrément|agréé, homologación|homologado|acreditación|acreditado,
-  аккредитация|аккредитации`;
-
-/** These show it too, but only to the end of their sentence. */
-export const APPROVED_BY =
-  'approved|authorised|authorized|licensed|certified by';
-
 /** What a page prints in place of an expiry date. */
 export const NO_EXPIRY = `
   unlimited|indefinite|indefinitely|lifetime|permanent, for life, life of person, no expiry|expiration,
