@@ -1,29 +1,26 @@
 import {v4 as uuid} from 'uuid';
+import type {
+  AttachmentChanges,
+  DraftAttachment,
+} from '../logbook/attachments/edits';
+import {inOrder} from '../logbook/days';
 import {
-  appendedAttachments,
   type DocumentFields,
-  type DraftAttachment,
-  newDocument,
-  removedAttachments,
+  newDocumentRecords,
 } from '../logbook/documents/edits';
+import {currentEditionOf} from '../logbook/documents/renewals';
 import type {Document} from '../logbook/records/document';
-import {edited, latestCopy} from '../logbook/records/stamps';
+import type {Logbook} from '../logbook/records/logbook';
+import {editsOnLatest} from '../logbook/records/stamps';
 import {ruleChanges} from '../logbook/reminders/rules';
-import {withStoredDrafts} from './attachments/attachmentFiles';
+import {saveWithAttachments} from './attachments/save';
+import {messages} from './dialogs/messages';
 import {applyEdits} from './edits';
-import {
-  selectAttachmentsOf,
-  selectDocument,
-  selectLogbook,
-  selectProfile,
-  selectReminderDays,
-} from './logbook';
+import {UserError} from './errors';
+import {selectDocument, selectLogbook} from './logbook';
 import type {Thunk} from './types';
 
-/**
- * Resolves with the new document's id. A renewal takes over the old one's
- * reminder rules, and archives it.
- */
+/** Resolves with the new document's id. */
 export const addDocument =
   (
     fields: DocumentFields,
@@ -33,65 +30,80 @@ export const addDocument =
   async (dispatch, getState, {clock}) => {
     const id = uuid();
     await dispatch(
-      withStoredDrafts(drafts, pages => {
-        const now = clock.now();
-        const renewed = selectDocument(getState(), renewedId);
-        const reminderDays = renewed
-          ? selectReminderDays(getState(), renewed.id)
-          : selectProfile(getState()).defaultReminderDays;
-        return {
-          documents: [
-            {...newDocument(id, fields, now), renewedId},
-            ...(renewed ? [edited(renewed, {archived: true}, now)] : []),
-          ],
-          reminderRules: ruleChanges([], id, reminderDays, now),
-          scans: appendedAttachments(id, [], pages, now),
-        };
-      }),
+      saveWithAttachments(
+        {documentId: id},
+        {drafts, removedAttachmentIds: []},
+        () => {
+          const logbook = selectLogbook(getState());
+          const renewed = selectDocument(getState(), renewedId);
+          if (
+            renewed?.archived &&
+            currentEditionOf(logbook.documents, renewed.id)
+          ) {
+            throw new UserError(messages.alreadyRenewed);
+          }
+          return newDocumentRecords(
+            logbook,
+            {id, fields, renewed},
+            clock.now(),
+          );
+        },
+      ),
     );
     return id;
   };
 
+const documentEdits =
+  (shown: Document, changes: Partial<Document>): Thunk<Partial<Logbook>> =>
+  (_dispatch, getState, {clock}) => {
+    // The answer to whose it is was about the old holder.
+    const whose = 'holderName' in changes ? {belongsTo: undefined} : {};
+    const documents = editsOnLatest<Document>(
+      shown,
+      {...whose, ...changes},
+      selectLogbook(getState()).documents,
+      clock.now(),
+    );
+    if (
+      documents.some(
+        ({issueDate, expiryDate}) => !inOrder(issueDate, expiryDate),
+      )
+    ) {
+      throw new UserError(messages.datesChanged);
+    }
+    return {documents};
+  };
+
+/** Writes only the changed fields, onto the latest copy of the document. */
+export const changeDocument =
+  (shown: Document, changes: Partial<Document>): Thunk<void> =>
+  dispatch =>
+    dispatch(applyEdits(dispatch(documentEdits(shown, changes))));
+
+/** The same, with the attachments that its form added and removed. */
 export const editDocument =
   (
     shown: Document,
-    fields: DocumentFields,
-    drafts: DraftAttachment[],
-    removedAttachmentIds: string[],
+    changes: Partial<DocumentFields>,
+    attachments: AttachmentChanges,
   ): Thunk =>
-  (dispatch, getState, {clock}) =>
+  dispatch =>
     dispatch(
-      withStoredDrafts(drafts, pages => {
-        const now = clock.now();
-        const document = latestCopy(shown, selectLogbook(getState()).documents);
-        const scans = selectAttachmentsOf(getState(), document.id);
-        return {
-          documents: [edited<Document>(document, fields, now)],
-          scans: [
-            ...removedAttachments(scans, removedAttachmentIds, now),
-            ...appendedAttachments(document.id, scans, pages, now),
-          ],
-        };
-      }),
+      saveWithAttachments({documentId: shown.id}, attachments, () =>
+        dispatch(documentEdits(shown, changes)),
+      ),
     );
 
 const flagDocument =
-  (
-    id: string,
-    flags: Partial<Pick<Document, 'archived' | 'deleted'>>,
-  ): Thunk<void> =>
-  (dispatch, getState, {clock}) => {
+  (id: string, flags: Partial<Document>): Thunk<void> =>
+  (dispatch, getState) => {
     const document = selectDocument(getState(), id);
     if (document) {
-      dispatch(
-        applyEdits({
-          documents: [edited<Document>(document, flags, clock.now())],
-        }),
-      );
+      dispatch(changeDocument(document, flags));
     }
   };
 
-/** Its reminders, files and calendar event follow through the listeners. */
+/** Its reminders, files and calendar event follow through the reconcilers. */
 export const deleteDocument = (id: string): Thunk<void> =>
   flagDocument(id, {deleted: true});
 

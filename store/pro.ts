@@ -1,31 +1,37 @@
 import {grantsPro} from '../logbook/pro/entitlement';
-import type {Purchase} from '../services/billing';
-import {deviceChanged, selectDevice} from './device';
+import {entitlementReceived, purchaseDeferred, selectDevice} from './device';
+import {billingChanged} from './events';
+import {selectToday} from './session';
 import type {Reconciler, Thunk} from './types';
 
-const refreshEntitlement: Thunk = async (dispatch, getState, {billing}) => {
+export const refreshEntitlement: Thunk = async (
+  dispatch,
+  getState,
+  {billing},
+) => {
   const known = selectDevice(getState()).entitlement;
   // Out of the store's reach, as for months at sea, the last answer stands.
-  const entitlement = await billing.entitlement(known).catch(() => known);
+  const entitlement = await billing.entitlement(known).catch(() => undefined);
   // A purchase that ended meanwhile is newer than this answer.
-  if (selectDevice(getState()).entitlement === known) {
-    dispatch(deviceChanged({entitlement}));
+  if (entitlement && selectDevice(getState()).entitlement === known) {
+    dispatch(entitlementReceived(entitlement));
   }
 };
 
 export const entitlementReconciler: Reconciler = {
-  watches: ({session}) => [session.billingNews],
+  matches: billingChanged.match,
   run: refreshEntitlement,
 };
 
 export const purchasePro =
-  (): Thunk<Promise<Purchase['outcome']>> =>
-  async (dispatch, _getState, {billing}) => {
+  (): Thunk =>
+  async (dispatch, getState, {billing}) => {
     const purchase = await billing.purchase();
     if (purchase.outcome === 'purchased') {
-      dispatch(deviceChanged({entitlement: purchase.entitlement}));
+      dispatch(entitlementReceived(purchase.entitlement));
+    } else if (purchase.outcome === 'pending') {
+      dispatch(purchaseDeferred(selectToday(getState())));
     }
-    return purchase.outcome;
   };
 
 /** Resolves with whether the store account has Pro. */
@@ -35,6 +41,6 @@ export const restorePurchases =
     const entitlement = await billing.restore(
       selectDevice(getState()).entitlement,
     );
-    dispatch(deviceChanged({entitlement}));
+    dispatch(entitlementReceived(entitlement));
     return grantsPro(entitlement.state);
   };

@@ -1,44 +1,41 @@
 import {memo} from 'react';
 import {useLocale} from '../../helpers/locale';
+import {useServices} from '../../helpers/screen';
 import {useSelect} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
-import {dotted, spoken} from '../../i18n/lists';
-import {categoryNames} from '../../i18n/messages';
 import type {Document} from '../../logbook/records/document';
+import {attachmentFileOf} from '../../store/attachments/attachmentFiles';
+import {selectAttachmentsOf} from '../../store/logbook';
 import {selectToday} from '../../store/session';
 import {ListItem} from '../ListItem';
-import {DocumentSummary} from './DocumentSummary';
+import {DocumentLines, spokenDocument} from './DocumentLines';
 import {type StatusLabel, statusLabelOf} from './statusLabel';
 
 interface Props {
   document: Document;
-  /** In place of how the document stands today. */
+  /** In place of its status today. */
   status?: StatusLabel;
 }
 
 export const DocumentRow = memo<Props>(({document, status}) => {
   const locale = useLocale();
+  const {files} = useServices();
   const navigation = useNavigation();
   const today = useSelect(selectToday);
-  const shown = status ?? statusLabelOf(document, today, locale);
-  const category = locale.t(categoryNames[document.category]);
+  const documentId = document.id;
+  const attachment = useSelect(state =>
+    selectAttachmentsOf(state, {documentId}).at(0),
+  );
+  const lines = {
+    fields: document,
+    status: status ?? statusLabelOf(document, today, locale),
+    page: attachment && {file: attachmentFileOf(files, attachment), index: 0},
+  };
   return (
     <ListItem
-      label={spoken(
-        document.title,
-        shown.label,
-        shown.remark,
-        category,
-        document.number,
-      )}
-      onPress={() =>
-        navigation.push({screen: 'DocumentDetail', documentId: document.id})
-      }>
-      <DocumentSummary
-        document={document}
-        detail={dotted(category, document.number)}
-        status={shown}
-      />
+      label={spokenDocument(lines, locale)}
+      onPress={() => navigation.push({screen: 'DocumentDetail', documentId})}>
+      <DocumentLines {...lines} />
     </ListItem>
   );
 });

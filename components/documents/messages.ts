@@ -9,7 +9,7 @@ export const fieldNames = defineMessages({
   issueDate: {id: 'documentField.issueDate', defaultMessage: 'Issue date'},
   expiryDate: {id: 'documentField.expiryDate', defaultMessage: 'Expiry date'},
   notes: {id: 'documentField.notes', defaultMessage: 'Notes'},
-  scans: {id: 'documentField.scans', defaultMessage: 'Scans'},
+  scans: {id: 'documentField.scans', defaultMessage: 'Scans and files'},
 });
 
 export const messages = defineMessages({
@@ -27,16 +27,43 @@ export const messages = defineMessages({
     id: 'document.expiryBeforeIssue',
     defaultMessage: 'The expiry date must be on or after the issue date.',
   },
-  page: {id: 'document.page', defaultMessage: 'Page {page}'},
-  removePage: {id: 'document.removePage', defaultMessage: 'Remove page {page}'},
-  imageMissing: {id: 'document.imageMissing', defaultMessage: 'Image missing'},
-  imageOnItsWay: {
-    id: 'document.imageOnItsWay',
-    defaultMessage: 'On its way from iCloud',
+  noExpiryHint: {
+    id: 'document.noExpiryHint',
+    defaultMessage: 'Leave empty if it does not expire.',
   },
-  missingScans: {
-    id: 'document.missingScans',
+  otherDates: {
+    id: 'document.otherDates',
+    defaultMessage: 'Dates on the page: {label}',
+  },
+  twoReadings: {
+    id: 'document.twoReadings',
+    defaultMessage: 'This date can be read in two ways. Choose the right one.',
+  },
+  readings: {id: 'document.readings', defaultMessage: 'Readings: {label}'},
+  workedOut: {
+    id: 'document.workedOut',
+    defaultMessage: 'By its period of validity: {date}',
+  },
+  whoseTitle: {
+    id: 'document.whoseTitle',
+    defaultMessage: 'Whose document is this?',
+  },
+  whose: {
+    id: 'document.whose',
     defaultMessage:
-      '{count, plural, one {# scan is left out, because its image is not on this device.} other {# scans are left out, because their images are not on this device.}}',
+      '{title} is in the name of {holder}. Someone else’s stays out of your CV and the joining check, and keeps its reminders.',
+  },
+  mine: {id: 'document.mine', defaultMessage: 'Mine'},
+  someoneElses: {id: 'document.someoneElses', defaultMessage: 'Someone else’s'},
+});
+
+export const missingNames = defineMessages({
+  passport: {
+    id: 'missing.passport',
+    defaultMessage: 'No passport with an expiry date is recorded',
+  },
+  medical: {
+    id: 'missing.medical',
+    defaultMessage: 'No medical with an expiry date is recorded',
   },
 });

@@ -14,7 +14,7 @@ export interface StatusLabel {
 }
 
 export const statusLabelOf = (
-  {expiryDate, archived}: Document,
+  {expiryDate, archived}: Partial<Document>,
   today: Day,
   {t}: Locale,
 ): StatusLabel => {

@@ -1,64 +1,49 @@
-import type {Scan} from '../records/attachment';
 import type {Document} from '../records/document';
-import {edited, stampAfter} from '../records/stamps';
+import type {Logbook} from '../records/logbook';
+import {edited} from '../records/stamps';
+import {reminderDaysOf, ruleChanges} from '../reminders/rules';
 
 /** What the user types about a document. */
-export type DocumentFields = Omit<
+export type DocumentFields = Pick<
   Document,
-  'id' | 'createdAt' | 'updatedAt' | 'deleted' | 'archived' | 'renewedId'
+  | 'category'
+  | 'title'
+  | 'number'
+  | 'holderName'
+  | 'issuer'
+  | 'issueDate'
+  | 'expiryDate'
+  | 'notes'
 >;
 
-/** A page that has been scanned but not saved, in a work folder of its own. */
-export interface DraftAttachment {
-  folder: string;
-  path: string;
-  width: number;
-  height: number;
-  /** Empty when nothing could be read. */
-  lines: string[];
-}
-
-export type NewAttachment = Pick<Scan, 'id' | 'filePath' | 'width' | 'height'>;
-
-export const newDocument = (
-  id: string,
-  fields: DocumentFields,
+/** A new document with the default reminders. A renewal has the old one's instead, and archives it. */
+export const newDocumentRecords = (
+  logbook: Logbook,
+  {
+    id,
+    fields,
+    renewed,
+  }: {id: string; fields: DocumentFields; renewed?: Document},
   now: Date,
-): Document => ({
-  ...fields,
-  id,
-  archived: false,
-  deleted: false,
-  createdAt: now.toISOString(),
-  updatedAt: now.toISOString(),
-});
-
-/** Scans for pages that follow the document's present ones, in this order. */
-export const appendedAttachments = (
-  documentId: string,
-  present: Scan[],
-  pages: NewAttachment[],
-  now: Date,
-): Scan[] => {
-  let previous = present.at(-1)?.createdAt;
-  return pages.map(page => {
-    const createdAt = stampAfter(previous, now);
-    previous = createdAt;
-    return {
-      ...page,
-      documentId,
-      createdAt,
-      updatedAt: createdAt,
-      deleted: false,
-    };
-  });
+): Pick<Logbook, 'documents' | 'reminderRules'> => {
+  const document: Document = {
+    ...fields,
+    id,
+    archived: false,
+    belongsTo: renewed?.belongsTo,
+    hiddenFromCv: renewed?.hiddenFromCv,
+    renewedId: renewed?.id,
+    deleted: false,
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+  };
+  const reminderDays = renewed
+    ? reminderDaysOf(logbook.reminderRules, renewed.id)
+    : logbook.profile.defaultReminderDays;
+  return {
+    documents: renewed
+      ? [document, edited(renewed, {archived: true}, now)]
+      : [document],
+    reminderRules: ruleChanges([], id, reminderDays, now),
+  };
 };
-
-export const removedAttachments = (
-  present: Scan[],
-  ids: string[],
-  now: Date,
-): Scan[] =>
-  present
-    .filter(scan => ids.includes(scan.id))
-    .map(scan => edited(scan, {deleted: true}, now));

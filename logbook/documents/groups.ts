@@ -1,6 +1,7 @@
 import type {Day} from '../days';
+import {memoised} from '../memoised';
 import type {Document} from '../records/document';
-import {compareText} from '../text';
+import {compareText, fold} from '../text';
 import {type DocumentStatus, documentStatus, STATUSES} from './status';
 
 interface StatusGroup {
@@ -8,15 +9,15 @@ interface StatusGroup {
   documents: Document[];
 }
 
-const AFTER_EVERY_DAY = 'never';
+const sortKeyOf = memoised(fold);
 
+/** Documents that never expire come last. */
 export const soonestFirst = (documents: Document[]): Document[] =>
   [...documents].sort(
     (a, b) =>
-      compareText(
-        a.expiryDate ?? AFTER_EVERY_DAY,
-        b.expiryDate ?? AFTER_EVERY_DAY,
-      ) || compareText(a.title.toLowerCase(), b.title.toLowerCase()),
+      Number(!a.expiryDate) - Number(!b.expiryDate) ||
+      compareText(a.expiryDate ?? '', b.expiryDate ?? '') ||
+      compareText(sortKeyOf(a.title), sortKeyOf(b.title)),
   );
 
 /** The groups that are not empty, the most urgent first. */

@@ -1,5 +1,4 @@
 import {aDocument} from '../../test/builders';
-import {searchDocuments} from './search';
 
 const book = aDocument({
   title: 'Książeczka żeglarska',

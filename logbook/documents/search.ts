@@ -1,20 +1,51 @@
 import {memoised} from '../memoised';
 import type {Document} from '../records/document';
-import {fold, matcherFor} from '../text';
+import {plainWords} from '../text';
+import {tradeNamesOf} from './tradeNames';
 
-// A record never changes in place, so it is folded once and not at every key.
-const searchableText = memoised(
-  ({title, number, issuer}: Document) => fold(`${title} ${number} ${issuer}`),
-  new WeakMap(),
-);
-
-export const searchDocuments = (
+export type DocumentSearch = (
   documents: Document[],
   query: string,
-): Document[] => {
-  if (!query.trim()) {
-    return documents;
-  }
-  const matches = matcherFor(query);
-  return documents.filter(document => matches(searchableText(document)));
+) => Document[];
+
+/** `c1d` finds "C1/D": from the start of a word, spaces and punctuation may fall anywhere. */
+const fromWordStart = (word: string): RegExp =>
+  new RegExp(` ${[...word].join(' ?')}`);
+
+/** `shownWords` gives what the screens add to a document, such as its category's name. */
+export const createDocumentSearch = (
+  shownWords: (document: Document) => string,
+): DocumentSearch => {
+  // A record never changes in place, so it is folded once and not at every key.
+  const textsOf = memoised((document: Document) => {
+    const {title, number, issuer, holderName, notes, issueDate, expiryDate} =
+      document;
+    const own = plainWords(
+      [
+        title,
+        number,
+        issuer,
+        holderName,
+        notes,
+        issueDate,
+        expiryDate,
+        shownWords(document),
+      ].join(' '),
+    );
+    return {own, withTradeNames: ` ${own} ${tradeNamesOf(title).join(' ')}`};
+  }, new WeakMap());
+
+  return (documents, query) => {
+    const words = query
+      .split(' ')
+      .map(word => plainWords(word).replaceAll(' ', ''))
+      .filter(Boolean);
+    const patterns = words.map(fromWordStart);
+    return documents.filter(document =>
+      words.every((word, index) => {
+        const {own, withTradeNames} = textsOf(document);
+        return own.includes(word) || patterns[index].test(withTradeNames);
+      }),
+    );
+  };
 };

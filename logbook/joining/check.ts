@@ -1,8 +1,8 @@
 import {type Day, plusDays, plusMonths} from '../days';
-import {currentDocuments} from '../documents/current';
-import {soonestFirst} from '../documents/groups';
+import {currentDocuments, ownDocuments} from '../documents/current';
 import type {Document} from '../records/document';
 import type {Period} from '../sea-time/periods';
+import {compareText} from '../text';
 
 // Border officers want six months on a passport, and contracts get extended.
 const PASSPORT_MARGIN_MONTHS = 6;
@@ -30,11 +30,26 @@ export const shortfallsFor = (
 ): Shortfall[] => {
   const passportMargin = plusMonths(voyage.to, PASSPORT_MARGIN_MONTHS);
   const otherMargin = plusDays(voyage.to, OTHER_MARGIN_DAYS);
-  return soonestFirst(currentDocuments(documents)).flatMap(document => {
-    const {category, expiryDate} = document;
-    const margin = category === 'passport' ? passportMargin : otherMargin;
-    return expiryDate && expiryDate <= margin
-      ? [{document, expiryDate, reason: reasonFor(expiryDate, voyage)}]
-      : [];
-  });
+  return ownDocuments(currentDocuments(documents))
+    .flatMap(document => {
+      const {category, expiryDate} = document;
+      const margin = category === 'passport' ? passportMargin : otherMargin;
+      return expiryDate && expiryDate <= margin
+        ? [{document, expiryDate, reason: reasonFor(expiryDate, voyage)}]
+        : [];
+    })
+    .sort((a, b) => compareText(a.expiryDate, b.expiryDate));
+};
+
+export const ESSENTIALS = ['passport', 'medical'] as const;
+export type Essential = (typeof ESSENTIALS)[number];
+
+/** Nobody joins without these two. Both always expire, so one with no date proves nothing. */
+export const missingEssentials = (documents: Document[]): Essential[] => {
+  const dated = ownDocuments(currentDocuments(documents)).filter(
+    ({expiryDate}) => expiryDate,
+  );
+  return ESSENTIALS.filter(
+    essential => !dated.some(({category}) => category === essential),
+  );
 };

@@ -1,22 +1,29 @@
 import {type Day, lastDayOfMonths} from '../days';
 import type {Contract} from '../records/contract';
 import type {Document} from '../records/document';
-import {bookedPeriod, newestFirst, phaseOf} from '../sea-time/contracts';
+import {
+  bookedPeriod,
+  expectedEnd,
+  isOverdue,
+  newestFirst,
+  phaseOf,
+} from '../sea-time/contracts';
 import type {Period} from '../sea-time/periods';
 import {shortfallsFor} from './check';
 
-interface Voyage extends Period {
+export interface Voyage extends Period {
   contractId: string;
   vesselName: string;
 }
 
-/** The planned and ongoing contracts that have an end date, the nearest first. */
+/** The planned and ongoing contracts whose end is known and still ahead, the nearest first. */
 export const voyagesAhead = (contracts: Contract[], today: Day): Voyage[] =>
   newestFirst(
     contracts.filter(
       contract =>
         phaseOf(contract, today) !== 'finished' &&
-        (contract.signOff ?? contract.plannedEnd),
+        expectedEnd(contract) &&
+        !isOverdue(contract, today),
     ),
   )
     .reverse()

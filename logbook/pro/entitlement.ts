@@ -32,3 +32,9 @@ export const proStateOn = (
 
 export const grantsPro = (state: ProState): boolean =>
   state === 'trial' || state === 'active';
+
+// Neither store tells when it gives a pending purchase up, but both have by then.
+const PENDING_FOR_DAYS = 7;
+
+export const isStillPending = (since: Day | undefined, today: Day): boolean =>
+  since !== undefined && daysBetween(since, today) <= PENDING_FOR_DAYS;

@@ -9,9 +9,9 @@ export const FREE_LIMITS = {
 
 export type Limited = keyof typeof FREE_LIMITS;
 
-/** The limits stop adding by hand, and nothing else. */
-export const mayAdd = (
+/** The limits stop adding, and nothing else. */
+export const fitsFreeTier = (
   what: Limited,
   present: number,
-  isPro: boolean,
-): boolean => isPro || present < FREE_LIMITS[what];
+  adding: number = 1,
+): boolean => adding === 0 || present + adding <= FREE_LIMITS[what];

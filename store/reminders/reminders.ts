@@ -1,12 +1,13 @@
 import type {Locale} from '../../i18n/locale';
+import {dayOf} from '../../logbook/days';
+import {deliveredReminders} from '../../logbook/reminders/delivered';
 import {planReminders, type ReminderPlan} from '../../logbook/reminders/plan';
-import {deviceChanged} from '../device';
+import {notificationsRequested, remindersArmed, selectDevice} from '../device';
+import {allSucceed} from '../errors';
 import {selectLocale, selectLogbook} from '../logbook';
-import {sessionChanged} from '../session';
+import {notificationPermissionRead, remindersUpdated} from '../session';
 import type {Reconciler, Thunk} from '../types';
 import {messages} from './messages';
-
-const NOTICE_ID = 'open-dittybox';
 
 interface Notification {
   id: string;
@@ -29,7 +30,7 @@ const notificationsFor = (
   );
   if (noticeAt) {
     notifications.push({
-      id: NOTICE_ID,
+      id: `open-dittybox-${dayOf(noticeAt)}`,
       fireAt: noticeAt,
       title: t(messages.noticeTitle),
       body: t(messages.noticeBody),
@@ -39,52 +40,70 @@ const notificationsFor = (
 };
 
 /** Arms the whole set anew each time: a listed id is no proof of an armed alarm. */
-const armReminders: Thunk = async (dispatch, getState, {clock, notifier}) => {
-  dispatch(
-    sessionChanged({notificationPermission: await notifier.permission()}),
-  );
+const armReminders: Thunk = async (
+  dispatch,
+  getState,
+  {clock, logger, notifier},
+) => {
+  const permission = await notifier.permission();
+  dispatch(notificationPermissionRead(permission));
   const locale = selectLocale(getState());
   await notifier.nameChannel(locale.t(messages.channel));
 
+  const scheduledIds = await notifier.scheduledIds();
+  const delivered = deliveredReminders(
+    selectDevice(getState()).armedReminders,
+    scheduledIds,
+    clock.now(),
+  );
   const {documents, reminderRules} = selectLogbook(getState());
   const plan = planReminders(documents, reminderRules, clock.now());
-  const wanted = notificationsFor(plan, locale);
-  const keptIds = new Set([...wanted, ...plan.justDue].map(({id}) => id));
-  const unwanted = (await notifier.scheduledIds()).filter(
-    id => !keptIds.has(id),
+  const wanted = notificationsFor(plan, locale).filter(
+    ({id}) => !delivered[id],
   );
+  const stillDue = plan.justDue.filter(({id}) => scheduledIds.includes(id));
+  const keptIds = new Set([...wanted, ...stillDue].map(({id}) => id));
 
-  // One refusal must not cost the other reminders.
-  const cancelled = await Promise.allSettled(
-    unwanted.map(id => notifier.cancel(id)),
+  const armed: {id: string; fireAt: Date}[] = [...stillDue];
+  const allCancelled = await allSucceed(
+    logger,
+    'reminders',
+    scheduledIds.filter(id => !keptIds.has(id)).map(id => notifier.cancel(id)),
   );
-  const scheduled = await Promise.allSettled(
-    wanted.map(({id, fireAt, title, body}) =>
-      notifier.schedule(id, fireAt, title, body),
-    ),
-  );
-  dispatch(
-    sessionChanged({
-      remindersFailed: [...cancelled, ...scheduled].some(
-        ({status}) => status === 'rejected',
-      ),
+  const allArmed = await allSucceed(
+    logger,
+    'reminders',
+    wanted.map(async ({id, fireAt, title, body}) => {
+      await notifier.schedule(id, fireAt, title, body);
+      armed.push({id, fireAt});
     }),
   );
+  // Without the permission, a notification that is gone was never shown.
+  const dueTimes = armed.map(({id, fireAt}) => [id, fireAt.toISOString()]);
+  dispatch(
+    remindersArmed(
+      permission === 'granted'
+        ? {...delivered, ...Object.fromEntries(dueTimes)}
+        : {},
+    ),
+  );
+  dispatch(remindersUpdated({failed: !allCancelled || !allArmed}));
 };
 
 export const remindersReconciler: Reconciler = {
-  watches: ({logbook, session, device}) => [
+  watches: ({logbook, session}) => [
     logbook.documents,
     logbook.reminderRules,
     logbook.profile.language,
     session.today,
-    device.notificationsAsked,
   ],
+  matches: notificationsRequested.match,
   run: async dispatch => {
     try {
       await dispatch(armReminders);
-    } catch {
-      dispatch(sessionChanged({remindersFailed: true}));
+    } catch (error) {
+      dispatch(remindersUpdated({failed: true}));
+      throw error;
     }
   },
 };
@@ -92,10 +111,6 @@ export const remindersReconciler: Reconciler = {
 export const askForNotifications =
   (): Thunk =>
   async (dispatch, _getState, {notifier}) => {
-    dispatch(
-      sessionChanged({
-        notificationPermission: await notifier.requestPermission(),
-      }),
-    );
-    dispatch(deviceChanged({notificationsAsked: true}));
+    dispatch(notificationPermissionRead(await notifier.requestPermission()));
+    dispatch(notificationsRequested());
   };

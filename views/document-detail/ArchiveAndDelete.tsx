@@ -4,16 +4,59 @@ import {DeleteButton} from '../../components/DeleteButton';
 import {ButtonRow} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
-import {useStoreDispatch} from '../../helpers/store';
+import {useSelect, useStoreDispatch} from '../../helpers/store';
+import {fitsFreeTier, FREE_LIMITS} from '../../logbook/pro/limits';
 import type {Document} from '../../logbook/records/document';
+import {askToConfirm} from '../../store/dialogs/dialogs';
 import {deleteDocument, setArchived} from '../../store/documents';
+import {selectDocument, selectDocumentCount} from '../../store/logbook';
+import {selectIsPro} from '../../store/selectors';
 import {messages} from './messages';
 
+const ARCHIVE_FOR_GOOD = {
+  title: messages.archiveTitle,
+  message: messages.archiveMessage,
+  values: FREE_LIMITS,
+  confirm: messages.archive,
+};
+
+const BRING_OLD_BACK = {
+  title: messages.bringOldBackTitle,
+  message: messages.bringOldBackMessage,
+  confirm: messages.bringOldBack,
+  dismiss: messages.leaveArchived,
+  destructive: false,
+};
+
 export const ArchiveAndDelete: FC<{document: Document}> = ({
-  document: {id, archived},
+  document: {id, archived, renewedId},
 }) => {
   const {t} = useLocale();
   const dispatch = useStoreDispatch();
+  const renewed = useSelect(state => selectDocument(state, renewedId));
+  const canBringBack = useSelect(
+    state =>
+      selectIsPro(state) ||
+      fitsFreeTier('documents', selectDocumentCount(state) - 1),
+  );
+
+  const archive = async (): Promise<void> => {
+    if (canBringBack || (await dispatch(askToConfirm(ARCHIVE_FOR_GOOD)))) {
+      dispatch(setArchived(id, true));
+    }
+  };
+
+  const remove = async (): Promise<void> => {
+    dispatch(deleteDocument(id));
+    if (
+      !archived &&
+      renewed?.archived &&
+      (await dispatch(askToConfirm(BRING_OLD_BACK)))
+    ) {
+      dispatch(setArchived(renewed.id, false));
+    }
+  };
+
   return (
     <Section>
       {!archived && (
@@ -22,15 +65,15 @@ export const ArchiveAndDelete: FC<{document: Document}> = ({
             icon="inbox"
             title={t(messages.archive)}
             detail={t(messages.archiveDetail)}
-            leadsOn={false}
-            onPress={() => dispatch(setArchived(id, true))}
+            navigates={false}
+            onPress={archive}
           />
         </RowCard>
       )}
       <DeleteButton
         title={messages.deleteTitle}
         message={messages.deleteMessage}
-        onDelete={() => dispatch(deleteDocument(id))}
+        onDelete={remove}
       />
     </Section>
   );

@@ -1,14 +1,17 @@
 import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {DocumentSummary} from '../../components/documents/DocumentSummary';
 import {fieldNames} from '../../components/documents/messages';
 import {statusLabelOf} from '../../components/documents/statusLabel';
 import {LabelledValue} from '../../components/LabelledValue';
+import {StatusChip} from '../../components/StatusChip';
 import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
 import {categoryNames} from '../../i18n/messages';
 import type {Document} from '../../logbook/records/document';
 import {selectToday} from '../../store/session';
+import {space} from '../../theme/sizes';
 
 export const Details: FC<{document: Document}> = ({document}) => {
   const locale = useLocale();
@@ -17,12 +20,20 @@ export const Details: FC<{document: Document}> = ({document}) => {
   const {category, issueDate, expiryDate} = document;
   return (
     <Card>
-      <DocumentSummary
-        size="title"
-        document={document}
-        detail={t(categoryNames[category])}
-        status={status}
-      />
+      <View style={styles.heading}>
+        <AppText role="heading" size="title" bold>
+          {document.title}
+        </AppText>
+        <AppText size="detail" color="muted">
+          {t(categoryNames[category])}
+        </AppText>
+        <View style={styles.status}>
+          <StatusChip tone={status.tone} label={status.label} />
+          {status.remark ? (
+            <AppText size="detail">{status.remark}</AppText>
+          ) : null}
+        </View>
+      </View>
       <LabelledValue label={t(fieldNames.number)} value={document.number} />
       <LabelledValue
         label={t(fieldNames.issueDate)}
@@ -41,3 +52,13 @@ export const Details: FC<{document: Document}> = ({document}) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  heading: {gap: space.xs},
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.s,
+  },
+});

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {HolderQuestion} from '../../components/documents/HolderQuestion';
 import {EmptyState} from '../../components/EmptyState';
 import {ScrollScreen} from '../../components/Screen';
 import {useLocale} from '../../helpers/locale';
@@ -8,15 +9,17 @@ import {useTopBar} from '../../helpers/useTopBar';
 import type {ScreenParams} from '../../services/navigator';
 import {selectDocument} from '../../store/logbook';
 import {ArchiveAndDelete} from './ArchiveAndDelete';
+import {Attachments} from './Attachments';
 import {CalendarAction} from './CalendarAction';
+import {CvSwitches} from './CvSwitches';
 import {Details} from './Details';
 import {MainAction} from './MainAction';
 import {messages} from './messages';
-import {Pages} from './Pages';
 import {Reminders} from './Reminders';
 
 export const DocumentDetail: FC<ScreenParams['DocumentDetail']> = ({
   documentId,
+  wasJustScanned,
 }) => {
   const {t} = useLocale();
   const navigation = useNavigation();
@@ -41,13 +44,19 @@ export const DocumentDetail: FC<ScreenParams['DocumentDetail']> = ({
     );
   }
   return (
-    <ScrollScreen footer={<MainAction document={document} />}>
+    <ScrollScreen
+      key={documentId}
+      footer={
+        <MainAction document={document} wasJustScanned={wasJustScanned} />
+      }>
+      <HolderQuestion documents={[document]} />
       <Details document={document} />
-      <Pages document={document} />
+      <Attachments document={document} />
       {!document.archived && <Reminders document={document} />}
       {!document.archived && document.expiryDate !== undefined && (
         <CalendarAction documentId={documentId} />
       )}
+      {!document.archived && <CvSwitches document={document} />}
       <ArchiveAndDelete document={document} />
     </ScrollScreen>
   );

@@ -20,6 +20,52 @@ export const messages = defineMessages({
     id: 'documentDetail.noExpiryNote',
     defaultMessage: 'Reminders start once the document has an expiry date.',
   },
+  expiryDayNote: {
+    id: 'documentDetail.expiryDayNote',
+    defaultMessage:
+      'All have passed, so one more comes on the expiry day at 09:00.',
+  },
+  noneToCome: {
+    id: 'documentDetail.noneToCome',
+    defaultMessage: 'No reminder is still to come.',
+  },
+  sharePdf: {id: 'documentDetail.sharePdf', defaultMessage: 'Share as PDF'},
+  scanNext: {id: 'documentDetail.scanNext', defaultMessage: 'Scan next'},
+  inCv: {id: 'documentDetail.inCv', defaultMessage: 'Show in my CV'},
+  someoneElses: {
+    id: 'documentDetail.someoneElses',
+    defaultMessage: 'Someone else’s document',
+  },
+  someoneElsesDetail: {
+    id: 'documentDetail.someoneElsesDetail',
+    defaultMessage: 'Left out of the CV and the joining check',
+  },
+  archiveTitle: {
+    id: 'documentDetail.archiveTitle',
+    defaultMessage: 'Archive this document?',
+  },
+  archiveMessage: {
+    id: 'documentDetail.archiveMessage',
+    defaultMessage:
+      'Its reminders stop. You have more than the {documents} documents of the free version, so bringing it back would need Pro.',
+  },
+  bringOldBackTitle: {
+    id: 'documentDetail.bringOldBackTitle',
+    defaultMessage: 'Bring the old document back?',
+  },
+  bringOldBackMessage: {
+    id: 'documentDetail.bringOldBackMessage',
+    defaultMessage:
+      'You deleted a renewal. The document that it replaced is in the archive, where it has no reminders.',
+  },
+  bringOldBack: {
+    id: 'documentDetail.bringOldBack',
+    defaultMessage: 'Bring back',
+  },
+  leaveArchived: {
+    id: 'documentDetail.leaveArchived',
+    defaultMessage: 'Leave archived',
+  },
   passed: {id: 'documentDetail.passed', defaultMessage: 'Already passed'},
   addToCalendar: {
     id: 'documentDetail.addToCalendar',

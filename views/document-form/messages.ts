@@ -13,10 +13,19 @@ export const messages = defineMessages({
     defaultMessage:
       'Scan the new document or type its number and dates. Saving it archives the old one.',
   },
-  noExpiryHint: {
-    id: 'documentForm.noExpiryHint',
-    defaultMessage: 'Leave empty if it does not expire.',
+  renewAnywayTitle: {
+    id: 'documentForm.renewAnywayTitle',
+    defaultMessage: 'Replace the old document?',
   },
-  scanPage: {id: 'documentForm.scanPage', defaultMessage: 'Scan a page'},
-  addPage: {id: 'documentForm.addPage', defaultMessage: 'Add a page'},
+  renewalHasNoExpiry: {
+    id: 'documentForm.renewalHasNoExpiry',
+    defaultMessage:
+      'This renewal has no expiry date. The old document goes to the archive, and no reminder will come for either.',
+  },
+  renewalIsNotLater: {
+    id: 'documentForm.renewalIsNotLater',
+    defaultMessage:
+      'This renewal does not expire later than the old document. Check its expiry date.',
+  },
+  renewAnyway: {id: 'documentForm.renewAnyway', defaultMessage: 'Save anyway'},
 });

@@ -1,70 +1,87 @@
-import type {ObjectShape} from 'yup';
-import {scannedFieldRules} from '../../components/documents/rules';
-import {optionalText, requiredText} from '../../components/forms/rules';
-import type {Locale} from '../../i18n/locale';
-import type {
-  DocumentFields,
-  DraftAttachment,
-} from '../../logbook/documents/edits';
-import {type Document, MAX_TITLE_LENGTH} from '../../logbook/records/document';
-import {MAX_NOTES_LENGTH} from '../../logbook/records/fields';
-import type {Scanned} from '../../services/navigator';
+import {
+  type DocumentFieldValues,
+  documentValuesOf,
+} from '../../components/documents/values';
+import type {AttachmentChanges} from '../../logbook/attachments/edits';
+import type {DocumentFields} from '../../logbook/documents/edits';
+import {
+  type Scanned,
+  SUGGESTED_FIELDS,
+  type SuggestedField,
+} from '../../logbook/import/scanned';
+import type {Suggestions} from '../../logbook/reader/suggestFields';
 
-/** A date that is not set is an empty string. */
-export interface DocumentValues extends Required<DocumentFields> {
-  drafts: DraftAttachment[];
-  removedAttachmentIds: string[];
-  nothingRead: boolean;
+/** A value that a draft put into a field, and what was there before. */
+interface Filling {
+  path: string;
+  value: string;
+  before: string;
 }
 
-export const documentRules = (locale: Locale): ObjectShape => ({
-  ...scannedFieldRules(locale),
-  title: requiredText(locale, MAX_TITLE_LENGTH),
-  issuer: optionalText(locale),
-  notes: optionalText(locale, MAX_NOTES_LENGTH),
-});
+export interface DocumentValues extends DocumentFieldValues, AttachmentChanges {
+  fillings: Partial<Record<SuggestedField, Filling>>;
+  /** The fields that hold only the form's own guess, which a page may replace. */
+  guesses: Suggestions;
+}
 
-export const valuesOf = (fields: Partial<DocumentFields>): DocumentValues => ({
-  category: fields.category ?? 'stcw',
-  title: fields.title ?? '',
-  number: fields.number ?? '',
-  issueDate: fields.issueDate ?? '',
-  expiryDate: fields.expiryDate ?? '',
-  holderName: fields.holderName ?? '',
-  issuer: fields.issuer ?? '',
-  notes: fields.notes ?? '',
+export const valuesOf = (
+  fields: Partial<DocumentFields>,
+  guesses: Suggestions = {},
+): DocumentValues => ({
+  ...documentValuesOf({...guesses, ...fields}),
   drafts: [],
   removedAttachmentIds: [],
-  nothingRead: false,
+  fillings: {},
+  guesses,
 });
 
-export const renewalValues = ({
-  category,
-  title,
-  holderName,
-  issuer,
-}: Document): DocumentValues => valuesOf({category, title, holderName, issuer});
-
-/** The user has not reviewed a scan's title and category, so one already given stands. */
-export const withScan = (
+/** The fields that an added page may fill. A title that is given settles the category too. */
+export const openFieldsOf = (
   values: DocumentValues,
-  scanned: Scanned,
-): DocumentValues => ({
-  ...values,
-  ...scanned.values,
-  ...(values.title !== '' && {title: values.title, category: values.category}),
-  drafts: [...values.drafts, scanned.page],
-  nothingRead:
-    scanned.values !== undefined && Object.keys(scanned.values).length === 0,
-});
+  hasChosenCategory: boolean,
+): SuggestedField[] =>
+  SUGGESTED_FIELDS.filter(field =>
+    field === 'category' && (hasChosenCategory || values.title !== '')
+      ? false
+      : values[field] === '' ||
+        (values[field] === values.guesses[field] && !values.fillings[field]),
+  );
 
-export const fieldsOf = (values: DocumentValues): DocumentFields => ({
-  category: values.category,
-  title: values.title,
-  number: values.number,
-  issueDate: values.issueDate || undefined,
-  expiryDate: values.expiryDate || undefined,
-  holderName: values.holderName,
-  issuer: values.issuer,
-  notes: values.notes,
-});
+export const withScanned = (
+  values: DocumentValues,
+  {draft, suggested, corrected}: Scanned,
+): DocumentValues => {
+  const fillings = Object.entries(suggested).map(([field, value]) => [
+    field,
+    {path: draft.path, value, before: values[field as SuggestedField]},
+  ]);
+  return {
+    ...values,
+    ...suggested,
+    ...corrected,
+    drafts: values.drafts.includes(draft)
+      ? values.drafts
+      : [...values.drafts, draft],
+    fillings: {...values.fillings, ...Object.fromEntries(fillings)},
+  };
+};
+
+/** What a removed draft suggested goes with it, unless the user has changed or chosen it since. */
+export const withoutFillings = (
+  values: DocumentValues,
+  removedPath: string,
+  hasChosenCategory: boolean,
+): DocumentValues => {
+  const next = {...values, fillings: {...values.fillings}};
+  for (const field of SUGGESTED_FIELDS) {
+    const filling = values.fillings[field];
+    if (filling?.path === removedPath) {
+      const isUsers =
+        values[field] !== filling.value ||
+        (field === 'category' && hasChosenCategory);
+      Object.assign(next, !isUsers && {[field]: filling.before});
+      delete next.fillings[field];
+    }
+  }
+  return next;
+};

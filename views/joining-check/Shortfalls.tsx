@@ -1,35 +1,50 @@
 import type {FC, PropsWithChildren} from 'react';
-import {FlatList} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
+import {SignOffNotice} from '../../components/contracts/SignOffNotice';
 import {DocumentRow} from '../../components/documents/DocumentRow';
+import {HolderQuestion} from '../../components/documents/HolderQuestion';
+import {missingNames} from '../../components/documents/messages';
 import type {StatusLabel} from '../../components/documents/statusLabel';
 import {listProps, Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
-import {type Shortfall, shortfallsFor} from '../../logbook/joining/check';
+import {
+  missingEssentials,
+  type Shortfall,
+  shortfallsFor,
+} from '../../logbook/joining/check';
+import type {Voyage} from '../../logbook/joining/voyages';
 import type {Period} from '../../logbook/sea-time/periods';
 import {selectCurrentDocuments} from '../../store/logbook';
+import {space} from '../../theme/sizes';
 import {messages} from './messages';
+import {SHORTFALL_REASONS} from './reasons';
+import {Timeline} from './Timeline';
 
-const REASONS = {
-  beforeJoining: {tone: 'danger', message: messages.beforeJoining},
-  onBoard: {tone: 'danger', message: messages.onBoard},
-  tooSoonAfter: {tone: 'warning', message: messages.tooSoonAfter},
-} as const;
+interface Props extends PropsWithChildren {
+  /** Absent while an offer's dates make no sense. */
+  voyage?: Period;
+  voyages: Voyage[];
+}
 
-/** Its children stand above the verdict and the list. */
-export const Shortfalls: FC<PropsWithChildren<{voyage: Period}>> = ({
-  voyage,
-  children,
-}) => {
+/** Its children stand above the verdict, the picture and the list. */
+export const Shortfalls: FC<Props> = ({voyage, voyages, children}) => {
   const {t, date, dates} = useLocale();
-  const shortfalls = shortfallsFor(useSelect(selectCurrentDocuments), voyage);
+  const documents = useSelect(selectCurrentDocuments);
+  const shortfalls = voyage ? shortfallsFor(documents, voyage) : [];
   const count = shortfalls.length;
+  const problems = [
+    ...(count > 0 ? [t(messages.someLapse, {count})] : []),
+    ...missingEssentials(documents).map(essential =>
+      t(missingNames[essential]),
+    ),
+  ];
 
-  const reasonOf = ({reason, expiryDate}: Shortfall): StatusLabel => ({
-    tone: REASONS[reason].tone,
-    label: t(REASONS[reason].message),
+  const statusOf = ({reason, expiryDate}: Shortfall): StatusLabel => ({
+    tone: SHORTFALL_REASONS[reason].tone,
+    label: t(SHORTFALL_REASONS[reason].message),
     remark: date(expiryDate),
   });
 
@@ -40,22 +55,38 @@ export const Shortfalls: FC<PropsWithChildren<{voyage: Period}>> = ({
         data={shortfalls}
         keyExtractor={({document}) => document.id}
         renderItem={({item}) => (
-          <DocumentRow document={item.document} status={reasonOf(item)} />
+          <DocumentRow document={item.document} status={statusOf(item)} />
         )}
         ListHeaderComponent={
-          <Section note={t(messages.margins)}>
-            {children}
-            <Banner
-              announced
-              kind={count > 0 ? 'warning' : 'success'}
-              title={
-                count > 0 ? t(messages.someLapse, {count}) : t(messages.allLast)
-              }
-              text={dates(voyage.from, voyage.to)}
-            />
-          </Section>
+          <View style={styles.header}>
+            <Section note={t(messages.margins)}>
+              <SignOffNotice />
+              <HolderQuestion documents={documents} />
+              {children}
+              {voyage ? (
+                <>
+                  <Banner
+                    announced
+                    kind={problems.length > 0 ? 'warning' : 'success'}
+                    title={problems.join('\n') || t(messages.allLast)}
+                    text={dates(voyage.from, voyage.to)}
+                  />
+                  <Timeline
+                    voyage={voyage}
+                    voyages={voyages}
+                    documents={documents}
+                    shortfalls={shortfalls}
+                  />
+                </>
+              ) : (
+                <Banner announced kind="info" text={t(messages.enterDates)} />
+              )}
+            </Section>
+          </View>
         }
       />
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({header: {paddingBottom: space.m}});

@@ -6,6 +6,17 @@ export const messages = defineMessages({
   offer: {id: 'joining.offer', defaultMessage: 'An offer'},
   joiningDate: {id: 'joining.joiningDate', defaultMessage: 'Joining date'},
   length: {id: 'joining.length', defaultMessage: 'Length in months'},
+  endDate: {id: 'joining.endDate', defaultMessage: 'Or the exact end date'},
+  inThePast: {id: 'joining.inThePast', defaultMessage: 'This date has passed.'},
+  beforeJoiningDate: {
+    id: 'joining.beforeJoiningDate',
+    defaultMessage: 'This date must be on or after the joining date.',
+  },
+  enterDates: {
+    id: 'joining.enterDates',
+    defaultMessage: 'Enter dates from today on to check your documents.',
+  },
+  more: {id: 'joining.more', defaultMessage: 'and {count, number} more'},
   allLast: {id: 'joining.allLast', defaultMessage: 'Everything lasts'},
   someLapse: {
     id: 'joining.someLapse',

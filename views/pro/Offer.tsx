@@ -6,11 +6,12 @@ import {Loading} from '../../components/Loading';
 import {common} from '../../components/messages';
 import {useLocale} from '../../helpers/locale';
 import {useServices} from '../../helpers/screen';
-import {useStoreDispatch} from '../../helpers/store';
+import {useSelect, useStoreDispatch} from '../../helpers/store';
 import {useLoaded} from '../../helpers/useLoaded';
 import type {Locale, Message} from '../../i18n/locale';
 import type {Product} from '../../services/billing';
 import {purchasePro, restorePurchases} from '../../store/pro';
+import {selectIsPurchasePending} from '../../store/selectors';
 import {messages} from './messages';
 
 const PER_PERIOD = {
@@ -37,6 +38,8 @@ export const Offer: FC = () => {
   const {t} = locale;
   const dispatch = useStoreDispatch();
   const product = useLoaded(useServices().billing.getProduct);
+  const {logger} = useServices();
+  const isPending = useSelect(selectIsPurchasePending);
   const [{notice, failed}, setOutcome] = useState<{
     notice?: Message;
     failed?: Request;
@@ -45,8 +48,8 @@ export const Offer: FC = () => {
   /** Resolves with what the user should be told, if anything. */
   const send = async (request: Request): Promise<Message | undefined> => {
     if (request === 'buy') {
-      const outcome = await dispatch(purchasePro());
-      return outcome === 'pending' ? messages.pending : undefined;
+      await dispatch(purchasePro());
+      return undefined;
     }
     const hasPro = await dispatch(restorePurchases());
     return hasPro ? undefined : messages.nothingToRestore;
@@ -56,14 +59,23 @@ export const Offer: FC = () => {
     setOutcome({});
     try {
       setOutcome({notice: await send(request)});
-    } catch {
+      // The store has answered, so it can give the price too.
+      if (product.status === 'failed') {
+        product.retry();
+      }
+    } catch (error) {
+      logger.error('billing', error);
       setOutcome({failed: request});
     }
   };
 
+  const reloadProduct = (): void => {
+    setOutcome({});
+    product.retry();
+  };
   const retry =
     product.status === 'failed'
-      ? product.retry
+      ? reloadProduct
       : failed && (() => attempt(failed));
 
   return (
@@ -95,6 +107,7 @@ export const Offer: FC = () => {
           actions={[{label: t(common.retry), onPress: retry}]}
         />
       )}
+      {isPending && <Banner announced kind="info" text={t(messages.pending)} />}
       {notice && <Banner announced kind="info" text={t(notice)} />}
       <Button
         variant="plain"

@@ -1,4 +1,4 @@
-import type {FC} from 'react';
+import {type FC, useEffect, useEffectEvent} from 'react';
 import {Banner} from '../../components/Banner';
 import {BrandCard} from '../../components/BrandCard';
 import {RowCard} from '../../components/Card';
@@ -9,17 +9,23 @@ import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
 import {useServices} from '../../helpers/screen';
 import {useSelect} from '../../helpers/store';
+import {useAction} from '../../helpers/useAction';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
 import {proStateNames} from '../../i18n/messages';
+import {dayOf} from '../../logbook/days';
 import {grantsPro} from '../../logbook/pro/entitlement';
 import {FREE_LIMITS} from '../../logbook/pro/limits';
-import {selectProState} from '../../store/selectors';
-import {messages} from './messages';
+import type {ScreenParams} from '../../services/navigator';
+import {selectDevice} from '../../store/device';
+import {selectIsCovered} from '../../store/lock/selectors';
+import {selectIsPro, selectProState} from '../../store/selectors';
+import {messages, reasons} from './messages';
 import {Offer} from './Offer';
 
-export const Pro: FC = () => {
-  const {t} = useLocale();
+export const Pro: FC<ScreenParams['Pro']> = ({reason, onPurchased}) => {
+  const {t, date} = useLocale();
+  const {run} = useAction();
   const {billing, syncStore, system} = useServices();
   const navigation = useNavigation();
   const state = useSelect(selectProState);
@@ -28,12 +34,29 @@ export const Pro: FC = () => {
     left: {label: t(common.close), onPress: navigation.close},
   });
 
+  const expiresAt = useSelect(selectDevice).entitlement?.expiresAt;
+  const trialEnd =
+    state === 'trial' && expiresAt
+      ? t(messages.trialEnds, {date: date(dayOf(new Date(expiresAt)))})
+      : undefined;
+
+  // The store's sheet can take long enough to lock the app, and nothing may open above the lock.
+  const mayGoOn = useSelect(all => selectIsPro(all) && !selectIsCovered(all));
+  const goOn = useEffectEvent(
+    () => onPurchased && run(() => navigation.close().then(onPurchased)),
+  );
+  useEffect(() => {
+    if (mayGoOn) {
+      goOn();
+    }
+  }, [mayGoOn]);
+
   return (
     <ScrollScreen>
       <Section>
         <BrandCard
           title={t(messages.heading)}
-          text={t(messages.freeTier, FREE_LIMITS)}
+          text={t(reason ? reasons[reason] : messages.freeTier, FREE_LIMITS)}
         />
         {state === 'expired' && (
           <Banner kind="info" text={t(messages.lapsed)} />
@@ -47,7 +70,12 @@ export const Pro: FC = () => {
       </Section>
       <Section note={`${t(messages.renewal)} ${t(messages.privacyNote)}`}>
         {grantsPro(state) ? (
-          <Banner announced kind="success" title={t(proStateNames[state])} />
+          <Banner
+            announced
+            kind="success"
+            title={t(proStateNames[state])}
+            text={trialEnd}
+          />
         ) : (
           <Offer />
         )}

@@ -16,7 +16,11 @@ export const messages = defineMessages({
     id: 'pro.reminders',
     defaultMessage: 'As many reminders as you need',
   },
-  share: {id: 'pro.share', defaultMessage: 'Share your career PDF'},
+  share: {
+    id: 'pro.share',
+    defaultMessage: 'Send your CV and all your copies in one go',
+  },
+  trialEnds: {id: 'pro.trialEnds', defaultMessage: 'It ends on {date}.'},
   sync: {
     id: 'pro.sync',
     defaultMessage: 'Sync iPhone and iPad through your iCloud',
@@ -84,4 +88,41 @@ export const messages = defineMessages({
       'The store handles the payment. We receive none of your personal data.',
   },
   terms: {id: 'pro.terms', defaultMessage: 'Terms of use'},
+});
+
+export const reasons = defineMessages({
+  documents: {
+    id: 'proReason.documents',
+    defaultMessage:
+      'The free version holds {documents} documents. With Pro you can add more.',
+  },
+  contracts: {
+    id: 'proReason.contracts',
+    defaultMessage:
+      'The free version holds {contracts} contracts. With Pro you can add more.',
+  },
+  rulesOfDocument: {
+    id: 'proReason.rulesOfDocument',
+    defaultMessage:
+      'In the free version you can add a reminder only to a document that has none.',
+  },
+  defaultRules: {
+    id: 'proReason.defaultRules',
+    defaultMessage:
+      'The free version has up to {defaultRules} default reminders.',
+  },
+  report: {
+    id: 'proReason.report',
+    defaultMessage:
+      'The free version previews your CV. With Pro you can share it.',
+  },
+  send: {
+    id: 'proReason.send',
+    defaultMessage:
+      'The free version shares one document at a time. With Pro you can send several, and the CV.',
+  },
+  sync: {
+    id: 'proReason.sync',
+    defaultMessage: 'Sync with iCloud is part of Pro.',
+  },
 });

@@ -13,12 +13,14 @@ import {SpaceBetween} from '../SpaceBetween';
 import {messages} from './messages';
 
 interface Props {
+  /** Of the rule that is being changed. */
+  days?: number;
   taken: number[];
-  onAdd(days: number): void;
+  onSave(days: number): void;
   onCancel(): void;
 }
 
-export const NewRuleForm: FC<Props> = ({taken, onAdd, onCancel}) => {
+export const RuleForm: FC<Props> = ({days, taken, onSave, onCancel}) => {
   const {t} = useLocale();
 
   const rules = (): ObjectShape => ({
@@ -31,15 +33,15 @@ export const NewRuleForm: FC<Props> = ({taken, onAdd, onCancel}) => {
       .test(
         'new',
         t(messages.duplicate),
-        typed => !taken.includes(Number(typed)),
+        typed => Number(typed) === days || !taken.includes(Number(typed)),
       ),
   });
 
   return (
     <Form
-      initialValues={{days: ''}}
+      initialValues={{days: String(days ?? '')}}
       rules={rules}
-      onSubmit={({days}) => onAdd(Number(days))}>
+      onSubmit={values => onSave(Number(values.days))}>
       <Card>
         <TextField name="days" label={messages.days} kind="whole" autoFocus />
         <SpaceBetween>
@@ -49,7 +51,9 @@ export const NewRuleForm: FC<Props> = ({taken, onAdd, onCancel}) => {
             label={t(common.cancel)}
             onPress={onCancel}
           />
-          <SubmitButton label={t(messages.add)} />
+          <SubmitButton
+            label={t(days === undefined ? messages.add : common.save)}
+          />
         </SpaceBetween>
       </Card>
     </Form>
