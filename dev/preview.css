@@ -142,6 +142,15 @@ main nav button {
   object-fit: contain;
 }
 
+.pdf {
+  overflow-y: auto;
+}
+.pdf img {
+  display: block;
+  width: 100%;
+  margin-bottom: 8px;
+}
+
 aside {
   width: 340px;
 }

@@ -1,4 +1,4 @@
-import {textOf, utf8Of} from '../logbook/backup/bytes';
+import {textOf, utf8Of} from '../logbook/bytes';
 import {exportBackup} from '../store/backup/exportBackup';
 import {pickBackup} from '../store/backup/readBackup';
 import {restoreBackup} from '../store/backup/restoreBackup';

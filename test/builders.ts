@@ -1,4 +1,4 @@
-import type {Scan} from '../logbook/records/attachment';
+import type {Attachment} from '../logbook/records/attachment';
 import type {Contract} from '../logbook/records/contract';
 import type {Document} from '../logbook/records/document';
 import {emptyLogbook, type Logbook} from '../logbook/records/logbook';
@@ -20,6 +20,7 @@ export const aProfile = (fields: Partial<Profile> = {}): Profile => ({
   ...blankProfile(),
   id: nextId(),
   fullName: 'Anna Nowak',
+  createdAt: SAVED_AT,
   updatedAt: SAVED_AT,
   ...fields,
 });
@@ -43,12 +44,13 @@ export const aRule = (fields: Partial<ReminderRule> = {}): ReminderRule => {
   return {...aStamp(), id, documentId, daysBefore, ...fields};
 };
 
-export const anAttachment = (fields: Partial<Scan> = {}): Scan => {
+export const anAttachment = (fields: Partial<Attachment> = {}): Attachment => {
   const stamp = aStamp();
   return {
     ...stamp,
-    documentId: nextId(),
+    ...(!fields.contractId && {documentId: nextId()}),
     filePath: `scans/${stamp.id}.jpg`,
+    mime: 'image/jpeg',
     createdAt: SAVED_AT,
     ...fields,
   };

@@ -3,13 +3,24 @@ import {createCalendar} from '../dev/stand-ins/calendar';
 import {createClock} from '../dev/stand-ins/clock';
 import {createCloud} from '../dev/stand-ins/cloud';
 import {createFiles} from '../dev/stand-ins/files';
+import {
+  createIncomingFiles,
+  storeIncoming,
+} from '../dev/stand-ins/incomingFiles';
 import {createKeyValueStore} from '../dev/stand-ins/keyValueStore';
+import {createLogger} from '../dev/stand-ins/logger';
 import {createNotifier} from '../dev/stand-ins/notifier';
-import {createPdfMaker} from '../dev/stand-ins/pdfMaker';
 import {createSystem} from '../dev/stand-ins/system';
 import {live} from '../logbook/records/stamps';
 import {deviceSlice} from '../store/device';
 import {withVersion} from '../store/persistence/storedState';
+import {
+  aJpeg,
+  createPdfMaker,
+  createPdfRenderer,
+  createResizer,
+  textInJpeg,
+} from './files';
 
 const NOW = '2027-01-07T12:00:00.000Z';
 
@@ -37,11 +48,20 @@ const createAuthenticator = () => {
   };
 };
 
-/** `file` is the bytes of the one file outside the app: saved last, picked next. */
+/** Hands files, as bytes by their names, to the app the way the phone does. */
+export const incoming = (files, bytesByName) =>
+  Promise.all(
+    Object.entries(bytesByName).map(([name, bytes]) =>
+      storeIncoming(files, name, btoa(bytes)),
+    ),
+  );
+
+/** `file` is the bytes of the one file that was saved last and is picked next. `folder` is what picking many gives. */
 const createFilePicker = files => {
-  const state = {file: undefined, cancels: false};
+  const state = {file: undefined, folder: {}, cancels: false};
   return {
     state,
+    pickMany: () => incoming(files, state.folder),
     pickInto: async path => {
       if (!state.cancels) {
         await files.writeBase64(path, btoa(state.file));
@@ -61,17 +81,21 @@ const createSharer = files => {
   const shared = [];
   return {
     shared,
-    share: async (path, mime) =>
-      shared.push({
-        name: path.split('/').at(-1),
-        mime,
-        bytes: atob(await files.readBase64(path)),
-      }),
+    share: async (paths, mime) => {
+      for (const path of paths) {
+        shared.push({
+          name: path.split('/').at(-1),
+          mime,
+          bytes: atob(await files.readBase64(path)),
+        });
+      }
+    },
   };
 };
 
-const createImages = ({contents}) => {
-  const state = {camera: 'granted', cancelsCrop: false};
+const createImages = files => {
+  const {contents} = files;
+  const state = {camera: 'granted', cancelsCrop: false, library: []};
   const store = (path, bytes) => {
     contents.set(path, bytes);
     return path;
@@ -80,12 +104,21 @@ const createImages = ({contents}) => {
     state,
     takePhoto: async () => store('/cache/photo.jpg', 'photo'),
     requestCamera: async () => state.camera,
+    isCameraGranted: () => state.camera === 'granted',
+    resize: createResizer(files),
+    pickManyFromLibrary: async () =>
+      state.library.map((bytes, index) =>
+        store(`/cache/picked ${index}`, bytes),
+      ),
     pickFromLibrary: async () => store('/cache/picked.jpg', 'library picture'),
     crop: async path =>
       state.cancelsCrop
         ? undefined
         : {
-            path: store('/cache/cropped.jpg', `cropped ${contents.get(path)}`),
+            path: store(
+              '/cache/cropped.jpg',
+              aJpeg() + `\0cropped ${contents.get(path)}`,
+            ),
             width: 1800,
             height: 2400,
           },
@@ -93,9 +126,18 @@ const createImages = ({contents}) => {
   };
 };
 
-const createTextRecogniser = () => {
+/** Reads the text that an image carries, or else `lines`. */
+const createTextRecogniser = ({contents}) => {
   const state = {lines: []};
-  return {state, recognise: async () => state.lines.map(text => ({text}))};
+  return {
+    state,
+    recognise: async path => {
+      const carried = textInJpeg(contents.get(path));
+      return (carried ? carried.split('\n') : state.lines).map(text => ({
+        text,
+      }));
+    },
+  };
 };
 
 let deviceCount = 0;
@@ -109,6 +151,7 @@ export const createFakes = ({
   languages = ['en'],
   now = NOW,
   cloud = createCloud(),
+  name = `device ${++deviceCount}`,
 } = {}) => {
   const files = createFiles();
   const clock = createClock(() => Date.parse(now));
@@ -120,24 +163,24 @@ export const createFakes = ({
     dialogs: createDialogs(),
     filePicker: createFilePicker(files),
     files,
+    incomingFiles: createIncomingFiles(),
     keyValueStore: createKeyValueStore(),
-    notifier: createNotifier(),
+    logger: createLogger(),
+    notifier: createNotifier(clock),
     pdfMaker: createPdfMaker(files),
+    pdfRenderer: createPdfRenderer(files),
     images: createImages(files),
     sharer: createSharer(files),
-    syncStore:
-      platform === 'ios'
-        ? cloud.storeFor(`device ${++deviceCount}`, files)
-        : undefined,
+    syncStore: platform === 'ios' ? cloud.storeFor(name, files) : undefined,
     system: createSystem(platform, languages),
-    textRecogniser: createTextRecogniser(),
+    textRecogniser: createTextRecogniser(files),
   };
 
   const {values} = fakes.keyValueStore.state;
   if (logbook) {
     values.logbook = JSON.stringify(withVersion(logbook));
-    live(logbook.scans).forEach(scan =>
-      files.contents.set(`/app/${scan.filePath}`, imageOf(scan)),
+    live(logbook.attachments).forEach(attachment =>
+      files.contents.set(`/app/${attachment.filePath}`, imageOf(attachment)),
     );
     fakes.notifier.state.permission = 'granted';
   }
@@ -150,8 +193,8 @@ export const createFakes = ({
   return fakes;
 };
 
-/** Bytes that differ from scan to scan and are no valid text. */
-export const imageOf = scan => `\xff\xd8\xff\x00"\\${scan.id}\xfe\xff`;
+/** Bytes that differ from one attachment to the next. */
+export const imageOf = attachment => aJpeg(attachment.id);
 
 export const storedLogbook = fakes =>
   JSON.parse(fakes.keyValueStore.state.values.logbook);

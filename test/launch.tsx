@@ -85,7 +85,7 @@ export const type = (label, text) =>
   happen(() => fireEvent.changeText(field(label), text));
 
 export const pickDate = async (label, day) => {
-  await tap(label);
+  await tap(`Choose a date: ${label}`);
   await happen(() => {
     const {onPick, onClose} = shown().getByTestId('date-picker').props;
     onPick(day);
@@ -104,5 +104,11 @@ export const stayAway = async ({system, clock}, milliseconds) => {
   });
 };
 
-/** The mock's back button has no title. */
-export const goBack = () => tap('');
+export const goBack = () =>
+  happen(() => fireEvent.press(shown().getByTestId('back')));
+
+export const sees = text => shown().queryAllByText(text).length > 0;
+
+/** The titles of the alerts that were shown. */
+export const alertsOn = ({dialogs}) =>
+  dialogs.state.shown.map(({title}) => title);

@@ -5,10 +5,11 @@ import {createFakes} from './fakes';
 jest.useFakeTimers();
 
 export const SECOND = 1000;
+export const HOUR = 3600 * SECOND;
 export const DAY = 86_400 * SECOND;
 
-/** Lets every listener and every write run to its end. */
-export const settle = () => jest.advanceTimersByTimeAsync(100);
+/** Lets every listener and every write run to its end, and a user's pause pass. */
+export const settle = () => jest.advanceTimersByTimeAsync(600);
 
 /** The app without its screens, started on these fakes. */
 export const openStoreOn = async fakes => {

@@ -1,4 +1,10 @@
-import {type FC, useEffect, useImperativeHandle, useState} from 'react';
+import {
+  type FC,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+} from 'react';
 import {isDay} from '../../logbook/days';
 import type {
   CameraProps,
@@ -6,11 +12,12 @@ import type {
   NativeViews,
   PdfViewProps,
 } from '../../services/nativeViews';
-import {PAGE_MARGIN_POINTS} from '../../services/pdfMaker';
-import {drawSampleCertificate} from '../samples/certificate';
+import {drawCertificate, SAMPLE_CERTIFICATE} from '../samples/certificate';
+import {times} from '../samples/times';
+import {jpegBase64Of} from './canvas';
 import {standIns} from './standIns';
 
-const A4_WIDTH_PIXELS = 794;
+const PDF_PAGE_PIXELS = 1600;
 
 const DatePicker: FC<DatePickerProps> = ({
   day,
@@ -42,32 +49,38 @@ const DatePicker: FC<DatePickerProps> = ({
 
 /** Always pointed at the sample certificate. "Choose a photo" takes any file. */
 const Camera: FC<CameraProps> = ({ref, active}) => {
-  const [certificate] = useState(drawSampleCertificate);
+  const [certificate] = useState(() => drawCertificate(SAMPLE_CERTIFICATE));
   useImperativeHandle(ref, () => ({
-    capture: async () => (await standIns.images.store(certificate)).path,
+    capture: () => standIns.images.store(jpegBase64Of(certificate)),
   }));
   return active ? (
     <img className="camera" alt="" src={certificate.toDataURL('image/jpeg')} />
   ) : null;
 };
 
-const PdfView: FC<PdfViewProps> = ({path}) => {
-  const [html, setHtml] = useState('');
-  const zoom =
-    Number(document.querySelector('main')?.clientWidth) / A4_WIDTH_PIXELS;
+const PdfView: FC<PdfViewProps> = ({path, onError}) => {
+  const [pages, setPages] = useState<string[]>([]);
+  const fail = useEffectEvent(onError);
   useEffect(() => {
-    standIns.files.readText(path).then(setHtml);
+    const {pageCount, drawPage} = standIns.pdfRenderer;
+    pageCount(path)
+      .then(count =>
+        Promise.all(
+          times(count, index => drawPage(path, index, PDF_PAGE_PIXELS)),
+        ),
+      )
+      .then(
+        canvases =>
+          setPages(canvases.map(canvas => canvas.toDataURL('image/jpeg'))),
+        () => fail(),
+      );
   }, [path]);
-  const paper = `<style>html{zoom:${zoom};padding:${PAGE_MARGIN_POINTS}pt;background:white;scrollbar-width:none}</style>`;
   return (
-    html && (
-      <iframe
-        className="pdf"
-        title="PDF"
-        sandbox="allow-same-origin"
-        srcDoc={html.replace('</head>', `${paper}</head>`)}
-      />
-    )
+    <div className="pdf">
+      {pages.map((uri, index) => (
+        <img key={index} alt="" src={uri} />
+      ))}
+    </div>
   );
 };
 

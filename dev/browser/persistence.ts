@@ -1,5 +1,5 @@
 import {clear, del, entries, set} from 'idb-keyval';
-import type {Bytes} from '../../logbook/backup/bytes';
+import type {Bytes} from '../../logbook/bytes';
 
 // What the stand-ins hold outlives a reload of the preview.
 

@@ -5,11 +5,13 @@ import {createCalendar} from '../stand-ins/calendar';
 import {createClock} from '../stand-ins/clock';
 import {createCloud} from '../stand-ins/cloud';
 import {createFiles} from '../stand-ins/files';
+import {createIncomingFiles} from '../stand-ins/incomingFiles';
 import {createKeyValueStore} from '../stand-ins/keyValueStore';
 import {createNotifier} from '../stand-ins/notifier';
-import {createPdfMaker} from '../stand-ins/pdfMaker';
 import {createSystem} from '../stand-ins/system';
 import {createImages} from './images';
+import {createPdfMaker} from './pdfMaker';
+import {createPdfRenderer} from './pdfRenderer';
 import {persist, PersistedFiles} from './persistence';
 import {authenticator, dialogs} from './prompts';
 import {createTextRecogniser} from './textRecogniser';
@@ -18,18 +20,21 @@ import {createFilePicker, createSharer} from './transfers';
 interface Hardware {
   platform: System['platform'];
   size: 'phone' | 'small' | 'tablet';
+  textScale: '1' | '2' | '3.57';
 }
 
 export const hardware = persist<{state: Hardware}>('hardware', {
-  state: {platform: 'ios', size: 'phone'},
+  state: {platform: 'ios', size: 'phone', textScale: '1'},
 }).state;
-
-export const cloud = persist('cloud', createCloud());
 
 export const persistedFiles = new PersistedFiles();
 
+export const cloud = persist('iCloud', createCloud(persistedFiles));
+
 const files = createFiles(persistedFiles);
 const clock = persist('clock', createClock(Date.now));
+
+const pdfMaker = createPdfMaker(files);
 
 export const standIns = {
   authenticator,
@@ -39,11 +44,14 @@ export const standIns = {
   dialogs,
   filePicker: createFilePicker(files),
   files,
+  incomingFiles: createIncomingFiles(),
   keyValueStore: persist('storage', createKeyValueStore()),
-  notifier: persist('notifier', createNotifier()),
-  pdfMaker: createPdfMaker(files),
+  logger: {error: console.error},
+  notifier: persist('notifier', createNotifier(clock)),
+  pdfMaker,
+  pdfRenderer: createPdfRenderer(files),
   images: persist('images', createImages(files)),
-  sharer: createSharer(files),
+  sharer: createSharer(files, pdfMaker.htmlOf),
   syncStore:
     hardware.platform === 'ios' ? cloud.storeFor('preview', files) : undefined,
   system: createSystem(

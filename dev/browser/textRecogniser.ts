@@ -7,30 +7,26 @@ import type {TextRecogniser} from '../../services/textRecogniser';
 
 const langPath = trainedData.slice(0, trainedData.lastIndexOf('/'));
 
-/** Really reads the picture, with Tesseract served from node_modules. */
+let worker: ReturnType<typeof createWorker> | undefined;
+
+/** Really reads the image, with Tesseract served from node_modules. */
 export const createTextRecogniser = (files: Files): TextRecogniser => ({
   recognise: async path => {
-    const worker = await createWorker('eng', OEM.LSTM_ONLY, {
+    worker ??= createWorker('eng', OEM.LSTM_ONLY, {
       langPath,
       workerPath,
       corePath,
       cacheMethod: 'none',
     });
-    try {
-      const {data} = await worker.recognize(
-        files.uriOf(path),
-        {},
-        {blocks: true},
-      );
-      return (data.blocks ?? [])
-        .flatMap(block => block.paragraphs)
-        .flatMap(paragraph => paragraph.lines)
-        .map(({text, bbox: {x0, y0, x1, y1}}) => ({
-          text: text.trim(),
-          frame: {left: x0, top: y0, width: x1 - x0, height: y1 - y0},
-        }));
-    } finally {
-      await worker.terminate();
-    }
+    const {data} = await (
+      await worker
+    ).recognize(files.uriOf(path), {}, {blocks: true});
+    return (data.blocks ?? [])
+      .flatMap(block => block.paragraphs)
+      .flatMap(paragraph => paragraph.lines)
+      .map(({text, bbox: {x0, y0, x1, y1}}) => ({
+        text: text.trim(),
+        frame: {left: x0, top: y0, width: x1 - x0, height: y1 - y0},
+      }));
   },
 });

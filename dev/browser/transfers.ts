@@ -1,54 +1,81 @@
+import {fromByteArray, toByteArray} from 'base64-js';
 import type {FilePicker} from '../../services/filePicker';
 import type {Files} from '../../services/files';
+import {PAGE_MARGIN_POINTS} from '../../services/pdfMaker';
 import type {Sharer} from '../../services/sharer';
+import {storeIncoming} from '../stand-ins/incomingFiles';
 
-export const chooseFile = (accept: string = ''): Promise<File | undefined> =>
+export const chooseFiles = (
+  options: {accept?: string; multiple?: boolean} = {},
+): Promise<File[]> =>
   new Promise(resolve => {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',
-      accept,
+      ...options,
     });
-    input.onchange = () => resolve(input.files?.[0]);
-    input.oncancel = () => resolve(undefined);
+    input.onchange = () => resolve([...(input.files ?? [])]);
+    input.oncancel = () => resolve([]);
     input.click();
   });
 
-const base64Of = (file: File): Promise<string> =>
-  new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result).split(',')[1] ?? '');
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(file);
-  });
+export const base64Of = async (file: File): Promise<string> =>
+  fromByteArray(new Uint8Array(await file.arrayBuffer()));
 
-const download = async (
-  files: Files,
-  path: string,
-  suffix: string = '',
-): Promise<void> => {
-  const bytes = Uint8Array.from(atob(await files.readBase64(path)), byte =>
-    byte.charCodeAt(0),
+const download = async (files: Files, path: string): Promise<void> => {
+  const href = URL.createObjectURL(
+    new Blob([new Uint8Array(toByteArray(await files.readBase64(path)))]),
   );
-  const href = URL.createObjectURL(new Blob([bytes]));
   Object.assign(document.createElement('a'), {
     href,
-    download: path.split('/').at(-1) + suffix,
+    download: path.split('/').at(-1),
   }).click();
+  // A browser drops downloads that follow one another too quickly.
+  await new Promise(resolve => setTimeout(resolve, 120));
+};
+
+const openPrintDialog = (html: string): void => {
+  const frame = Object.assign(document.createElement('iframe'), {
+    title: 'Print',
+    hidden: true,
+    srcdoc: html.replace(
+      '</head>',
+      `<style>@page{size:A4;margin:${PAGE_MARGIN_POINTS}pt}</style></head>`,
+    ),
+  });
+  frame.onload = () => frame.contentWindow?.print();
+  document.querySelector('iframe[title=Print]')?.remove();
+  document.body.append(frame);
 };
 
 export const createFilePicker = (files: Files): FilePicker => ({
   pickInto: async path => {
-    const file = await chooseFile();
+    const [file] = await chooseFiles();
     if (file) {
       await files.writeBase64(path, await base64Of(file));
     }
     return file !== undefined;
   },
+  pickMany: async () =>
+    Promise.all(
+      (await chooseFiles({multiple: true})).map(async file =>
+        storeIncoming(files, file.name, await base64Of(file)),
+      ),
+    ),
   saveCopy: path => download(files, path).then(() => true),
 });
 
-/** Sharing is downloading. The stand-in's PDF is HTML, and is named as such. */
-export const createSharer = (files: Files): Sharer => ({
-  share: (path, mime) =>
-    download(files, path, mime === 'application/pdf' ? '.html' : ''),
+/** Sharing is downloading. The CV opens the print dialog instead, which gives a PDF with real text. */
+export const createSharer = (
+  files: Files,
+  htmlOf: (base64: string) => string | undefined,
+): Sharer => ({
+  share: async paths => {
+    const html = paths.length === 1 && htmlOf(await files.readBase64(paths[0]));
+    if (html) {
+      return openPrintDialog(html);
+    }
+    for (const path of paths) {
+      await download(files, path);
+    }
+  },
 });

@@ -4,7 +4,7 @@ import {useColorScheme} from 'react-native';
 import type {BarColors, ScreenHostProps} from '../../services/navigator';
 import {useObservable} from '../browser/observable';
 import {PromptLayer} from '../browser/prompts';
-import {hosts, layout, navigator, topBars} from './navigator';
+import {hosts, layout, navigator, shownStackOf, topBars} from './navigator';
 
 const LOCK: ScreenHostProps = {screenId: 'lock', route: {screen: 'Lock'}};
 
@@ -64,11 +64,9 @@ const TabBar: FC<{colors: BarColors}> = ({colors}) => {
 
 /** The phone: stands in for the native bars, stacks and alerts. */
 export const Frame: FC = () => {
-  const {colors, tabs, entries, rootStack, modalStacks, locked} =
-    useObservable(layout);
-  const shownStack = entries.filter(
-    ({stack}) => stack === (modalStacks.at(-1) ?? rootStack),
-  );
+  const shown = useObservable(layout);
+  const {colors, tabs, entries, modalStacks, locked} = shown;
+  const shownStack = shownStackOf(shown);
   const top = shownStack.at(-1);
   if (!colors || !top) {
     return null;

@@ -45,8 +45,12 @@ const change = async (
 const stackOf = (screenId: string): string | undefined =>
   layout.get().entries.find(entry => entry.screenId === screenId)?.stack;
 
-const without = (entries: Entry[], screenId: string): Entry[] =>
-  entries.filter(entry => entry.screenId !== screenId);
+export const shownStackOf = ({
+  entries,
+  modalStacks,
+  rootStack,
+}: Layout): Entry[] =>
+  entries.filter(({stack}) => stack === (modalStacks.at(-1) ?? rootStack));
 
 // As on a phone, a tab is not mounted until it is visited.
 const selectTab = (tab: TabName): Promise<void> =>
@@ -82,6 +86,10 @@ export const navigator: Navigator = {
     topBars.set({...topBars.get(), [screenId]: topBar});
     return () => topBars.set({...topBars.get(), [screenId]: undefined});
   },
+  onVisibilityChange: (screenId, listener) =>
+    layout.subscribe(() =>
+      listener(shownStackOf(layout.get()).at(-1)?.screenId === screenId),
+    ),
   push: (screenId, route) =>
     change(({entries}) => ({
       entries: [...entries, entryFor(route, stackOf(screenId))],
@@ -95,10 +103,9 @@ export const navigator: Navigator = {
   },
   replace: (screenId, route) =>
     change(({entries}) => ({
-      entries: [
-        ...without(entries, screenId),
-        entryFor(route, stackOf(screenId)),
-      ],
+      entries: entries.map(entry =>
+        entry.screenId === screenId ? {...entry, route} : entry,
+      ),
     })),
   reveal: (tab, route) =>
     change(({entries, modalStacks}) => {
@@ -108,9 +115,14 @@ export const navigator: Navigator = {
       );
       return {entries: [...kept, entryFor(route, modal ?? tab)]};
     }),
+  closeModals: () =>
+    change(({entries, modalStacks}) => ({
+      entries: entries.filter(({stack}) => !modalStacks.includes(stack)),
+      modalStacks: [],
+    })),
   close: screenId =>
     change(({entries, modalStacks}) => {
-      const rest = without(entries, screenId);
+      const rest = entries.filter(entry => entry.screenId !== screenId);
       return {
         entries: rest,
         modalStacks: modalStacks.filter(modal =>

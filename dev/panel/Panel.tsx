@@ -1,9 +1,16 @@
 import {type FC, useEffect, useReducer} from 'react';
 import type {Permission} from '../../services/system';
-import {cloud, hardware, standIns} from '../browser/standIns';
+import {hardware, standIns} from '../browser/standIns';
 import {CAREER_SIZES} from '../samples/career';
-import {loadCareer, relaunch, reset, stayAway} from './actions';
+import {
+  loadCareer,
+  relaunch,
+  reset,
+  shareSampleFiles,
+  stayAway,
+} from './actions';
 import {Choice} from './Choice';
+import {CloudControls} from './CloudControls';
 
 const {billing, calendar, clock, keyValueStore, notifier, images, system} =
   standIns;
@@ -16,6 +23,26 @@ const moments = new Intl.DateTimeFormat('en-GB', {
   dateStyle: 'medium',
   timeStyle: 'short',
 });
+
+const Notifications: FC<{title: string; listed: typeof notifier.delivered}> = ({
+  title,
+  listed,
+}) => (
+  <>
+    <h2>
+      {title} ({listed.length})
+    </h2>
+    <ul aria-label={title}>
+      {listed.map((notification, index) => (
+        <li key={index}>
+          <button onClick={() => notifier.tap(notification.id)}>Tap</button>{' '}
+          {moments.format(notification.fireAt)}: <b>{notification.title}</b>.{' '}
+          {notification.body}
+        </li>
+      ))}
+    </ul>
+  </>
+);
 
 /** The controls beside the phone, one for each thing that a stand-in can do. */
 export const Panel: FC = () => {
@@ -42,6 +69,9 @@ export const Panel: FC = () => {
         </button>
         <button onClick={() => loadCareer(CAREER_SIZES.tenfold)}>
           Ten times that
+        </button>
+        <button onClick={shareSampleFiles}>
+          Share sample files to the app
         </button>
         <button onClick={reset}>Reset</button>
       </div>
@@ -76,6 +106,13 @@ export const Panel: FC = () => {
         onChange={relaunch}
       />
       <Choice
+        label="Text size"
+        state={hardware}
+        field="textScale"
+        options={['1', '2', '3.57']}
+        onChange={relaunch}
+      />
+      <Choice
         label="Storage fails on"
         state={keyValueStore.state}
         field="failing"
@@ -94,6 +131,12 @@ export const Panel: FC = () => {
         field="permission"
         options={PERMISSIONS}
         onChange={stayAway}
+      />
+      <Choice
+        label="Calendar writes"
+        state={calendar.state}
+        field="writes"
+        options={['succeed', 'fail']}
       />
       <Choice
         label="Camera"
@@ -122,23 +165,16 @@ export const Panel: FC = () => {
         field="nextPurchase"
         options={['purchased', 'pending', 'cancelled']}
       />
-      <Choice
-        label="iCloud"
-        state={cloud.state}
-        field="connection"
-        options={['online', 'unreachable', 'full', 'signedOut']}
-        onChange={stayAway}
-      />
+      <CloudControls />
 
-      <h2>Scheduled notifications ({notifier.scheduled().length})</h2>
-      <ul aria-label="Scheduled notifications">
-        {notifier.scheduled().map(({id, fireAt, title, body}) => (
-          <li key={id}>
-            <button onClick={() => notifier.tap(id)}>Tap</button>{' '}
-            {moments.format(fireAt)}: <b>{title}</b>. {body}
-          </li>
-        ))}
-      </ul>
+      <Notifications
+        title="Scheduled notifications"
+        listed={notifier.scheduled()}
+      />
+      <Notifications
+        title="Delivered notifications"
+        listed={notifier.delivered}
+      />
 
       <h2>Calendar events</h2>
       <ul>

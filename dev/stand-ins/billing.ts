@@ -1,8 +1,10 @@
+import {addDays} from 'date-fns/addDays';
 import {
   type Entitlement,
   PRO_PRODUCT_ID,
   type ProState,
 } from '../../logbook/pro/entitlement';
+import type {Instant} from '../../logbook/records/fields';
 import type {Billing, Purchase} from '../../services/billing';
 import type {Clock} from '../../services/clock';
 
@@ -11,6 +13,7 @@ interface FakeBilling extends Billing {
     account: ProState;
     connection: 'reachable' | 'unreachable';
     nextPurchase: Purchase['outcome'];
+    trialEndsAt?: Instant;
   };
   /** Tells the app that the store has news. */
   announce(): void;
@@ -37,6 +40,7 @@ export const createBilling = (clock: Clock): FakeBilling => {
     return {
       productId: PRO_PRODUCT_ID,
       state: state.account,
+      expiresAt: state.account === 'trial' ? state.trialEndsAt : undefined,
       lastCheckedAt: clock.now().toISOString(),
     };
   };
@@ -57,6 +61,7 @@ export const createBilling = (clock: Clock): FakeBilling => {
         return {outcome: state.nextPurchase};
       }
       state.account = state.account === 'none' ? 'trial' : 'active';
+      state.trialEndsAt = addDays(clock.now(), TRIAL_DAYS).toISOString();
       return {outcome: 'purchased', entitlement: await entitlement()};
     },
     restore: entitlement,

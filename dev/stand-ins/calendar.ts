@@ -12,6 +12,7 @@ interface MemoryCalendar extends Calendar {
     calendars: WritableCalendar[];
     events: Record<string, ExpiryEvent>;
     lastId: number;
+    writes: 'succeed' | 'fail';
   };
 }
 
@@ -24,18 +25,44 @@ export const createCalendar = (): MemoryCalendar => {
     ],
     events: {},
     lastId: 0,
+    writes: 'succeed',
   };
+
+  const eventsWithIds = (): (ExpiryEvent & {id: string})[] => {
+    if (state.permission !== 'granted') {
+      throw new Error('There is no access to the calendar');
+    }
+    return Object.entries(state.events).map(([id, event]) => ({...event, id}));
+  };
+
+  const markedToWrite = (documentId: string): string[] => {
+    if (state.writes === 'fail') {
+      throw new Error('The calendar refused the change');
+    }
+    return eventsWithIds().flatMap(event =>
+      event.documentId === documentId ? [event.id] : [],
+    );
+  };
+
   return {
     state,
     ...permitting(state),
     writableCalendars: async () => state.calendars,
+    findEvents: async (from, to) =>
+      eventsWithIds().filter(({day}) => from <= day && day <= to),
+    // As on a phone, an event is found by its id or on its day, and nowhere else.
     save: async (event, knownEventId) => {
-      const id = knownEventId ?? String(++state.lastId);
+      const found = markedToWrite(event.documentId).find(
+        id => id === knownEventId || state.events[id].day === event.day,
+      );
+      const id = found ?? String(++state.lastId);
       state.events[id] = event;
       return id;
     },
-    remove: async eventId => {
-      delete state.events[eventId];
+    remove: async (eventId, documentId) => {
+      if (markedToWrite(documentId).includes(eventId)) {
+        delete state.events[eventId];
+      }
     },
   };
 };

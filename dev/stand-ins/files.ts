@@ -1,5 +1,6 @@
-import {type Bytes, textOf, utf8Of} from '../../logbook/backup/bytes';
-import {mimeOf} from '../../logbook/records/attachment';
+import {v5 as namedUuid} from 'uuid';
+import {type Bytes, textOf, utf8Of} from '../../logbook/bytes';
+import {mimeOfBytes} from '../../logbook/fileTypes';
 import type {Files} from '../../services/files';
 
 interface MemoryFiles extends Files {
@@ -49,13 +50,18 @@ export const createFiles = (
     contents,
     appFolder: '/app',
     cacheFolder: '/cache',
-    uriOf: path =>
-      `data:${mimeOf(path)};base64,${btoa(contents.get(path) ?? '')}`,
+    uriOf: path => `data:${mimeOfBytes(read(path))};base64,${btoa(read(path))}`,
+    exists: async path => contents.has(path) || folders.has(path),
     sizeOf: async path => read(path).length,
-    list: async folder =>
-      [...contents.keys()]
+    hashOf: async path => namedUuid(btoa(read(path)), namedUuid.URL),
+    list: async folder => {
+      if (!folders.has(folder)) {
+        throw new Error(`No such folder: ${folder}`);
+      }
+      return [...contents.keys(), ...folders]
         .filter(path => parentOf(path) === folder)
-        .map(path => path.slice(folder.length + 1)),
+        .map(path => path.slice(folder.length + 1));
+    },
     makeFolder: async folder => {
       for (let path = folder; path; path = parentOf(path)) {
         folders.add(path);

@@ -23,5 +23,8 @@ export const createKeyValueStore = (): MemoryKeyValueStore => {
       }
       state.values[key] = value;
     },
+    remove: async key => {
+      delete state.values[key];
+    },
   };
 };

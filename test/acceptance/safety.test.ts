@@ -22,7 +22,7 @@ it('check 9: a backup restores every record and scan after a reinstall', async (
     documents: [passport],
     reminderRules: [aRule({documentId: passport.id})],
     contracts: [aContract()],
-    scans: [scan],
+    attachments: [scan],
   });
   await openTab('Settings');
   await tap('Export backup');
@@ -39,11 +39,11 @@ it('check 9: a backup restores every record and scan after a reinstall', async (
   expect(control('button', 'Passport')).toBeVisible();
   expect(restored).toEqual({
     ...storedLogbook(old),
-    scans: [{...scan, filePath: expect.any(String)}],
+    attachments: [{...scan, filePath: expect.any(String)}],
   });
-  expect(fresh.files.contents.get(`/app/${restored.scans[0].filePath}`)).toBe(
-    imageOf(scan),
-  );
+  expect(
+    fresh.files.contents.get(`/app/${restored.attachments[0].filePath}`),
+  ).toBe(imageOf(scan));
 });
 
 it('check 10: a random JSON file gets "Not a valid backup" and changes nothing', async () => {

@@ -5,7 +5,7 @@ it('shows a way back from a screen that throws', async () => {
   const visa = aDocument({title: 'Visa'});
   const {files} = await launch({
     documents: [visa],
-    scans: [anAttachment({documentId: visa.id})],
+    attachments: [anAttachment({documentId: visa.id})],
   });
   // React logs every error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();

@@ -22,7 +22,7 @@ const notificationId = `${rule.id}:2027-01-07`;
 const logbook = aLogbook({
   documents: [passport],
   reminderRules: [rule],
-  scans: [anAttachment({documentId: passport.id})],
+  attachments: [anAttachment({documentId: passport.id})],
 });
 
 let fakes;

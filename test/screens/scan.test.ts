@@ -42,7 +42,7 @@ describe('scanning a new document', () => {
 
     await tap('Save');
 
-    const path = `/app/${storedLogbook(fakes).scans[0].filePath}`;
+    const path = `/app/${storedLogbook(fakes).attachments[0].filePath}`;
     expect([...fakes.files.contents]).toEqual([
       [path, 'cropped photo'],
       [`${path}.txt`, 'Basic Safety Training\nNo. A-1001'],
@@ -148,7 +148,7 @@ describe('the pages of a saved document', () => {
   const page = anAttachment({documentId: visa.id});
 
   const openDetail = async options => {
-    fakes = await launch({documents: [visa], scans: [page]}, options);
+    fakes = await launch({documents: [visa], attachments: [page]}, options);
     await tap('US C1/D');
   };
 
@@ -166,7 +166,7 @@ describe('the pages of a saved document', () => {
 
     expect(storedLogbook(fakes)).toMatchObject({
       documents: [{number: 'K-1'}],
-      scans: [page, {documentId: visa.id}],
+      attachments: [page, {documentId: visa.id}],
     });
   });
 

@@ -1,4 +1,4 @@
-import {textOf} from '../../logbook/backup/bytes';
+import {textOf} from '../../logbook/bytes';
 import {aContract} from '../builders';
 import {choose, hasControl, launch, openTab, shown, tap} from '../launch';
 

@@ -1,4 +1,4 @@
-import {utf8Of} from '../../logbook/backup/bytes';
+import {utf8Of} from '../../logbook/bytes';
 import {LogbookFullError} from '../../logbook/records/size';
 import {selectDevice} from '../../store/device';
 import {aMinimalFile, bytesOf, checkFile, importFile} from '../backups';

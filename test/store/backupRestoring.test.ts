@@ -10,7 +10,7 @@ const NEWER = '2026-12-01T00:00:00.000Z';
 
 const passport = aDocument({title: 'Passport', expiryDate: '2030-01-01'});
 const page = anAttachment({documentId: passport.id});
-const here = {documents: [passport], scans: [page]};
+const here = {documents: [passport], attachments: [page]};
 
 const titlesIn = app => app.select(selectDocuments).map(({title}) => title);
 const imagesIn = app =>
@@ -55,12 +55,12 @@ describe('Merge', () => {
   it('counts what was added, updated and skipped', async () => {
     const outcome = await restore('merge', {
       documents: [{...passport, updatedAt: NEWER}, aDocument()],
-      scans: [page],
+      attachments: [page],
     });
 
     expect(outcome).toMatchObject({
       documents: {added: 1, updated: 1, skipped: 0, removed: 0},
-      scans: {added: 0, updated: 0, skipped: 1, removed: 0},
+      attachments: {added: 0, updated: 0, skipped: 1, removed: 0},
     });
   });
 
@@ -77,7 +77,7 @@ describe('Replace all', () => {
   it('leaves only the backup’s files', async () => {
     const otherPage = anAttachment({documentId: passport.id});
 
-    await restore('replace', {documents: [passport], scans: [otherPage]});
+    await restore('replace', {documents: [passport], attachments: [otherPage]});
 
     expect([...app.files.contents.values()]).toEqual([imageOf(otherPage)]);
   });
@@ -144,7 +144,7 @@ it.each(['replace', 'merge'])(
     const visa = aDocument({title: 'Visa'});
     const backup = await backupOf({
       documents: [visa],
-      scans: times(2, () => anAttachment({documentId: visa.id})),
+      attachments: times(2, () => anAttachment({documentId: visa.id})),
     });
     const afterEachFailure = [];
 

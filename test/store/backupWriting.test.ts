@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {CATEGORIES} from '../../logbook/records/document';
-import {LANGUAGES, YEAR_STARTS} from '../../logbook/records/profile';
+import {LANGUAGES, YEAR_STARTS} from '../../logbook/records/preferences';
 import {exportBackup} from '../../store/backup/exportBackup';
 import {stageBackup} from '../../store/backup/readBackup';
 import {restoreBackup} from '../../store/backup/restoreBackup';

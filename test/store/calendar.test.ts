@@ -1,5 +1,4 @@
-import {addToCalendar, NoCalendarError} from '../../store/calendar';
-import {deviceChanged} from '../../store/device';
+import {addToCalendar} from '../../store/calendar/events';
 import {
   addDocument,
   deleteDocument,

@@ -19,7 +19,7 @@ let storage;
 
 beforeEach(() => {
   fakes = createFakes({
-    logbook: aLogbook({documents: [passport], scans: [scan]}),
+    logbook: aLogbook({documents: [passport], attachments: [scan]}),
     device: {lockEnabled: true},
   });
   storage = fakes.keyValueStore.state;

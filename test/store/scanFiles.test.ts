@@ -13,7 +13,7 @@ beforeEach(async () => {
   app = await openStore({
     logbook: aLogbook({
       documents: [passport],
-      scans: [anAttachment({documentId: passport.id})],
+      attachments: [anAttachment({documentId: passport.id})],
     }),
   });
 });

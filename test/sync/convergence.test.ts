@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {COLLECTIONS} from '../../logbook/records/logbook';
+import {RECORD_KINDS} from '../../logbook/records/logbook';
 import {addContract, deleteContract} from '../../store/contracts';
 import {
   addDocument,
@@ -7,13 +7,11 @@ import {
   setReminderDays,
 } from '../../store/documents';
 import {selectContracts, selectDocuments} from '../../store/logbook';
-import {saveProfileDetails} from '../../store/profile';
 import {aContract, aDocument, anAttachment, times} from '../builders';
 import {storedLogbook} from '../fakes';
 import {DAY} from '../openStore';
 import {SEEDED} from '../properties';
 import {openDevice, retitle, visit} from './devices';
-import {BOTH_STORES} from './iCloudContainer';
 
 const withOneOf = (records, number, act) =>
   records.length > 0 && act(records[number % records.length]);
@@ -60,7 +58,7 @@ const contentsOn = device => {
   const logbook = storedLogbook(device);
   return [
     logbook.profile,
-    ...COLLECTIONS.map(name =>
+    ...RECORD_KINDS.map(name =>
       Object.fromEntries(logbook[name].map(record => [record.id, record])),
     ),
   ];
@@ -74,7 +72,7 @@ it.each(BOTH_STORES)(
       const documents = times(3, () => aDocument());
       const phone = await openDevice(cloud, {
         documents,
-        scans: documents.map(({id}) => anAttachment({documentId: id})),
+        attachments: documents.map(({id}) => anAttachment({documentId: id})),
       });
       const tablet = await openDevice(cloud);
 

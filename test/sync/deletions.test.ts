@@ -13,7 +13,6 @@ import {
   titlesOn,
   visit,
 } from './devices';
-import {BOTH_STORES} from './iCloudContainer';
 
 describe.each(BOTH_STORES)(
   'after a deletion, two devices on %s',

@@ -1,31 +1,62 @@
+import {createFiles} from '../../dev/stand-ins/files';
 import {editDocument} from '../../store/documents';
 import {selectAttachments, selectDocuments} from '../../store/logbook';
 import {aDocument, aLogbook, anAttachment, aRule} from '../builders';
+import {aJpeg} from '../files';
 import {openStore} from '../openStore';
 
-export const openDevice = (cloud, records = {}) =>
+export const openDevice = (cloud, name, records = {}) =>
   openStore({
     cloud,
+    name,
     logbook: aLogbook(records),
     device: {syncEnabled: true},
     pro: 'active',
   });
 
-/** Opens the app on each device in turn, which makes it sync. */
+/** Opens the app on each device in turn, until records and then their files have come down. */
 export const visit = async (...devices) => {
-  for (const device of devices) {
+  for (const device of devices.flatMap(each => [each, each, each])) {
     await device.stayAway();
   }
 };
 
 export const offline = async (cloud, work) => {
-  cloud.state.connection = 'unreachable';
+  cloud.state.connection = 'offline';
   await work();
   cloud.state.connection = 'online';
 };
 
+const NO_ATTACHMENTS = {drafts: [], removedAttachmentIds: []};
+
 export const retitle = (device, document, title) =>
-  device.run(editDocument(document, {title}, [], []));
+  device.run(editDocument(document, {title}, NO_ATTACHMENTS));
+
+export const addPage = (device, document, text) => {
+  device.files.contents.set('/cache/draft.jpg', aJpeg(text));
+  const draft = {
+    folder: '/cache',
+    path: '/cache/draft.jpg',
+    mime: 'image/jpeg',
+    pages: [[]],
+  };
+  return device.run(
+    editDocument(document, {}, {...NO_ATTACHMENTS, drafts: [draft]}),
+  );
+};
+
+/** The container as a third party sees it, to read or spoil what is there. */
+export const containerOf = cloud => cloud.moduleFor('onlooker', createFiles());
+
+export const contentsOfCloud = async cloud => {
+  const container = containerOf(cloud);
+  const files = await container.list();
+  return (
+    await Promise.all(
+      files.map(async ({name}) => name + (await container.readText(name))),
+    )
+  ).join();
+};
 
 export const titlesOn = device =>
   device.select(selectDocuments).map(({title}) => title);
@@ -40,16 +71,18 @@ export const page = anAttachment({documentId: passport.id});
 export const imagesOn = device =>
   device
     .select(selectAttachments)
-    .map(scan => device.files.contents.get(`/app/${scan.filePath}`));
+    .map(attachment =>
+      device.files.contents.get(`/app/${attachment.filePath}`),
+    );
 
 /** A phone and a tablet that both hold the passport, its page and one rule. */
 export const openSyncedPair = async cloud => {
-  const phone = await openDevice(cloud, {
+  const phone = await openDevice(cloud, 'phone', {
     documents: [passport],
     scans: [page],
     reminderRules: [aRule({documentId: passport.id})],
   });
-  const tablet = await openDevice(cloud);
-  await visit(phone, tablet);
+  const tablet = await openDevice(cloud, 'tablet');
+  await visit(phone, tablet, phone);
   return [phone, tablet];
 };

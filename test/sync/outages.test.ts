@@ -1,4 +1,4 @@
-import {selectIsSyncPending} from '../../store/selectors';
+import {selectIsSyncPending} from '../../store/sync/selectors';
 import {held, imageOf, storedLogbook} from '../fakes';
 import {DAY, openStoreOn, SECOND, settle} from '../openStore';
 import {
@@ -11,7 +11,6 @@ import {
   titlesOn,
   visit,
 } from './devices';
-import {BOTH_STORES} from './iCloudContainer';
 
 describe.each(BOTH_STORES)(
   'through delays and outages, two devices on %s',

@@ -1,4 +1,4 @@
-import {setSyncEnabled} from '../../store/sync/sync';
+import {syncToggled} from '../../store/device';
 import {backupOf, importFile} from '../backups';
 import {aDocument} from '../builders';
 import {imageOf} from '../fakes';
@@ -12,7 +12,6 @@ import {
   titlesOn,
   visit,
 } from './devices';
-import {BOTH_STORES} from './iCloudContainer';
 
 describe.each(BOTH_STORES)(
   'around a restore, two devices on %s',
@@ -31,11 +30,11 @@ describe.each(BOTH_STORES)(
       const newPhone = await openStore({cloud, pro: 'active'});
       await importFile(
         newPhone,
-        await backupOf({documents: [passport], scans: [page]}),
+        await backupOf({documents: [passport], attachments: [page]}),
         'replace',
       );
 
-      await newPhone.run(setSyncEnabled(true));
+      await newPhone.run(syncToggled(true));
 
       expect([...newPhone.files.contents]).toEqual([
         [`/app/${page.filePath}`, imageOf(page)],
@@ -70,7 +69,10 @@ describe.each(BOTH_STORES)(
     });
 
     it('both go back to an older version, with its scan, after Replace all', async () => {
-      const backup = await backupOf({documents: [passport], scans: [page]});
+      const backup = await backupOf({
+        documents: [passport],
+        attachments: [page],
+      });
       await retitle(phone, passport, 'A mistake');
       await visit(tablet);
 

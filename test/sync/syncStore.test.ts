@@ -2,7 +2,6 @@ import {createFiles} from '../../dev/stand-ins/files';
 import {fileNameOf} from '../../logbook/records/attachment';
 import {syncKeyOf} from '../../logbook/sync/records';
 import {aDocument, anAttachment} from '../builders';
-import {BOTH_STORES, createICloudContainer} from './iCloudContainer';
 
 const passport = {
   kind: 'documents',

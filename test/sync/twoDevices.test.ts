@@ -1,10 +1,9 @@
-import {addToCalendar} from '../../store/calendar';
-import {selectDevice} from '../../store/device';
+import {addToCalendar} from '../../store/calendar/events';
+import {selectDevice, syncToggled} from '../../store/device';
 import {addDocument, setArchived} from '../../store/documents';
 import {setLockEnabled} from '../../store/lock/authenticate';
 import {selectDocuments, selectProfile} from '../../store/logbook';
 import {finishOnboarding} from '../../store/profile';
-import {setSyncEnabled} from '../../store/sync/sync';
 import {aDocument} from '../builders';
 import {imageOf} from '../fakes';
 import {openStore, SECOND} from '../openStore';
@@ -18,7 +17,6 @@ import {
   titlesOn,
   visit,
 } from './devices';
-import {BOTH_STORES} from './iCloudContainer';
 
 describe.each(BOTH_STORES)('two devices on %s', (_name, createCloud) => {
   let cloud;
@@ -84,7 +82,7 @@ describe.each(BOTH_STORES)('two devices on %s', (_name, createCloud) => {
     const onboard = async (fullName, now) => {
       const device = await openStore({cloud, now, pro: 'active'});
       await device.run(finishOnboarding({fullName}));
-      await device.run(setSyncEnabled(true));
+      await device.run(syncToggled(true));
       return device;
     };
     const first = await onboard('Anna Nowak', '2027-01-01T12:00Z');
@@ -112,7 +110,7 @@ describe.each(BOTH_STORES)('two devices on %s', (_name, createCloud) => {
   });
 
   it.each([
-    ['sync is turned off', () => phone.run(setSyncEnabled(false))],
+    ['sync is turned off', () => phone.run(syncToggled(false))],
     ['Pro lapses', () => (phone.billing.state.account = 'expired')],
   ])('leave iCloud as it is once %s', async (_when, stop) => {
     const before = cloud.dump();
