@@ -1,6 +1,7 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {createQueue} from '../logbook/queue';
 import type {Services} from '../services/services';
+import {billingChanged} from '../store/events';
 import {
   enterBackground,
   enterForeground,
@@ -9,12 +10,16 @@ import {
 import {createListeners} from '../store/listeners';
 import {createPersistence} from '../store/persistence/persistence';
 import {createRootReducer} from '../store/rootReducer';
-import {billingChanged} from '../store/session';
 import type {AppStore, ThunkExtra} from '../store/types';
 
 export const createStore = (services: Services): AppStore => {
-  const persistence = createPersistence(services.keyValueStore, () => store);
-  const extra: ThunkExtra = {...services, persistence, enqueue: createQueue()};
+  const persistence = createPersistence(services, () => store);
+  const extra: ThunkExtra = {
+    ...services,
+    persistence,
+    enqueue: createQueue(),
+    enqueueRender: createQueue(),
+  };
 
   const store: AppStore = configureStore({
     reducer: createRootReducer(persistence),
@@ -24,7 +29,7 @@ export const createStore = (services: Services): AppStore => {
         thunk: {extraArgument: extra},
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createListeners(() => store.dispatch)),
+      }).concat(createListeners(() => store.dispatch, services.logger)),
   });
 
   services.system.onBackground(() => store.dispatch(enterBackground()));

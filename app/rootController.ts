@@ -1,24 +1,24 @@
 import type {Locale} from '../i18n/locale';
 import {oneAtATime} from '../logbook/queue';
+import type {Logger} from '../services/logger';
 import type {Navigator} from '../services/navigator';
-import {selectDocument, selectLocale} from '../store/logbook';
+import {selectIsCovered, selectIsLocked} from '../store/lock/selectors';
+import {selectLocale} from '../store/logbook';
 import type {RootState} from '../store/rootReducer';
-import {
-  selectIsCovered,
-  selectIsLocked,
-  selectIsOnboarded,
-} from '../store/selectors';
+import {selectIsOnboarded} from '../store/selectors';
 import {selectSession} from '../store/session';
 import type {AppStore} from '../store/types';
 import {tabsFor} from './bars';
 
 type Root = 'Recovery' | 'Onboarding' | 'tabs';
 
+type Command = () => Promise<void>;
+
 interface RootController {
   /** Sets the root screen anew. Nothing is shown before the first call. */
   start(): Promise<void>;
-  /** Waits until the tabs are there and the app is unlocked. */
-  openDocument(documentId: string): void;
+  /** Runs a navigation command once the tabs are there and the app is unlocked. */
+  whenReady(command: Command): void;
 }
 
 const wantedRoot = (state: RootState): Root => {
@@ -28,21 +28,20 @@ const wantedRoot = (state: RootState): Root => {
   return selectIsOnboarded(state) ? 'tabs' : 'Onboarding';
 };
 
-/** Keeps what belongs to no single screen in line with the state. */
+/** Makes the root screen, the tabs' titles and the lock screen follow the state. */
 export const createRootController = (
   store: AppStore,
   navigator: Navigator,
+  logger: Logger,
 ): RootController => {
-  let isStarted = false;
+  const waiting: Command[] = [];
   let shownRoot: Root | undefined;
   let tabsLocale: Locale | undefined;
-  let wantedDocumentId: string | undefined;
+  let requestUpdate: Command | undefined;
 
-  const showRoot = async (state: RootState): Promise<void> => {
-    const root =
-      (selectSession(state).restoreScreenOpen && shownRoot) ||
-      wantedRoot(state);
-    const locale = selectLocale(state);
+  const showRoot = async (): Promise<void> => {
+    const root = wantedRoot(store.getState());
+    const locale = selectLocale(store.getState());
     if (root !== shownRoot) {
       shownRoot = root;
       await (root === 'tabs'
@@ -54,39 +53,28 @@ export const createRootController = (
     tabsLocale = locale;
   };
 
-  const showWantedDocument = async (state: RootState): Promise<void> => {
-    const documentId = wantedDocumentId;
-    if (!documentId || shownRoot !== 'tabs' || selectIsCovered(state)) {
-      return;
-    }
-    wantedDocumentId = undefined;
-    navigator.selectTab('Documents');
-    if (selectDocument(state, documentId)) {
-      await navigator.reveal('Documents', {
-        screen: 'DocumentDetail',
-        documentId,
-      });
+  const logError = (error: unknown): void => logger.error('navigation', error);
+
+  const update = async (): Promise<void> => {
+    await showRoot();
+    await navigator.setLocked(selectIsLocked(store.getState()));
+    if (shownRoot === 'tabs' && !selectIsCovered(store.getState())) {
+      // Not awaited, so that one which never answers cannot hold up the lock.
+      waiting.splice(0).forEach(command => command().catch(logError));
     }
   };
-
-  const update = oneAtATime(async () => {
-    if (isStarted) {
-      await showRoot(store.getState());
-      await navigator.setLocked(selectIsLocked(store.getState()));
-      await showWantedDocument(store.getState());
-    }
-  });
-  store.subscribe(update);
+  store.subscribe(() => requestUpdate?.());
 
   return {
     start: () => {
-      isStarted = true;
       shownRoot = undefined;
-      return update();
+      // A new queue, since Android drops the commands of an activity that is finishing.
+      requestUpdate = oneAtATime(() => update().catch(logError));
+      return requestUpdate();
     },
-    openDocument: documentId => {
-      wantedDocumentId = documentId;
-      update();
+    whenReady: command => {
+      waiting.push(command);
+      requestUpdate?.();
     },
   };
 };

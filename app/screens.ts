@@ -8,7 +8,12 @@ import {DocumentDetail} from '../views/document-detail/DocumentDetail';
 import {DocumentForm} from '../views/document-form/DocumentForm';
 import {Documents} from '../views/documents/Documents';
 import {Earnings} from '../views/earnings/Earnings';
+import {GoalForm} from '../views/goal-form/GoalForm';
+import {ImportContracts} from '../views/import-contracts/ImportContracts';
+import {ImportDocuments} from '../views/import-documents/ImportDocuments';
+import {ImportItemForm} from '../views/import-item-form/ImportItemForm';
 import {JoiningCheck} from '../views/joining-check/JoiningCheck';
+import {NextLicence} from '../views/next-licence/NextLicence';
 import {Onboarding} from '../views/onboarding/Onboarding';
 import {Picker} from '../views/picker/Picker';
 import {Privacy} from '../views/privacy/Privacy';
@@ -18,11 +23,15 @@ import {Recovery} from '../views/recovery/Recovery';
 import {Report} from '../views/report/Report';
 import {ReportPreview} from '../views/report-preview/ReportPreview';
 import {Restore} from '../views/restore/Restore';
+import {RestoreResult} from '../views/restore-result/RestoreResult';
 import {Scan} from '../views/scan/Scan';
+import {ScanReview} from '../views/scan/ScanReview';
 import {SeaTime} from '../views/sea-time/SeaTime';
+import {SendDocuments} from '../views/send-documents/SendDocuments';
 import {Settings} from '../views/settings/Settings';
 
 export const screens: {[Name in ScreenName]: FC<ScreenParams[Name]>} = {
+  AttachmentViewer,
   Breakdown,
   ContractForm,
   DefaultReminders,
@@ -30,11 +39,15 @@ export const screens: {[Name in ScreenName]: FC<ScreenParams[Name]>} = {
   DocumentForm,
   Documents,
   Earnings,
+  GoalForm,
+  ImportContracts,
+  ImportDocuments,
+  ImportItemForm,
   JoiningCheck,
   // All that it shows is the cover that every screen's gate has.
   Lock: () => null,
+  NextLicence,
   Onboarding,
-  AttachmentViewer,
   Picker,
   Privacy,
   Pro,
@@ -43,8 +56,11 @@ export const screens: {[Name in ScreenName]: FC<ScreenParams[Name]>} = {
   Report,
   ReportPreview,
   Restore,
+  RestoreResult,
   Scan,
+  ScanReview,
   SeaTime,
+  SendDocuments,
   Settings,
 };
 

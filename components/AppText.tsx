@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
+import {useFontSize} from '../helpers/textSize';
 import {useColors} from '../helpers/theme';
 import {fontSize} from '../theme/sizes';
 
@@ -8,6 +9,7 @@ interface Props extends TextProps {
   color?: 'text' | 'muted' | 'action' | 'onAction' | 'error';
   bold?: boolean;
   centred?: boolean;
+  maxFontSize?: number;
 }
 
 export const AppText: FC<Props> = ({
@@ -15,16 +17,19 @@ export const AppText: FC<Props> = ({
   color = 'text',
   bold,
   centred,
+  maxFontSize,
   style,
   ...textProps
 }) => {
   const colors = useColors();
+  const font = useFontSize(fontSize[size], maxFontSize);
   return (
     <Text
+      allowFontScaling={font.allowFontScaling}
       android_hyphenationFrequency="normal"
       style={[
         styles.text,
-        {fontSize: fontSize[size], color: colors[color]},
+        {fontSize: font.fontSize, color: colors[color]},
         bold && styles.bold,
         centred && styles.centred,
         style,

@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../helpers/textSize';
 import {useColors} from '../helpers/theme';
 import {useAnnouncement} from '../helpers/useAnnouncement';
 import {spoken} from '../i18n/lists';
@@ -8,7 +9,7 @@ import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Tappable} from './Tappable';
 
-const KINDS = {
+export const BANNER_KINDS = {
   error: {tone: 'danger', icon: 'close-circle'},
   warning: {tone: 'warning', icon: 'warning'},
   success: {tone: 'success', icon: 'check-circle'},
@@ -16,7 +17,7 @@ const KINDS = {
 } as const;
 
 interface BannerProps {
-  kind: keyof typeof KINDS;
+  kind: keyof typeof BANNER_KINDS;
   title?: string;
   text?: string;
   /** For the outcome of something that the user just did. Errors always are. */
@@ -31,12 +32,13 @@ export const Banner: FC<BannerProps> = ({
   announced = kind === 'error',
   actions,
 }) => {
-  const {tone, icon} = KINDS[kind];
+  const {tone, icon} = BANNER_KINDS[kind];
+  const isLargeText = useIsLargeText();
   const {text: color, background} = useColors().tones[tone];
   useAnnouncement(announced ? spoken(title, text) : undefined);
   return (
     <View style={[styles.banner, {backgroundColor: background}]}>
-      <Icon name={icon} color={color} />
+      {!isLargeText && <Icon name={icon} color={color} />}
       <View style={styles.words}>
         {title ? (
           <AppText size="detail" bold style={{color}}>

@@ -1,7 +1,8 @@
 import type {FC} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import {useIsLargeText} from '../helpers/textSize';
 import {useColors} from '../helpers/theme';
-import {MAX_PINNED_TEXT_SCALE, radius, space} from '../theme/sizes';
+import {radius, space} from '../theme/sizes';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Tappable} from './Tappable';
@@ -31,6 +32,7 @@ export const Button: FC<Props> = ({
   onPress,
 }) => {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const {color, background} = VARIANTS[variant];
   return (
     <Tappable
@@ -44,12 +46,10 @@ export const Button: FC<Props> = ({
       {busy => (
         <>
           {icon && busy && <ActivityIndicator color={colors[color]} />}
-          {icon && !busy && <Icon name={icon} color={colors[color]} />}
-          <AppText
-            color={color}
-            bold
-            centred
-            maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}>
+          {icon && !busy && !isLargeText && (
+            <Icon name={icon} color={colors[color]} />
+          )}
+          <AppText color={color} bold centred>
             {label}
           </AppText>
         </>

@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {View} from 'react-native';
+import {type LayoutChangeEvent, View} from 'react-native';
 import {themedSheet} from '../helpers/theme';
 import {space, TOUCH_TARGET} from '../theme/sizes';
 import {AppText} from './AppText';
@@ -10,6 +10,7 @@ interface Props {
   role?: 'button' | 'radio' | 'checkbox';
   checked?: boolean;
   onPress(): unknown;
+  onLayout?(event: LayoutChangeEvent): void;
 }
 
 export const Chip: FC<Props> = props => {

@@ -3,14 +3,14 @@ import {useLocale} from '../helpers/locale';
 import {useStoreDispatch} from '../helpers/store';
 import {useNavigation} from '../helpers/useNavigation';
 import type {Message} from '../i18n/locale';
-import {confirmDestructive} from '../store/dialogs/dialogs';
+import {askToConfirm} from '../store/dialogs/dialogs';
 import {Button} from './Button';
 import {common} from './messages';
 
 interface Props {
   title: Message;
   message: Message;
-  onDelete(): void;
+  onDelete(): unknown;
 }
 
 /** Asks with the title and message, then deletes and closes the screen. */
@@ -21,11 +21,9 @@ export const DeleteButton: FC<Props> = ({title, message, onDelete}) => {
 
   const askAndDelete = async (): Promise<void> => {
     if (
-      await dispatch(
-        confirmDestructive({title, message, confirm: common.delete}),
-      )
+      await dispatch(askToConfirm({title, message, confirm: common.delete}))
     ) {
-      onDelete();
+      await onDelete();
       await navigation.close();
     }
   };

@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import {View} from 'react-native';
 import {spoken} from '../i18n/lists';
 import {AppText} from './AppText';
+import {FigureText} from './FigureText';
 import {SpaceBetween} from './SpaceBetween';
 
 /** A label and its value. Left out when there is no value. */
@@ -15,7 +16,7 @@ export const LabelledValue: FC<{label: string; value?: string}> = ({
         <AppText size="detail" color="muted">
           {label}
         </AppText>
-        <AppText selectable>{value}</AppText>
+        <FigureText selectable>{value}</FigureText>
       </SpaceBetween>
     </View>
   ) : null;

@@ -1,6 +1,6 @@
 import type {FC} from 'react';
 import {languages} from '../i18n/languages';
-import {type Language, LANGUAGES} from '../logbook/records/profile';
+import {type Language, LANGUAGES} from '../logbook/records/preferences';
 import {PickerRow} from './PickerRow';
 
 interface Props {

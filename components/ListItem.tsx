@@ -1,6 +1,10 @@
 import type {FC, ReactNode} from 'react';
+import {View} from 'react-native';
 import {themedSheet} from '../helpers/theme';
-import {radius, space} from '../theme/sizes';
+import {spoken} from '../i18n/lists';
+import {space} from '../theme/sizes';
+import {AppText} from './AppText';
+import {FigureText} from './FigureText';
 import {Tappable} from './Tappable';
 
 interface Props {
@@ -14,13 +18,30 @@ export const ListItem: FC<Props> = props => (
   <Tappable {...props} style={useSheet().item} />
 );
 
+/** An item that is only read. */
+export const TextRow: FC<{title: string; lines: string[]; color?: 'error'}> = ({
+  title,
+  lines,
+  color,
+}) => (
+  <View accessible aria-label={spoken(title, ...lines)} style={useSheet().item}>
+    <AppText size="detail" bold color={color}>
+      {title}
+    </AppText>
+    <FigureText size="caption" color="muted">
+      {lines.filter(Boolean).join('\n')}
+    </FigureText>
+  </View>
+);
+
 const useSheet = themedSheet(colors => ({
   item: {
-    gap: space.xs,
-    marginTop: space.s,
+    justifyContent: 'center',
+    gap: 2,
     paddingHorizontal: space.l,
-    paddingVertical: space.m,
-    borderRadius: radius.card,
+    paddingVertical: space.s,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
     backgroundColor: colors.card,
   },
 }));

@@ -10,9 +10,11 @@ interface Props {
   label: string;
   /** From 0 to 1, when it is known. */
   share?: number;
+  /** Changes too often to be announced. */
+  detail?: string;
 }
 
-export const Loading: FC<Props> = ({label, share}) => {
+export const Loading: FC<Props> = ({label, share, detail}) => {
   const colors = useColors();
   useAnnouncement(label);
   return (
@@ -28,6 +30,7 @@ export const Loading: FC<Props> = ({label, share}) => {
       )}
       <AppText size="detail" color="muted" centred>
         {label}
+        {detail && `\n${detail}`}
       </AppText>
     </View>
   );

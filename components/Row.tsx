@@ -1,11 +1,13 @@
 import type {FC, PropsWithChildren} from 'react';
 import {StyleSheet, Switch, View} from 'react-native';
+import {useIsLargeText} from '../helpers/textSize';
 import {useColors} from '../helpers/theme';
 import {useAction} from '../helpers/useAction';
 import {spoken} from '../i18n/lists';
 import {brand} from '../theme/colors';
 import {space, TOUCH_TARGET} from '../theme/sizes';
 import {AppText} from './AppText';
+import {Checkbox} from './Checkbox';
 import {Icon, type IconName} from './Icon';
 import {Tappable} from './Tappable';
 
@@ -15,7 +17,7 @@ interface Props {
   detail?: string;
 }
 
-/** Its children stand at the far end. */
+/** Its children stand at the far end or, when the text is large, below. */
 export const Row: FC<PropsWithChildren<Props>> = ({
   icon,
   title,
@@ -23,10 +25,16 @@ export const Row: FC<PropsWithChildren<Props>> = ({
   children,
 }) => {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
-      {icon && <Icon name={icon} color={colors.action} />}
-      <View style={styles.words}>
+    <View
+      style={
+        isLargeText
+          ? [styles.stacked, Boolean(children) && styles.padded]
+          : styles.row
+      }>
+      {icon && !isLargeText && <Icon name={icon} color={colors.action} />}
+      <View style={[styles.words, !isLargeText && styles.fill]}>
         <AppText>{title}</AppText>
         {detail ? (
           <AppText size="detail" color="muted">
@@ -41,17 +49,39 @@ export const Row: FC<PropsWithChildren<Props>> = ({
 
 interface ButtonRowProps extends Props {
   /** False for a row that acts at once instead of opening something. */
-  leadsOn?: boolean;
+  navigates?: boolean;
   onPress(): unknown;
 }
 
 export const ButtonRow: FC<ButtonRowProps> = ({
-  leadsOn = true,
+  navigates = true,
   onPress,
   ...row
-}) => (
-  <Tappable label={spoken(row.title, row.detail)} onPress={onPress}>
-    <Row {...row}>{leadsOn && <Icon name="right" size={14} />}</Row>
+}) => {
+  const isLargeText = useIsLargeText();
+  return (
+    <Tappable label={spoken(row.title, row.detail)} onPress={onPress}>
+      <Row {...row}>
+        {navigates && !isLargeText && <Icon name="right" size={14} />}
+      </Row>
+    </Tappable>
+  );
+};
+
+interface CheckRowProps extends Props {
+  checked: boolean;
+  onChange(checked: boolean): unknown;
+}
+
+export const CheckRow: FC<CheckRowProps> = ({checked, onChange, ...row}) => (
+  <Tappable
+    role="checkbox"
+    label={spoken(row.title, row.detail)}
+    checked={checked}
+    onPress={() => onChange(!checked)}>
+    <Row {...row}>
+      <Checkbox checked={checked} />
+    </Row>
   </Tappable>
 );
 
@@ -62,14 +92,14 @@ interface SwitchRowProps extends Props {
 
 export const SwitchRow: FC<SwitchRowProps> = ({value, onChange, ...row}) => {
   const colors = useColors();
-  const {run} = useAction();
+  const {runTap} = useAction();
   return (
     <Row {...row}>
       <Switch
         // A native Switch does not understand aria-label.
         accessibilityLabel={row.title}
         value={value}
-        onValueChange={next => run(() => onChange(next))}
+        onValueChange={next => runTap(row.title, () => onChange(next))}
         trackColor={{true: colors.action, false: colors.outline}}
         thumbColor={brand.onNavy}
         hitSlop={space.m}
@@ -86,5 +116,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET + space.xs,
     paddingHorizontal: space.l,
   },
-  words: {flex: 1, gap: 2, paddingVertical: space.m},
+  stacked: {alignItems: 'flex-start', paddingHorizontal: space.l},
+  padded: {paddingBottom: space.m},
+  words: {maxWidth: '100%', gap: 2, paddingVertical: space.m},
+  fill: {flex: 1},
 });

@@ -1,8 +1,15 @@
 import type {FC} from 'react';
 import {TextInput, View} from 'react-native';
 import {useLocale} from '../helpers/locale';
+import {useFontSize} from '../helpers/textSize';
 import {themedSheet, useColors} from '../helpers/theme';
-import {fontSize, radius, space, TOUCH_TARGET} from '../theme/sizes';
+import {
+  fontSize,
+  MAX_PINNED_FONT_SIZE,
+  radius,
+  space,
+  TOUCH_TARGET,
+} from '../theme/sizes';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {messages} from './messages';
@@ -16,6 +23,7 @@ export const SearchField: FC<Props> = ({query, onChange}) => {
   const {t} = useLocale();
   const colors = useColors();
   const styles = useSheet();
+  const font = useFontSize(fontSize.body, MAX_PINNED_FONT_SIZE);
   return (
     <View style={styles.field}>
       <Icon name="search" />
@@ -29,7 +37,8 @@ export const SearchField: FC<Props> = ({query, onChange}) => {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        allowFontScaling={font.allowFontScaling}
+        style={[styles.input, {fontSize: font.fontSize}]}
       />
       {query ? (
         <IconButton
@@ -56,6 +65,5 @@ const useSheet = themedSheet(colors => ({
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.m,
     color: colors.text,
-    fontSize: fontSize.body,
   },
 }));

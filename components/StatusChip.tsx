@@ -18,9 +18,10 @@ export const StatusChip: FC<{tone: Tone; label: string}> = ({tone, label}) => {
 
 const styles = StyleSheet.create({
   chip: {
+    flexShrink: 1,
     maxWidth: '100%',
     paddingHorizontal: space.s,
-    paddingVertical: space.xs,
+    paddingVertical: 2,
     borderRadius: radius.field,
   },
 });

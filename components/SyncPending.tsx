@@ -2,7 +2,7 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLocale} from '../helpers/locale';
 import {useSelect} from '../helpers/store';
-import {selectIsSyncPending} from '../store/selectors';
+import {selectIsSyncPending} from '../store/sync/selectors';
 import {space} from '../theme/sizes';
 import {AppText} from './AppText';
 import {Icon} from './Icon';

@@ -1,10 +1,13 @@
 import type {FC, ReactNode} from 'react';
 import {
+  type GestureResponderEvent,
+  type LayoutChangeEvent,
   Pressable,
   type StyleProp,
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import type {TapPlace} from '../helpers/doubleTap';
 import {useAction} from '../helpers/useAction';
 import {TOUCH_TARGET} from '../theme/sizes';
 
@@ -15,9 +18,15 @@ interface Props {
   expanded?: boolean;
   /** Further taps are ignored until the promise that it returns has settled. */
   onPress(): unknown;
+  onLayout?(event: LayoutChangeEvent): void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode | ((busy: boolean) => ReactNode);
 }
+
+const placeOf = (event?: GestureResponderEvent): TapPlace =>
+  event?.nativeEvent.pageX
+    ? {x: event.nativeEvent.pageX, y: event.nativeEvent.pageY}
+    : undefined;
 
 export const Tappable: FC<Props> = ({
   label,
@@ -25,10 +34,11 @@ export const Tappable: FC<Props> = ({
   checked,
   expanded,
   onPress,
+  onLayout,
   style,
   children,
 }) => {
-  const {run, busy} = useAction();
+  const {runTap, busy} = useAction();
   return (
     <Pressable
       role={role}
@@ -36,7 +46,8 @@ export const Tappable: FC<Props> = ({
       aria-checked={checked}
       aria-expanded={expanded}
       aria-busy={busy}
-      onPress={() => run(onPress)}
+      onPress={event => runTap(placeOf(event), onPress)}
+      onLayout={onLayout}
       style={({pressed}) => [styles.target, style, pressed && styles.pressed]}>
       {typeof children === 'function' ? children(busy) : children}
     </Pressable>

@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {useLocale} from '../helpers/locale';
 import {useSelect, useStoreDispatch} from '../helpers/store';
-import {YEAR_STARTS} from '../logbook/records/profile';
+import {YEAR_STARTS} from '../logbook/records/preferences';
 import {selectProfile} from '../store/logbook';
 import {changeProfile} from '../store/profile';
 import {messages} from './messages';

@@ -2,9 +2,12 @@ import {createContext, useContext} from 'react';
 import type {AppDependencies} from '../services/appDependencies';
 import type {NativeViews} from '../services/nativeViews';
 import type {Services} from '../services/services';
+import type {DoubleTapTest} from './doubleTap';
 
 interface ScreenContextValue extends AppDependencies {
   screenId: string;
+  /** One for the whole app, since the second tap may land on another screen. */
+  isDoubleTap: DoubleTapTest;
 }
 
 export const ScreenContext = createContext<ScreenContextValue | undefined>(

@@ -1,15 +1,20 @@
 import {useRef, useState} from 'react';
 import {showError} from '../store/dialogs/dialogs';
+import type {TapPlace} from './doubleTap';
+import {useScreenContext} from './screen';
 import {useStoreDispatch} from './store';
 
 interface Action {
   run(action: () => unknown): Promise<void>;
+  /** The same for every control's own tap, unless it is the second of a double tap. */
+  runTap(place: TapPlace, action: () => unknown): void;
   busy: boolean;
 }
 
 /** Runs what a tap asks for: once at a time, and never failing in silence. */
 export const useAction = (): Action => {
   const dispatch = useStoreDispatch();
+  const {isDoubleTap} = useScreenContext();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
@@ -32,5 +37,11 @@ export const useAction = (): Action => {
     }
   };
 
-  return {run, busy};
+  const runTap: Action['runTap'] = (place, action) => {
+    if (!isDoubleTap(place)) {
+      run(action);
+    }
+  };
+
+  return {run, runTap, busy};
 };

@@ -1,12 +1,12 @@
 import {useMemo} from 'react';
-import type {Route} from '../services/navigator';
+import type {Route, ScreenParams} from '../services/navigator';
 import {useScreenContext} from './screen';
 
 interface Navigation {
   push(route: Route): Promise<void>;
   present(route: Route): Promise<void>;
   replace(route: Route): Promise<void>;
-  revealDocument(documentId: string): Promise<void>;
+  revealDocument(params: ScreenParams['DocumentDetail']): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -17,8 +17,8 @@ export const useNavigation = (): Navigation => {
       push: route => navigator.push(screenId, route),
       present: route => navigator.present(route),
       replace: route => navigator.replace(screenId, route),
-      revealDocument: documentId =>
-        navigator.reveal('Documents', {screen: 'DocumentDetail', documentId}),
+      revealDocument: params =>
+        navigator.reveal('Documents', {screen: 'DocumentDetail', ...params}),
       close: () => navigator.close(screenId),
     }),
     [navigator, screenId],

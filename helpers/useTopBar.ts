@@ -1,6 +1,6 @@
 import {useEffect, useEffectEvent} from 'react';
 import type {TopBar} from '../services/navigator';
-import {selectIsCovered} from '../store/selectors';
+import {selectIsCovered} from '../store/lock/selectors';
 import {useScreenContext} from './screen';
 import {useAppStore} from './store';
 import {useAction} from './useAction';
@@ -8,12 +8,12 @@ import {useAction} from './useAction';
 export const useTopBar = (topBar: TopBar): void => {
   const {navigator, screenId} = useScreenContext();
   const store = useAppStore();
-  const {run} = useAction();
+  const {runTap} = useAction();
 
   const press = useEffectEvent((side: 'left' | 'right') => {
     // The lock's gate cannot cover native buttons.
     if (!selectIsCovered(store.getState())) {
-      run(() => topBar[side]?.onPress());
+      runTap(side, () => topBar[side]?.onPress());
     }
   });
 

@@ -5,7 +5,7 @@ import fr from 'i18n-iso-countries/langs/fr.json';
 import nl from 'i18n-iso-countries/langs/nl.json';
 import pl from 'i18n-iso-countries/langs/pl.json';
 import ru from 'i18n-iso-countries/langs/ru.json';
-import type {Language} from '../logbook/records/profile';
+import type {Language} from '../logbook/records/preferences';
 
 const lists: Record<Language, {countries: Record<string, string | string[]>}> =
   {en, pl, de, nl, fr, es, ru};

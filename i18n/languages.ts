@@ -1,4 +1,4 @@
-import {type Language, LANGUAGES} from '../logbook/records/profile';
+import {type Language, LANGUAGES} from '../logbook/records/preferences';
 import {de} from './de';
 import {es} from './es';
 import {fr} from './fr';

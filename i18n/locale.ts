@@ -1,7 +1,7 @@
 import {createIntl, createIntlCache} from 'react-intl';
 import {type Day, utcNoonOn} from '../logbook/days';
 import {memoised} from '../logbook/memoised';
-import type {Language} from '../logbook/records/profile';
+import type {Language} from '../logbook/records/preferences';
 import {minorUnitDigits, toMajorUnits} from '../logbook/sea-time/currencies';
 import type {MonthsAndDays} from '../logbook/sea-time/monthsAndDays';
 import {countryName} from './countries';
@@ -28,6 +28,8 @@ export interface Locale {
   number(value: number): string;
   money(minorUnits: number, currency: string): string;
   duration(length: MonthsAndDays): string;
+  /** Always with one decimal, as employers' tables have it. */
+  years(years: number): string;
   country(code: string): string;
 }
 
@@ -77,6 +79,13 @@ const createLocale = (language: Language): Locale => {
       }
       return parts.join(' ');
     },
+    years: years =>
+      t(terms.years, {
+        years: intl.formatNumber(years, {
+          minimumFractionDigits: 1,
+          maximumFractionDigits: 1,
+        }),
+      }),
     country: code => countryName(code, language),
   };
 };

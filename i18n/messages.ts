@@ -25,7 +25,7 @@ export const sectionNames = defineMessages({
   timeline: {id: 'section.timeline', defaultMessage: 'Vessel timeline'},
   seaService: {id: 'section.seaService', defaultMessage: 'Sea service'},
   earnings: {id: 'section.earnings', defaultMessage: 'Earnings'},
-  scans: {id: 'section.scans', defaultMessage: 'Copies of documents'},
+  personal: {id: 'section.personal', defaultMessage: 'Personal details'},
 });
 
 export const terms = defineMessages({
@@ -47,7 +47,27 @@ export const terms = defineMessages({
     defaultMessage: 'Nearest airport',
   },
   availableFrom: {id: 'terms.availableFrom', defaultMessage: 'Available from'},
+  rankSought: {id: 'terms.rankSought', defaultMessage: 'Rank sought'},
+  placeOfBirth: {id: 'terms.placeOfBirth', defaultMessage: 'Place of birth'},
+  address: {id: 'terms.address', defaultMessage: 'Address'},
+  nextOfKin: {id: 'terms.nextOfKin', defaultMessage: 'Next of kin'},
+  education: {id: 'terms.education', defaultMessage: 'Education'},
+  spokenLanguages: {id: 'terms.spokenLanguages', defaultMessage: 'Languages'},
+  height: {id: 'terms.height', defaultMessage: 'Height'},
+  weight: {id: 'terms.weight', defaultMessage: 'Weight'},
+  coverallSize: {id: 'terms.coverallSize', defaultMessage: 'Coverall size'},
+  shoeSize: {id: 'terms.shoeSize', defaultMessage: 'Shoe size'},
+  years: {id: 'terms.years', defaultMessage: '{years} years'},
+  withCompany: {id: 'terms.withCompany', defaultMessage: 'With the company'},
+  inRank: {id: 'terms.inRank', defaultMessage: 'In rank'},
+  onType: {id: 'terms.onType', defaultMessage: 'On this ship type'},
+  onTankers: {id: 'terms.onTankers', defaultMessage: 'On all tankers'},
   totalSeaTime: {id: 'terms.totalSeaTime', defaultMessage: 'Total sea time'},
+  noSections: {
+    id: 'terms.noSections',
+    defaultMessage:
+      'Every section of the CV is turned off. Turn at least one on, on the Report tab.',
+  },
   byRank: {id: 'terms.byRank', defaultMessage: 'By rank'},
   byVesselType: {id: 'terms.byVesselType', defaultMessage: 'By vessel type'},
   notStated: {id: 'terms.notStated', defaultMessage: 'Not stated'},
@@ -59,7 +79,7 @@ export const terms = defineMessages({
   earningsFormula: {
     id: 'terms.earningsFormula',
     defaultMessage:
-      'An estimate: monthly wage × sea days ÷ 30. Currencies are never converted.',
+      'An estimate: monthly wage × sea days ÷ 30, or day rate × sea days. An actual total is spread over its contract’s days. Currencies are never converted.',
   },
 });
 
@@ -74,4 +94,49 @@ export const proStateNames = defineMessages({
   trial: {id: 'proState.trial', defaultMessage: 'Your free trial is running'},
   active: {id: 'proState.active', defaultMessage: 'Pro is active'},
   expired: {id: 'proState.expired', defaultMessage: 'Pro has ended'},
+});
+
+/** The usual titles that are translated. STCW titles stay as they are printed. */
+export const titleNames = defineMessages({
+  medical: {
+    id: 'title.medical',
+    defaultMessage: 'Seafarer Medical Certificate I/9',
+  },
+  vaccination: {
+    id: 'title.vaccination',
+    defaultMessage: 'International Certificate of Vaccination',
+  },
+  drugTest: {id: 'title.drugTest', defaultMessage: 'Drug and Alcohol Test'},
+  passport: {id: 'title.passport', defaultMessage: 'Passport'},
+  crewVisa: {id: 'title.crewVisa', defaultMessage: 'US C1/D Visa'},
+  schengenVisa: {id: 'title.schengenVisa', defaultMessage: 'Schengen Visa'},
+  australianVisa: {
+    id: 'title.australianVisa',
+    defaultMessage: 'Australian Maritime Crew Visa',
+  },
+  visitorVisa: {id: 'title.visitorVisa', defaultMessage: 'US B1/B2 Visa'},
+  seamansBook: {id: 'title.seamansBook', defaultMessage: "Seaman's Book"},
+  identity: {
+    id: 'title.identity',
+    defaultMessage: "Seafarer's Identity Document",
+  },
+  cook: {id: 'title.cook', defaultMessage: "Ship's Cook Certificate"},
+  agreement: {
+    id: 'title.agreement',
+    defaultMessage: 'Seafarer Employment Agreement',
+  },
+});
+
+export const recordKindNames = defineMessages({
+  documents: {id: 'recordKind.documents', defaultMessage: 'Documents'},
+  reminderRules: {id: 'recordKind.reminderRules', defaultMessage: 'Reminders'},
+  contracts: {id: 'recordKind.contracts', defaultMessage: 'Contracts'},
+  attachments: {
+    id: 'recordKind.attachments',
+    defaultMessage: 'Scans and files',
+  },
+  profile: {
+    id: 'recordKind.profile',
+    defaultMessage: 'Profile and preferences',
+  },
 });

@@ -57,3 +57,7 @@ export const lastDayOfMonths = (from: Day, months: number): Day => {
 /** True also when either day is missing. */
 export const inOrder = (first?: Day, second?: Day): boolean =>
   !first || !second || first <= second;
+
+/** A date field holds whatever was typed until that is a day. */
+export const asDay = (text: string | undefined): Day | undefined =>
+  text && isDay(text) ? text : undefined;

@@ -1,4 +1,5 @@
 interface Cache<Key, Value> {
+  has(key: Key): boolean;
   get(key: Key): Value | undefined;
   set(key: Key, value: Value): unknown;
 }
@@ -10,7 +11,8 @@ export const memoised =
     cache: Cache<Key, Value> = new Map(),
   ): ((key: Key) => Value) =>
   key => {
-    const value = cache.get(key) ?? compute(key);
-    cache.set(key, value);
-    return value;
+    if (!cache.has(key)) {
+      cache.set(key, compute(key));
+    }
+    return cache.get(key) as Value;
   };

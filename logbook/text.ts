@@ -1,3 +1,5 @@
+import {groupBy} from './groupBy';
+
 // Unicode does not split these into a plain letter and an accent.
 const PLAIN_LETTERS: Record<string, string> = {
   ł: 'l',
@@ -21,6 +23,12 @@ export const fold = (text: string): string =>
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[łøđıßæœ’]/g, letter => PLAIN_LETTERS[letter]);
 
+/** Folded words with one space between them, and no punctuation. */
+export const plainWords = (text: string): string =>
+  fold(text)
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
+    .trim();
+
 /** Orders days, instants and ids alike on every device. */
 export const compareText = (a: string, b: string): number => {
   if (a === b) {
@@ -41,3 +49,9 @@ const wordsOf = (name: string): string =>
 /** A passport's "ZOLCINSKI, PAWEL" is Paweł Żółciński. */
 export const isSameName = (a: string, b: string): boolean =>
   wordsOf(a) === wordsOf(b);
+
+/** Each different text once, the most frequent first. */
+export const mostUsedFirst = (texts: string[]): string[] =>
+  [...groupBy(texts.filter(Boolean), text => text)]
+    .sort(([, a], [, b]) => b.length - a.length)
+    .map(([text]) => text);

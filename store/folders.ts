@@ -6,7 +6,7 @@ import type {Files} from '../services/files';
 export const inAppFolder = (files: Files, relativePath: string): string =>
   `${files.appFolder}/${relativePath}`;
 
-/** The paths of all that is in the scans folder, relative to the app's folder. */
+/** The paths of all that is in the attachments' folder, relative to the app's folder. */
 export const storedFilePaths = async (files: Files): Promise<Set<string>> => {
   const folder = await makeAttachmentsFolder(files);
   return new Set(
@@ -49,15 +49,16 @@ export const withWorkFolder = async <T>(
 
 const sharedFolder = (files: Files): string => `${workRoot(files)}/shared`;
 
-/** For a file to share. It stays for a while, since on Android the receiver reads it later. */
+/** For files to share. It stays for a while, since on Android the receiver reads them later. */
+export const makeShareFolder = (files: Files): Promise<string> =>
+  makeFreshFolder(files, sharedFolder(files));
+
 export const makeSharePath = async (
   files: Files,
   name: string,
   extension: string,
-): Promise<string> => {
-  const folder = await makeFreshFolder(files, sharedFolder(files));
-  return `${folder}/${safeFileName(name, extension)}`;
-};
+): Promise<string> =>
+  `${await makeShareFolder(files)}/${safeFileName(name, extension)}`;
 
 export const clearSharedFiles = (files: Files): Promise<void> =>
   files.remove(sharedFolder(files));

@@ -1,17 +1,17 @@
 import {bestLanguage} from '../i18n/languages';
 import {dayOf} from '../logbook/days';
-import {locksOnReturn} from '../logbook/lock';
-import {promptIfLocked} from './lock/authenticate';
-import {selectLock, userLeft, userReturned} from './lock/slice';
+import {appOpened} from './events';
+import {promptIfLocked, returnToApp} from './lock/authenticate';
+import {userLeft} from './lock/slice';
 import {languagePreviewed} from './logbook';
 import {selectIsOnboarded} from './selectors';
-import {appOpened, sessionChanged} from './session';
+import {loadFinished, todayRead} from './session';
 import type {Thunk} from './types';
 
 export const refreshToday =
   (): Thunk<void> =>
   (dispatch, _getState, {clock}) => {
-    dispatch(sessionChanged({today: dayOf(clock.now())}));
+    dispatch(todayRead(dayOf(clock.now())));
   };
 
 /** Safe to repeat: it is also the Retry after a failure. */
@@ -19,8 +19,7 @@ export const loadStoredState =
   (): Thunk =>
   async (dispatch, getState, {persistence, system}) => {
     dispatch(refreshToday());
-    const loadError = await persistence.load();
-    dispatch(sessionChanged({loaded: !loadError, loadError}));
+    dispatch(loadFinished(await persistence.load()));
     if (!selectIsOnboarded(getState())) {
       dispatch(languagePreviewed(bestLanguage(system.preferredLanguages())));
     }
@@ -34,19 +33,14 @@ export const enterBackground =
     await persistence.save();
   };
 
-export const enterForeground =
-  (): Thunk =>
-  async (dispatch, getState, {clock}) => {
-    const {leftAt} = selectLock(getState());
-    const locks =
-      leftAt !== undefined && locksOnReturn(leftAt, clock.now().getTime());
-    dispatch(userReturned({locks}));
-    dispatch(refreshToday());
-    dispatch(appOpened());
-    if (locks) {
-      await dispatch(promptIfLocked());
-    }
-  };
+export const enterForeground = (): Thunk => async dispatch => {
+  const locks = dispatch(returnToApp());
+  dispatch(refreshToday());
+  dispatch(appOpened());
+  if (locks) {
+    await dispatch(promptIfLocked());
+  }
+};
 
 export const retrySave =
   (): Thunk<Promise<boolean>> =>

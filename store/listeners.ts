@@ -1,20 +1,23 @@
 import {createListenerMiddleware, type Middleware} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import {oneAtATime} from '../logbook/queue';
+import type {Logger} from '../services/logger';
 import {attachmentFilesReconciler} from './attachments/attachmentFiles';
-import {calendarReconciler} from './calendar';
+import {calendarReconciler} from './calendar/events';
 import {purgeReconciler} from './edits';
+import {appOpened} from './events';
 import {appSwitcherReconciler} from './lock/appSwitcher';
+import {setAsideReconciler} from './persistence/setAside';
 import {entitlementReconciler} from './pro';
 import {remindersReconciler} from './reminders/reminders';
 import type {RootState} from './rootReducer';
-import {appOpened} from './session';
 import {syncReconciler} from './sync/sync';
 import type {Dispatch} from './types';
 
 const reconcilers = [
   appSwitcherReconciler,
   purgeReconciler,
+  setAsideReconciler,
   remindersReconciler,
   calendarReconciler,
   attachmentFilesReconciler,
@@ -22,15 +25,21 @@ const reconcilers = [
   syncReconciler,
 ];
 
-/** Keeps the phone in line with the state, but only once the state has loaded. */
-export const createListeners = (getDispatch: () => Dispatch): Middleware => {
-  const listeners = createListenerMiddleware<RootState>();
-  for (const {watches, run} of reconcilers) {
+/** Runs the reconcilers, but only once the state has loaded. */
+export const createListeners = (
+  getDispatch: () => Dispatch,
+  logger: Logger,
+): Middleware => {
+  const listeners = createListenerMiddleware<RootState>({
+    onError: error => logger.error('listener', error),
+  });
+  for (const {watches, matches, run} of reconcilers) {
     listeners.startListening({
       predicate: (action, state, before) =>
         state.session.loaded &&
         (appOpened.match(action) ||
-          !shallowEqual(watches(state), watches(before))),
+          matches?.(action) ||
+          !shallowEqual(watches?.(state), watches?.(before))),
       effect: oneAtATime(async () => getDispatch()(run)),
     });
   }

@@ -1,4 +1,4 @@
-import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Day} from '../logbook/days';
 import type {Permission} from '../services/system';
 import type {LoadError} from './persistence/storedState';
@@ -8,52 +8,77 @@ interface SessionState {
   loaded: boolean;
   loadError?: LoadError;
   saveFailed: boolean;
-  /** Holds the root screen still until the user has read how a restore went. */
-  restoreScreenOpen: boolean;
   notificationPermission?: Permission;
   remindersFailed: boolean;
   calendarPermission?: Permission;
   /** Each event is looked up once a launch: it may be gone, as on a new phone. */
   calendarLookedUp: boolean;
-  /** Goes up when an image file appears for a scan that is already shown. */
-  imageArrivals: number;
-  /** Goes up when the app store says that a purchase has changed. */
-  billingNews: number;
+  calendarFailed: boolean;
+  /** The paths of the files that came after their records, from iCloud or a backup. */
+  arrivedFiles: Record<string, true>;
 }
 
 const initialState: SessionState = {
   today: '1970-01-01',
   loaded: false,
   saveFailed: false,
-  restoreScreenOpen: false,
   remindersFailed: false,
   calendarLookedUp: false,
-  imageArrivals: 0,
-  billingNews: 0,
+  calendarFailed: false,
+  arrivedFiles: {},
 };
+
+type Result = PayloadAction<{failed: boolean}>;
 
 /** What holds only while the app runs. */
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionChanged: (state, action: PayloadAction<Partial<SessionState>>) => {
-      Object.assign(state, action.payload);
+    todayRead: (state, action: PayloadAction<Day>) => {
+      state.today = action.payload;
     },
-    imageArrived: state => {
-      state.imageArrivals += 1;
+    loadFinished: (
+      state,
+      {payload: error}: PayloadAction<LoadError | undefined>,
+    ) => {
+      state.loaded = !error;
+      state.loadError = error;
     },
-    billingChanged: state => {
-      state.billingNews += 1;
+    saveFinished: (state, action: Result) => {
+      state.saveFailed = action.payload.failed;
+    },
+    notificationPermissionRead: (state, action: PayloadAction<Permission>) => {
+      state.notificationPermission = action.payload;
+    },
+    remindersUpdated: (state, action: Result) => {
+      state.remindersFailed = action.payload.failed;
+    },
+    calendarPermissionRead: (state, action: PayloadAction<Permission>) => {
+      state.calendarPermission = action.payload;
+    },
+    calendarUpdated: (state, action: Result) => {
+      state.calendarFailed = action.payload.failed;
+      state.calendarLookedUp = state.calendarPermission === 'granted';
+    },
+    filesArrived: (state, action: PayloadAction<string[]>) => {
+      for (const path of action.payload) {
+        state.arrivedFiles[path] = true;
+      }
     },
   },
 });
 
-export const {sessionChanged, imageArrived, billingChanged} =
-  sessionSlice.actions;
-
-/** The app was launched or came back to the foreground. */
-export const appOpened = createAction('session/appOpened');
+export const {
+  todayRead,
+  loadFinished,
+  saveFinished,
+  notificationPermissionRead,
+  remindersUpdated,
+  calendarPermissionRead,
+  calendarUpdated,
+  filesArrived,
+} = sessionSlice.actions;
 
 type State = {session: SessionState};
 

@@ -21,7 +21,7 @@ export const ChoiceField = <Value extends string>({
         values={values}
         labelOf={labelOf}
         selected={field.value}
-        onPick={field.type}
+        onPick={field.pick}
       />
     </FieldFrame>
   );

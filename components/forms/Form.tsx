@@ -1,13 +1,21 @@
-import {Formik, type FormikValues} from 'formik';
-import {type ReactElement, type ReactNode, useMemo} from 'react';
+import {
+  Formik,
+  type FormikValues,
+  validateYupSchema,
+  yupToFormErrors,
+} from 'formik';
+import type {ReactElement, ReactNode} from 'react';
 import {object, type ObjectShape} from 'yup';
 import {useLocale} from '../../helpers/locale';
+import {useSelect} from '../../helpers/store';
 import type {Locale} from '../../i18n/locale';
+import type {Day} from '../../logbook/days';
+import {selectToday} from '../../store/session';
 
 interface Props<Values> {
   /** In the order of the fields on screen: a failed save scrolls to the first error. */
   initialValues: Values;
-  rules?(locale: Locale): ObjectShape;
+  rules?(locale: Locale, today: Day): ObjectShape;
   onSubmit?(values: Values): unknown;
   children: ReactNode;
 }
@@ -19,11 +27,15 @@ export const Form = <Values extends FormikValues>({
   children,
 }: Props<Values>): ReactElement => {
   const locale = useLocale();
-  const schema = useMemo(() => object(rules?.(locale)), [rules, locale]);
+  const today = useSelect(selectToday);
+  const validate = (values: Values): Promise<object> =>
+    validateYupSchema(values, object(rules?.(locale, today)), false, {
+      initialValues,
+    }).then(() => ({}), yupToFormErrors);
   return (
     <Formik
       initialValues={initialValues}
-      validationSchema={schema}
+      validate={validate}
       validateOnChange={false}
       onSubmit={async values => onSubmit?.(values)}>
       <>{children}</>

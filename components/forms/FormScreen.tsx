@@ -1,12 +1,12 @@
 import {useFormikContext} from 'formik';
-import type {FC, PropsWithChildren} from 'react';
+import type {FC, PropsWithChildren, ReactNode} from 'react';
 import {Keyboard} from 'react-native';
 import {useLocale} from '../../helpers/locale';
 import {useStoreDispatch} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useTopBar} from '../../helpers/useTopBar';
 import type {Message} from '../../i18n/locale';
-import {confirmDestructive} from '../../store/dialogs/dialogs';
+import {askToConfirm} from '../../store/dialogs/dialogs';
 import {common} from '../messages';
 import {ScrollScreen} from '../Screen';
 import {messages} from './messages';
@@ -16,9 +16,10 @@ interface Props extends PropsWithChildren {
   submitLabel?: Message;
   /** The form opened with something unsaved in it, such as a scan. */
   startsChanged?: boolean;
+  header?: ReactNode;
 }
 
-const DISCARD = {
+export const DISCARD = {
   title: messages.discardTitle,
   message: messages.discardMessage,
   confirm: messages.discard,
@@ -30,6 +31,7 @@ export const FormScreen: FC<Props> = ({
   title,
   submitLabel = common.save,
   startsChanged,
+  header,
   children,
 }) => {
   const {t} = useLocale();
@@ -39,7 +41,7 @@ export const FormScreen: FC<Props> = ({
 
   const cancel = async (): Promise<void> => {
     const isChanged = dirty || startsChanged;
-    if (!isChanged || (await dispatch(confirmDestructive(DISCARD)))) {
+    if (!isChanged || (await dispatch(askToConfirm(DISCARD)))) {
       await navigation.close();
     }
   };
@@ -55,5 +57,5 @@ export const FormScreen: FC<Props> = ({
     right: {label: t(submitLabel), onPress: submit},
   });
 
-  return <ScrollScreen>{children}</ScrollScreen>;
+  return <ScrollScreen header={header}>{children}</ScrollScreen>;
 };

@@ -1,9 +1,8 @@
 import {type FC, memo, useState} from 'react';
-import {TextInput, type TextInputProps} from 'react-native';
-import {themedSheet} from '../../helpers/theme';
-import {fontSize, space, TOUCH_TARGET} from '../../theme/sizes';
+import type {TextInputProps} from 'react-native';
 import {FieldBox} from './FieldBox';
 import {FieldFrame} from './FieldFrame';
+import {FieldInput} from './FieldInput';
 import {SuggestionChips} from './SuggestionChips';
 import {type BoundField, type FieldProps, useBoundField} from './useBoundField';
 import {useScrollAboveKeyboard} from './useScrollAboveKeyboard';
@@ -11,6 +10,11 @@ import {useScrollAboveKeyboard} from './useScrollAboveKeyboard';
 const KEYBOARDS = {
   name: {autoCapitalize: 'words', autoCorrect: false},
   code: {autoCapitalize: 'characters', autoCorrect: false},
+  measure: {
+    keyboardType: 'numbers-and-punctuation',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  },
   whole: {inputMode: 'numeric'},
   decimal: {inputMode: 'decimal'},
   email: {
@@ -20,6 +24,12 @@ const KEYBOARDS = {
     autoCorrect: false,
   },
   phone: {inputMode: 'tel', autoComplete: 'tel'},
+  pasted: {
+    multiline: true,
+    numberOfLines: 5,
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  },
   notes: {multiline: true, scrollEnabled: false},
 } satisfies Record<string, TextInputProps>;
 
@@ -33,7 +43,6 @@ interface Props {
 
 const BoundText = memo<Props & {field: BoundField}>(
   ({field, kind = 'name', suggestions, onSuggestionPicked, autoFocus}) => {
-    const styles = useSheet();
     const [focused, setFocused] = useState(false);
     useScrollAboveKeyboard(
       field.frame,
@@ -57,7 +66,7 @@ const BoundText = memo<Props & {field: BoundField}>(
     return (
       <FieldFrame field={field} shortcuts={shortcuts}>
         <FieldBox field={field} active={focused}>
-          <TextInput
+          <FieldInput
             {...KEYBOARDS[kind]}
             aria-label={field.spokenLabel}
             value={field.value}
@@ -65,7 +74,6 @@ const BoundText = memo<Props & {field: BoundField}>(
             onChangeText={field.type}
             onFocus={() => setFocused(true)}
             onBlur={leave}
-            style={[styles.input, kind === 'notes' && styles.notes]}
           />
         </FieldBox>
       </FieldFrame>
@@ -76,16 +84,3 @@ const BoundText = memo<Props & {field: BoundField}>(
 export const TextField: FC<Props & FieldProps> = props => (
   <BoundText {...props} field={useBoundField(props)} />
 );
-
-const useSheet = themedSheet(colors => ({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.m,
-    paddingVertical: space.s,
-    color: colors.text,
-    fontSize: fontSize.body,
-  },
-  notes: {minHeight: 2 * TOUCH_TARGET, verticalAlign: 'top'},
-}));

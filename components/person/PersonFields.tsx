@@ -3,7 +3,7 @@ import type {ObjectShape} from 'yup';
 import {useLocale} from '../../helpers/locale';
 import type {Locale} from '../../i18n/locale';
 import {terms} from '../../i18n/messages';
-import {USUAL_RANKS} from '../../logbook/sea-time/usualValues';
+import {usualRanks} from '../../logbook/sea-time/ranks';
 import {optionalText, requiredText} from '../forms/rules';
 import {TextField} from '../forms/TextField';
 import {messages} from './messages';
@@ -15,7 +15,7 @@ export const personRules = (locale: Locale): ObjectShape => ({
 });
 
 export const PersonFields: FC = () => {
-  const {t} = useLocale();
+  const {t, language} = useLocale();
   return (
     <>
       <TextField
@@ -25,7 +25,11 @@ export const PersonFields: FC = () => {
         required
       />
       <TextField name="nationality" label={terms.nationality} />
-      <TextField name="rank" label={terms.rank} suggestions={USUAL_RANKS} />
+      <TextField
+        name="rank"
+        label={terms.rank}
+        suggestions={usualRanks(language)}
+      />
     </>
   );
 };

@@ -6,6 +6,7 @@ import {
 } from 'react';
 import {useLocale} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/useNavigation';
+import type {Logger} from '../../services/logger';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
 import {common} from '../messages';
@@ -39,11 +40,17 @@ const ErrorFallback: FC<Props & {onRetry(): void}> = ({canGoBack, onRetry}) => {
   );
 };
 
-export class ErrorBoundary extends Component<PropsWithChildren<Props>> {
+export class ErrorBoundary extends Component<
+  PropsWithChildren<Props & {logger: Logger}>
+> {
   state = {hasThrown: false};
 
   static getDerivedStateFromError(): {hasThrown: boolean} {
     return {hasThrown: true};
+  }
+
+  componentDidCatch(error: unknown): void {
+    this.props.logger.error('render', error);
   }
 
   render(): ReactNode {

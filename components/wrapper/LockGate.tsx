@@ -1,7 +1,7 @@
 import {type FC, type PropsWithChildren, useEffect} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSelect} from '../../helpers/store';
-import {selectIsCovered} from '../../store/selectors';
+import {selectIsCovered} from '../../store/lock/selectors';
 import {NavyTheme} from '../NavyTheme';
 import {LockCover} from './LockCover';
 

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {BackHandler, Keyboard, type ImageURISource} from 'react-native';
+import {BackHandler, type ImageURISource, Keyboard} from 'react-native';
 import {
   type Layout,
   Navigation,
@@ -11,6 +11,7 @@ import type {Navigator, Route, Tab} from '../../services/navigator';
 import {defaultOptions, lockOptions, modalOptions} from './options';
 import {withTimeLimit} from './timeLimit';
 import {setTopBar} from './topBar';
+import {onVisibilityChange} from './visibility';
 
 const TABS_ID = 'tabs';
 const TAB_ICON_SIZE = 24;
@@ -138,6 +139,8 @@ export const createNavigator = (
     },
 
     setTopBar,
+
+    onVisibilityChange,
 
     push,
 

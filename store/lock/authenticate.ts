@@ -1,10 +1,17 @@
+import {locksOnReturn} from '../../logbook/lock';
 import type {AuthResult} from '../../services/authenticator';
-import {deviceChanged} from '../device';
+import {lockToggled} from '../device';
 import {selectLocale} from '../logbook';
-import {selectIsLocked} from '../selectors';
 import type {Thunk} from '../types';
 import {messages} from './messages';
-import {authEnded, authStarted, selectLock} from './slice';
+import {selectIsLocked} from './selectors';
+import {
+  appLocked,
+  authEnded,
+  authStarted,
+  selectLock,
+  userReturned,
+} from './slice';
 
 export const authenticate =
   (): Thunk<Promise<AuthResult>> =>
@@ -23,6 +30,17 @@ export const authenticate =
     return result;
   };
 
+/** Gives whether the user was away for long enough to lock the app. */
+export const returnToApp =
+  (): Thunk<boolean> =>
+  (dispatch, getState, {clock}) => {
+    const {leftAt} = selectLock(getState());
+    const locks =
+      leftAt !== undefined && locksOnReturn(leftAt, clock.now().getTime());
+    dispatch(locks ? appLocked() : userReturned());
+    return locks;
+  };
+
 export const promptIfLocked = (): Thunk => async (dispatch, getState) => {
   if (selectIsLocked(getState())) {
     await dispatch(authenticate());
@@ -34,7 +52,7 @@ export const setLockEnabled =
   async dispatch => {
     const result = await dispatch(authenticate());
     if (result === 'passed') {
-      dispatch(deviceChanged({lockEnabled}));
+      dispatch(lockToggled(lockEnabled));
     }
     return result;
   };

@@ -18,11 +18,13 @@ export const lockSlice = createSlice({
     userLeft: (state, action: PayloadAction<number>) => {
       state.leftAt ??= action.payload;
     },
-    userReturned: (state, action: PayloadAction<{locks: boolean}>) => {
+    userReturned: state => {
       state.leftAt = undefined;
-      if (action.payload.locks) {
-        state.unlocked = false;
-      }
+    },
+    /** At launch, and after too long away. It shows only while the lock is turned on. */
+    appLocked: state => {
+      state.leftAt = undefined;
+      state.unlocked = false;
     },
     authStarted: state => {
       state.isPrompting = true;
@@ -38,13 +40,15 @@ export const lockSlice = createSlice({
       if (result === 'passed') {
         state.unlocked = true;
         // Android's passcode screen counts as the background. Time spent there is not time away.
-        state.leftAt &&= at;
+        if (state.leftAt !== undefined) {
+          state.leftAt = at;
+        }
       }
     },
   },
 });
 
-export const {userLeft, userReturned, authStarted, authEnded} =
+export const {userLeft, userReturned, appLocked, authStarted, authEnded} =
   lockSlice.actions;
 
 export const selectLock = (state: {lock: LockState}): LockState => state.lock;

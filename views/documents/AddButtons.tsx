@@ -1,26 +1,26 @@
-import type {FC} from 'react';
+import {memo} from 'react';
 import {Button} from '../../components/Button';
+import {FreeLimitNote} from '../../components/FreeLimitNote';
 import {SyncPending} from '../../components/SyncPending';
 import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
-import {useWithinLimit} from '../../helpers/useWithinLimit';
+import {useWithinLimit} from '../../helpers/usePro';
 import type {Route} from '../../services/navigator';
-import {selectCurrentDocuments} from '../../store/logbook';
+import {selectDocumentCount} from '../../store/logbook';
 import {messages} from './messages';
 
-export const AddButtons: FC = () => {
+export const AddButtons = memo(() => {
   const {t} = useLocale();
   const navigation = useNavigation();
-  const withinLimit = useWithinLimit(
-    'documents',
-    useSelect(selectCurrentDocuments).length,
-  );
+  const count = useSelect(selectDocumentCount);
+  const withinLimit = useWithinLimit('documents', count);
   const open = (route: Route): unknown =>
     withinLimit(() => navigation.present(route));
   return (
     <>
       <SyncPending />
+      <FreeLimitNote what="documents" count={count} />
       <Button
         grow
         icon="scan"
@@ -36,4 +36,4 @@ export const AddButtons: FC = () => {
       />
     </>
   );
-};
+});

@@ -12,19 +12,30 @@ export const messages = defineMessages({
   },
   group: {id: 'documents.group', defaultMessage: '{name} ({count, number})'},
   archived: {id: 'documents.archived', defaultMessage: 'Archived'},
-  notificationsOffTitle: {
-    id: 'documents.notificationsOffTitle',
-    defaultMessage: 'Notifications are off',
+  importFolder: {
+    id: 'documents.importFolder',
+    defaultMessage: 'Bring in PDFs and photos',
   },
-  notificationsOff: {
-    id: 'documents.notificationsOff',
-    defaultMessage: 'Dittybox cannot warn you before a document expires.',
+  filter: {id: 'documents.filter', defaultMessage: 'Filter by category'},
+  allCategories: {id: 'documents.allCategories', defaultMessage: 'All'},
+  details: {id: 'documents.details', defaultMessage: 'Details'},
+  syncStoppedTitle: {
+    id: 'documents.syncStoppedTitle',
+    defaultMessage: 'Sync turned itself off',
   },
-  turnOn: {id: 'documents.turnOn', defaultMessage: 'Turn on notifications'},
-  remindersFailed: {
-    id: 'documents.remindersFailed',
+  syncStopped: {
+    id: 'documents.syncStopped',
     defaultMessage:
-      'Some reminders could not be set. Dittybox tries again each time you open it.',
+      'Sync turned itself off: iCloud no longer holds this device’s records.',
+  },
+  backupDue: {
+    id: 'documents.backupDue',
+    defaultMessage: 'Some of your records are in no backup.',
+  },
+  backUp: {id: 'documents.backUp', defaultMessage: 'Back up'},
+  mayPause: {
+    id: 'documents.mayPause',
+    defaultMessage: 'Android may pause your reminders while you are at sea.',
   },
   pausingTitle: {
     id: 'documents.pausingTitle',

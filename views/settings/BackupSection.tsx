@@ -1,40 +1,23 @@
-import {type FC, useState} from 'react';
-import {MissingFiles} from '../../components/attachments/MissingFiles';
-import {Banner} from '../../components/Banner';
+import type {FC} from 'react';
 import {RowCard} from '../../components/Card';
 import {Loading} from '../../components/Loading';
+import {common} from '../../components/messages';
 import {ButtonRow} from '../../components/Row';
 import {Section} from '../../components/Section';
+import {useBackupExport} from '../../components/useBackupExport';
 import {useLocale} from '../../helpers/locale';
-import {useSelect, useStoreDispatch} from '../../helpers/store';
+import {useSelect} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
-import {exportBackup} from '../../store/backup/exportBackup';
+import {dayOf} from '../../logbook/days';
 import {selectDevice} from '../../store/device';
 import {messages} from './messages';
 
-type Export =
-  | {step: 'idle' | 'failed'}
-  | {step: 'writing'; share: number}
-  | {step: 'saved'; missingScans: number};
-
 export const BackupSection: FC = () => {
   const {t, date} = useLocale();
-  const dispatch = useStoreDispatch();
-  const navigation = useNavigation();
-  const {lastBackupDay} = useSelect(selectDevice);
-  const [state, setState] = useState<Export>({step: 'idle'});
 
-  const runExport = async (): Promise<void> => {
-    const showProgress = (share: number): void =>
-      setState({step: 'writing', share});
-    showProgress(0);
-    try {
-      const exported = await dispatch(exportBackup(showProgress));
-      setState(exported ? {step: 'saved', ...exported} : {step: 'idle'});
-    } catch {
-      setState({step: 'failed'});
-    }
-  };
+  const navigation = useNavigation();
+  const {lastBackupAt} = useSelect(selectDevice);
+  const backup = useBackupExport();
 
   return (
     <Section title={t(messages.backup)} note={t(messages.backupNote)}>
@@ -43,14 +26,17 @@ export const BackupSection: FC = () => {
           icon="export"
           title={t(messages.export)}
           detail={
-            lastBackupDay
-              ? t(messages.lastBackup, {date: date(lastBackupDay)})
+            lastBackupAt
+              ? t(messages.lastBackup, {
+                  date: date(dayOf(new Date(lastBackupAt))),
+                })
               : t(messages.noBackup)
           }
-          onPress={runExport}
+          navigates={false}
+          onPress={backup.start}
         />
-        {state.step === 'writing' && (
-          <Loading label={t(messages.exporting)} share={state.share} />
+        {backup.share !== undefined && (
+          <Loading label={t(common.exporting)} share={backup.share} />
         )}
         <ButtonRow
           icon="import"
@@ -58,17 +44,6 @@ export const BackupSection: FC = () => {
           onPress={() => navigation.present({screen: 'Restore'})}
         />
       </RowCard>
-      {state.step === 'saved' && (
-        <Banner announced kind="success" title={t(messages.exported)} />
-      )}
-      {state.step === 'saved' && <MissingFiles count={state.missingScans} />}
-      {state.step === 'failed' && (
-        <Banner
-          kind="error"
-          title={t(messages.exportFailedTitle)}
-          text={t(messages.exportFailed)}
-        />
-      )}
     </Section>
   );
 };

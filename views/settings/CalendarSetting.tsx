@@ -7,8 +7,8 @@ import {useServices} from '../../helpers/screen';
 import {useSelect, useStoreDispatch} from '../../helpers/store';
 import {useLoaded} from '../../helpers/useLoaded';
 import {useNavigation} from '../../helpers/useNavigation';
-import {requestCalendars} from '../../store/calendar';
-import {deviceChanged, selectDevice} from '../../store/device';
+import {requestCalendars} from '../../store/calendar/calendars';
+import {calendarChosen, selectDevice} from '../../store/device';
 import {selectSession} from '../../store/session';
 import {messages} from './messages';
 
@@ -52,7 +52,7 @@ export const CalendarSetting: FC = () => {
           detail: account,
         })),
         selected: calendarId,
-        onPick: id => dispatch(deviceChanged({calendarId: id})),
+        onPick: id => dispatch(calendarChosen(id)),
       });
     }
   };

@@ -6,37 +6,41 @@ import {SwitchRow} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
 import {useSelect, useStoreDispatch} from '../../helpers/store';
-import {useNavigation} from '../../helpers/useNavigation';
+import {useProGate} from '../../helpers/usePro';
 import type {Message} from '../../i18n/locale';
 import {dayOf} from '../../logbook/days';
-import {
-  selectIsPro,
-  selectIsSyncing,
-  selectIsSyncPending,
-} from '../../store/selectors';
-import {selectSyncStatus, type SyncHoldUp} from '../../store/sync/slice';
-import {setSyncEnabled} from '../../store/sync/sync';
+import {selectDevice, syncToggled} from '../../store/device';
+import {selectIsPro} from '../../store/selectors';
+import {selectIsSyncPending} from '../../store/sync/selectors';
+import {selectSyncStatus, type SyncStatusError} from '../../store/sync/slice';
 import {messages} from './messages';
 
-const REASONS: Record<SyncHoldUp, Message> = {
+const ERRORS: Record<SyncStatusError, Message> = {
   signedOut: messages.signedOut,
   full: messages.full,
   unreachable: messages.unreachable,
+  newerVersion: common.updateThisDevice,
+  damaged: messages.damaged,
   deviceFull: messages.deviceFull,
+  unexpected: messages.unexpected,
 };
 
 export const SyncSetting: FC = () => {
   const {t, date} = useLocale();
   const dispatch = useStoreDispatch();
-  const navigation = useNavigation();
+  const {syncEnabled, syncStopped} = useSelect(selectDevice);
   const isPro = useSelect(selectIsPro);
-  const isSyncing = useSelect(selectIsSyncing);
   const isPending = useSelect(selectIsSyncPending);
-  const {holdUp, lastSyncAt} = useSelect(selectSyncStatus);
+  const {error, lastSyncAt} = useSelect(selectSyncStatus);
+  // Turning it off is open to all.
+  const needPro = useProGate('sync', syncEnabled);
 
   const describeState = (): string => {
-    if (!isSyncing) {
+    if (!syncEnabled) {
       return t(isPro ? messages.syncOff : messages.syncNeedsPro);
+    }
+    if (!isPro) {
+      return t(common.syncPaused);
     }
     if (isPending || !lastSyncAt) {
       return t(common.syncPending);
@@ -48,20 +52,18 @@ export const SyncSetting: FC = () => {
     });
   };
 
-  const change = (enabled: boolean): unknown =>
-    isPro
-      ? dispatch(setSyncEnabled(enabled))
-      : navigation.present({screen: 'Pro'});
-
+  const note = syncStopped
+    ? common.syncStopped
+    : isPending && error && ERRORS[error];
   return (
-    <Section note={isSyncing && holdUp ? t(REASONS[holdUp]) : undefined}>
+    <Section note={note ? t(note) : undefined}>
       <RowCard>
         <SwitchRow
           icon="cloud-sync"
           title={t(messages.sync)}
           detail={describeState()}
-          value={isSyncing}
-          onChange={change}
+          value={syncEnabled}
+          onChange={isOn => needPro(() => dispatch(syncToggled(isOn)))}
         />
       </RowCard>
     </Section>

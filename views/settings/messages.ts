@@ -50,6 +50,16 @@ export const messages = defineMessages({
     id: 'settings.unreachable',
     defaultMessage: 'Waiting for iCloud. Your changes are safe on this device.',
   },
+  damaged: {
+    id: 'settings.damaged',
+    defaultMessage:
+      'Another device’s records in iCloud are damaged. Open Dittybox on that device to mend them.',
+  },
+  unexpected: {
+    id: 'settings.unexpected',
+    defaultMessage:
+      'Sync failed inside Dittybox. Your changes are safe on this device, and it tries again.',
+  },
   deviceFull: {
     id: 'settings.deviceFull',
     defaultMessage: 'This device has no room for the changes from iCloud.',
@@ -66,17 +76,6 @@ export const messages = defineMessages({
     defaultMessage: 'Last backup: {date}',
   },
   noBackup: {id: 'settings.noBackup', defaultMessage: 'No backup yet'},
-  exporting: {id: 'settings.exporting', defaultMessage: 'Writing the backup…'},
-  exported: {id: 'settings.exported', defaultMessage: 'Backup saved'},
-  exportFailedTitle: {
-    id: 'settings.exportFailedTitle',
-    defaultMessage: 'The backup was not saved',
-  },
-  exportFailed: {
-    id: 'settings.exportFailed',
-    defaultMessage:
-      'Check that there is free space here and where you are saving it, then try again.',
-  },
   import: {id: 'settings.import', defaultMessage: 'Import backup'},
   version: {id: 'settings.version', defaultMessage: 'Version {version}'},
 });

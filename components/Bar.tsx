@@ -1,0 +1,43 @@
+import type {FC, PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spoken} from '../i18n/lists';
+import {space} from '../theme/sizes';
+import {AppText} from './AppText';
+import {ProgressBar} from './ProgressBar';
+import {SpaceBetween} from './SpaceBetween';
+
+interface Props extends PropsWithChildren {
+  name: string;
+  /** What the children say. */
+  spokenValue: string;
+  percent: number;
+  note?: string;
+}
+
+export const Bar: FC<Props> = ({
+  name,
+  spokenValue,
+  percent,
+  note,
+  children,
+}) => (
+  <View
+    accessible
+    aria-label={spoken(name, spokenValue, note)}
+    style={styles.bar}>
+    <SpaceBetween>
+      <AppText size="detail">{name}</AppText>
+      {children}
+    </SpaceBetween>
+    <View aria-hidden>
+      <ProgressBar label={name} percent={percent} />
+    </View>
+    {note ? (
+      <AppText size="caption" color="muted">
+        {note}
+      </AppText>
+    ) : null}
+  </View>
+);
+
+const styles = StyleSheet.create({bar: {gap: space.xs}});

@@ -1,0 +1,27 @@
+import type {FC, PropsWithChildren, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../helpers/textSize';
+import {space} from '../theme/sizes';
+
+/** A line of a dense row: text that takes the room, and what stands at the far end or, when the text is large, below. */
+export const RowLine: FC<PropsWithChildren<{end?: ReactNode}>> = ({
+  end,
+  children,
+}) =>
+  useIsLargeText() ? (
+    <View style={styles.stacked}>
+      {children}
+      {end}
+    </View>
+  ) : (
+    <View style={styles.line}>
+      <View style={styles.text}>{children}</View>
+      {end}
+    </View>
+  );
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', alignItems: 'center', gap: space.s},
+  text: {flex: 1, minWidth: '45%'},
+  stacked: {alignItems: 'flex-start', gap: space.xs},
+});
