@@ -1,4 +1,21 @@
 export const de: Record<string, string> = {
+  'attachment.page': 'Seite {page}',
+  'attachment.removePage': 'Seite {page} entfernen',
+  'attachment.pdf': 'PDF, {pages, plural, one {# Seite} other {# Seiten}}',
+  'attachment.removePdf': 'PDF {page} entfernen',
+  'attachment.pageOf': 'Seite {page} von {pages}',
+  'attachment.previous': 'Zurück',
+  'attachment.next': 'Weiter',
+  'attachment.fullScreen': 'Im Vollbild zeigen',
+  'attachment.missing': 'Datei fehlt',
+  'attachment.onItsWay': 'Wird aus iCloud geladen',
+  'attachment.notShown': 'Nicht anzeigbar',
+  'attachment.scanPage': 'Seite scannen',
+  'attachment.addPage': 'Seite hinzufügen',
+  'attachment.addFile': 'Datei anhängen',
+
+  'attachmentViewer.title': '{number} von {count}',
+
   'breakdown.title': 'Auswertung',
   'breakdown.method': 'Zählweise',
   'breakdown.calendar': 'Kalendermonate',
@@ -10,12 +27,21 @@ export const de: Record<string, string> = {
   'breakdown.byFlag': 'Nach Flagge',
   'breakdown.revalidation': 'Verlängerung (STCW A-I/11)',
   'breakdown.revalidationNote':
-    'Einer der beiden Nachweise genügt. Welche Fahrtzeit zählt, entscheidet Ihre Schifffahrtsverwaltung.',
+    'Es zählt nur Fahrtzeit als Offizier, und einer der beiden Nachweise genügt. Ihre Schifffahrtsverwaltung entscheidet.',
+  'breakdown.byCompany': 'Nach Reederei',
+  'breakdown.tankers': 'Tankerbefähigungen',
+  'breakdown.tankersNote':
+    'Jede erfordert 3 Monate als Offizier auf diesem Schiffstyp in den letzten fünf Jahren.',
+  'breakdown.experienceNote':
+    'Die Zeit bei der Reederei zählt in Kalenderjahren, samt Urlaub. Die übrigen Werte sind Jahre an Bord.',
+  'breakdown.notCounted': 'Nicht gezählt',
+  'breakdown.notCountedNote':
+    'Diese Verträge zählen zur gesamten Seefahrtzeit, aber nicht dort, wo es auf Dienstgrad oder Schiffstyp ankommt.',
   'breakdown.fiveYears': '12 Monate in den letzten fünf Jahren',
   'breakdown.sixMonths': '3 Monate in den letzten sechs Monaten',
-  'breakdown.met': 'Erfüllt',
-  'breakdown.toGo': 'Noch {length}',
-  'breakdown.served': 'Gefahren: {length}',
+  'breakdown.oil': 'Öltanker',
+  'breakdown.chemical': 'Chemikalientanker',
+  'breakdown.gas': 'Flüssiggastanker',
 
   'category.stcw': 'STCW-Zeugnis',
   'category.medical': 'Tauglichkeit',
@@ -28,6 +54,17 @@ export const de: Record<string, string> = {
   'common.close': 'Schließen',
   'common.save': 'Speichern',
   'common.delete': 'Löschen',
+  'common.share': 'Teilen',
+  'common.import': 'Import',
+  'common.exporting': 'Backup wird erstellt…',
+  'common.calendarFailed':
+    'Ihr Kalender ließ sich nicht aktualisieren und zeigt vielleicht alte Termine.',
+  'common.syncPaused':
+    'Die Synchronisierung pausiert, weil Pro abgelaufen ist.',
+  'common.syncStopped':
+    'In iCloud fehlt, was dieses Gerät dort gespeichert hat, etwa nach einem Konto- oder Telefonwechsel. Es wurde nichts zusammengeführt oder gesendet. Prüfen Sie, ob es Ihr iCloud-Konto ist, und schalten Sie die Synchronisierung unter „Einstellungen“ wieder ein.',
+  'common.updateThisDevice':
+    'Auf Ihrem anderen Gerät ist Dittybox neuer. Aktualisieren Sie die App auch hier, um weiter zu synchronisieren.',
   'common.retry': 'Wiederholen',
   'common.openSettings': 'Einstellungen öffnen',
   'common.syncPending': 'Abgleich ausstehend',
@@ -36,6 +73,28 @@ export const de: Record<string, string> = {
   'common.language': 'Sprache',
   'common.noPasscode':
     'Dieses Gerät hat keine Displaysperre. Legen Sie in den Systemeinstellungen einen Code fest und versuchen Sie es erneut.',
+
+  'contract.overdue':
+    'Der Vertrag auf {vessel} sollte am {date} enden. Haben Sie abgemustert?',
+  'contract.stillOpen':
+    'Für {vessel} fehlt die Abmusterung, daher zählen die Tage weiter. Haben Sie abgemustert?',
+  'contract.enterSignOff': 'Abmusterung eintragen',
+  'contract.signOffTitle': 'Haben Sie abgemustert?',
+  'contract.signOffMessage':
+    'Bei einem Vertrag, der beendet sein sollte, fehlt die Abmusterung. Seefahrtzeit und Heuer zählen bis heute.',
+  'contract.stillOnBoard': 'Ich bin noch an Bord',
+  'contract.met': 'Erfüllt',
+  'contract.toGo': 'Noch {length}',
+  'contract.served': 'Gefahren: {length}',
+  'contract.reachedOn':
+    'Mit Ihren laufenden und geplanten Verträgen am {date} erreicht.',
+  'contract.notReached':
+    'Ihre laufenden und geplanten Verträge reichen dafür noch nicht.',
+  'contract.nextLicence': 'Nächstes Zeugnis',
+  'contract.unknownRank':
+    'Der Dienstgrad wurde nicht erkannt. Zum Korrigieren tippen.',
+  'contract.unknownType':
+    'Der Schiffstyp wurde nicht erkannt und zählt daher nicht als Tanker. Zum Korrigieren tippen.',
 
   'contractForm.addTitle': 'Vertrag',
   'contractForm.editTitle': 'Bearbeiten',
@@ -60,7 +119,14 @@ export const de: Record<string, string> = {
     'Das geplante Ende ist vorbei. Haben Sie abgemustert? Bis Sie das Datum eintragen, zählen die Tage weiter.',
   'contractForm.pay': 'Heuer',
   'contractForm.currency': 'Währung',
-  'contractForm.monthlyWage': 'Monatsheuer',
+  'contractForm.payBasis': 'Angabe der Heuer',
+  'contractForm.totalHint':
+    'Alles, was der ganze Vertrag laut Heuerabrechnungen einbringt: auch Überstunden, Urlaubsgeld, Prämien und Gehalt an Land.',
+  'contractForm.amountNeeded': 'Geben Sie den gezahlten Betrag ein.',
+  'contractForm.evidence': 'Nachweise',
+  'contractForm.evidenceNote':
+    'Die Seite im Seefahrtbuch, eine Dienstbescheinigung, der Heuervertrag oder Abrechnungen.',
+  'contractForm.repeat': 'Vertrag wiederholen',
   'contractForm.paidStatus': 'Zahlungsstatus',
   'contractForm.amountPaid': 'Gezahlter Betrag',
   'contractForm.moreDetails': 'Weitere Angaben',
@@ -70,19 +136,24 @@ export const de: Record<string, string> = {
   'contractForm.engineType': 'Maschinentyp',
   'contractForm.enginePower': 'Maschinenleistung in kW',
   'contractForm.notes': 'Notizen',
-  'contractForm.notANumber': 'Geben Sie eine Zahl ein, nur in Ziffern.',
-  'contractForm.ambiguous':
-    'Das können Tausender oder Nachkommastellen sein. Lassen Sie bei Tausendern das Trennzeichen weg. Hängen Sie bei Nachkommastellen eine Null an.',
-  'contractForm.tooManyDecimals':
-    '{digits, plural, =0 {Geben Sie eine ganze Zahl ein.} one {Geben Sie höchstens # Nachkommastelle ein.} other {Geben Sie höchstens # Nachkommastellen ein.}}',
-  'contractForm.tooLarge': 'Diese Zahl ist zu groß.',
   'contractForm.deleteTitle': 'Diesen Vertrag löschen?',
   'contractForm.deleteMessage':
-    'Seine Seetage und seine Heuer fallen aus Ihren Summen heraus. Das lässt sich nicht rückgängig machen.',
+    'Seine Seetage und seine Heuer fallen aus Ihren Summen, und seine Nachweise werden mitgelöscht. Das lässt sich nicht rückgängig machen.',
 
-  'crop.cropTitle': 'Seite zuschneiden',
+  'copies.cv': 'Lebenslauf',
+  'copies.documents': 'Dokumente',
+  'copies.cvAndDocuments': 'Lebenslauf und Dokumente',
+  'copies.incomplete':
+    'Eine Datei dieses Dokuments fehlt auf diesem Gerät oder ist beschädigt. Die übrigen können Sie weiterhin einzeln öffnen und teilen.',
+
+  'crop.cropTitle': 'Zuschneiden',
   'crop.cropConfirm': 'Verwenden',
   'crop.cropCancel': 'Abbrechen',
+
+  'deckService.any': '{length} im Decksdienst',
+  'deckService.cadet': '{length} als Deckskadett',
+  'deckService.officer': '{length} als nautischer Offizier',
+  'deckService.senior': '{length} als Erster Offizier',
 
   'defaultReminders.title': 'Standarderinnerungen',
   'defaultReminders.note':
@@ -94,7 +165,17 @@ export const de: Record<string, string> = {
   'dialogs.failed':
     'Ihre Einträge sind unverändert. Prüfen Sie, ob auf dem Gerät Speicher frei ist, und versuchen Sie es erneut.',
   'dialogs.logbookFull':
-    'Ihre Einträge haben die Grenze von {megabytes}\u00a0MB Text erreicht, daher wurde dies nicht gespeichert. Kürzen Sie lange Notizen, um Platz zu schaffen.',
+    'Ihre Einträge haben die Grenze von {megabytes}\u00a0MB Text erreicht, daher wurde dies nicht gespeichert. Löschen Sie einen Eintrag oder kürzen Sie lange Notizen, um Platz zu schaffen.',
+  'dialogs.alreadyRenewed':
+    'Dieses Dokument wurde inzwischen erneuert. Bearbeiten Sie stattdessen das neue.',
+  'dialogs.datesChanged':
+    'Auf Ihrem anderen Gerät wurde inzwischen ein Datum geändert, und die beiden passen nicht mehr zusammen. Öffnen Sie das Formular erneut.',
+  'dialogs.lockedMeanwhile':
+    'Dittybox wurde gesperrt, bevor die Datei fertig war. Lassen Sie die App geöffnet und versuchen Sie es erneut.',
+  'dialogs.notSavedThere':
+    'Am gewählten Ort ließ sich die Datei nicht speichern. Prüfen Sie den freien Speicher oder wählen Sie einen anderen.',
+  'dialogs.libraryDenied':
+    'Dittybox hat keinen Zugriff auf Ihre Fotos. Erlauben Sie ihn in den Systemeinstellungen.',
   'dialogs.noCalendar':
     'Auf diesem Gerät nimmt kein Kalender neue Termine an. Legen Sie in Ihrer Kalender-App einen an und versuchen Sie es erneut.',
 
@@ -104,12 +185,17 @@ export const de: Record<string, string> = {
   'document.archived': 'Archiviert',
   'document.expiryBeforeIssue':
     'Das Ablaufdatum darf nicht vor dem Ausstellungsdatum liegen.',
-  'document.page': 'Seite {page}',
-  'document.removePage': 'Seite {page} entfernen',
-  'document.imageMissing': 'Bild fehlt',
-  'document.imageOnItsWay': 'Wird aus iCloud geladen',
-  'document.missingScans':
-    '{count, plural, one {# Scan wird ausgelassen, weil sein Bild nicht auf diesem Gerät ist.} other {# Scans werden ausgelassen, weil ihre Bilder nicht auf diesem Gerät sind.}}',
+  'document.noExpiryHint': 'Leer lassen, wenn es unbefristet gilt.',
+  'document.otherDates': 'Datumsangaben auf der Seite: {label}',
+  'document.twoReadings':
+    'Dieses Datum lässt sich auf zwei Arten lesen. Wählen Sie die richtige.',
+  'document.readings': 'Lesarten: {label}',
+  'document.workedOut': 'Laut Gültigkeitsdauer: {date}',
+  'document.whoseTitle': 'Wem gehört dieses Dokument?',
+  'document.whose':
+    '„{title}“ ist auf {holder} ausgestellt. Dokumente anderer Personen fehlen im Lebenslauf und in der Prüfung vor dem Anmustern, behalten aber ihre Erinnerungen.',
+  'document.mine': 'Mir',
+  'document.someoneElses': 'Jemand anderem',
 
   'documentDetail.title': 'Dokument',
   'documentDetail.edit': 'Bearbeiten',
@@ -119,6 +205,23 @@ export const de: Record<string, string> = {
   'documentDetail.remindersNote': 'Erinnerungen kommen um 09:00 Uhr Ortszeit.',
   'documentDetail.noExpiryNote':
     'Erinnerungen gibt es, sobald das Dokument ein Ablaufdatum hat.',
+  'documentDetail.expiryDayNote':
+    'Alle sind vorbei, daher kommt noch eine am Ablauftag um 09:00 Uhr.',
+  'documentDetail.noneToCome': 'Es steht keine Erinnerung mehr aus.',
+  'documentDetail.sharePdf': 'Als PDF teilen',
+  'documentDetail.scanNext': 'Nächster Scan',
+  'documentDetail.inCv': 'Im Lebenslauf zeigen',
+  'documentDetail.someoneElses': 'Dokument einer anderen Person',
+  'documentDetail.someoneElsesDetail':
+    'Nicht im Lebenslauf und in der Prüfung vor dem Anmustern',
+  'documentDetail.archiveTitle': 'Dieses Dokument archivieren?',
+  'documentDetail.archiveMessage':
+    'Seine Erinnerungen enden. Sie haben mehr als die {documents} Dokumente der kostenlosen Version, daher bräuchten Sie zum Zurückholen Pro.',
+  'documentDetail.bringOldBackTitle': 'Altes Dokument zurückholen?',
+  'documentDetail.bringOldBackMessage':
+    'Sie haben ein erneuertes Dokument gelöscht. Sein Vorgänger liegt im Archiv und hat dort keine Erinnerungen.',
+  'documentDetail.bringOldBack': 'Zurückholen',
+  'documentDetail.leaveArchived': 'Im Archiv lassen',
   'documentDetail.passed': 'Bereits vorbei',
   'documentDetail.addToCalendar': 'In Kalender eintragen',
   'documentDetail.removeFromCalendar': 'Aus Kalender entfernen',
@@ -140,7 +243,7 @@ export const de: Record<string, string> = {
   'documentField.issueDate': 'Ausstellungsdatum',
   'documentField.expiryDate': 'Ablaufdatum',
   'documentField.notes': 'Notizen',
-  'documentField.scans': 'Scans',
+  'documentField.scans': 'Scans und Dateien',
 
   'documentForm.addTitle': 'Dokument',
   'documentForm.editTitle': 'Bearbeiten',
@@ -148,9 +251,12 @@ export const de: Record<string, string> = {
   'documentForm.nothingRead': 'Kein Text erkannt; bitte von Hand ausfüllen',
   'documentForm.renewing':
     'Scannen Sie das neue Dokument oder geben Sie Nummer und Datumsangaben ein. Beim Speichern wird das alte archiviert.',
-  'documentForm.noExpiryHint': 'Leer lassen, wenn es unbefristet gilt.',
-  'documentForm.scanPage': 'Seite scannen',
-  'documentForm.addPage': 'Seite hinzufügen',
+  'documentForm.renewAnywayTitle': 'Altes Dokument ersetzen?',
+  'documentForm.renewalHasNoExpiry':
+    'Das neue Dokument hat kein Ablaufdatum. Das alte kommt ins Archiv, und Sie werden an keines der beiden erinnert.',
+  'documentForm.renewalIsNotLater':
+    'Das neue Dokument gilt nicht länger als das alte. Prüfen Sie sein Ablaufdatum.',
+  'documentForm.renewAnyway': 'Trotzdem speichern',
 
   'documents.title': 'Dokumente',
   'documents.add': 'Anlegen',
@@ -160,12 +266,16 @@ export const de: Record<string, string> = {
     'Scannen Sie ein Zeugnis oder legen Sie es von Hand an. Dittybox warnt Sie Wochen vor dem Ablauf.',
   'documents.group': '{name} ({count, number})',
   'documents.archived': 'Archiviert',
-  'documents.notificationsOffTitle': 'Benachrichtigungen sind aus',
-  'documents.notificationsOff':
-    'Dittybox kann Sie nicht warnen, bevor ein Dokument abläuft.',
-  'documents.turnOn': 'Einschalten',
-  'documents.remindersFailed':
-    'Einige Erinnerungen ließen sich nicht einrichten. Dittybox versucht es bei jedem Öffnen erneut.',
+  'documents.importFolder': 'PDFs und Fotos importieren',
+  'documents.filter': 'Nach Kategorie filtern',
+  'documents.allCategories': 'Alle',
+  'documents.details': 'Details',
+  'documents.syncStoppedTitle': 'Synchronisierung abgeschaltet',
+  'documents.syncStopped':
+    'Synchronisierung abgeschaltet: Die Einträge dieses Geräts sind nicht mehr in iCloud.',
+  'documents.backupDue': 'Einige Einträge sind in keinem Backup.',
+  'documents.backUp': 'Sichern',
+  'documents.mayPause': 'Android kann Ihre Erinnerungen auf See pausieren.',
   'documents.pausingTitle': 'Damit Erinnerungen auch auf See kommen',
   'documents.pausing':
     'Android pausiert Apps, die einige Monate nicht genutzt werden, und ihre Erinnerungen bleiben aus. Schalten Sie in der App-Info von Dittybox das Pausieren bei Nichtnutzung aus. Ein Kalendertermin ist eine gute zweite Erinnerung.',
@@ -181,13 +291,31 @@ export const de: Record<string, string> = {
   'earnings.seaDays': 'Seetage',
   'earnings.share': 'Aufstellung teilen (CSV)',
   'earnings.noWages':
-    'Keine Heuer in diesem Jahr. Ein Vertrag zählt, sobald er eine Monatsheuer und Seetage hat.',
+    'Keine Heuer in diesem Jahr. Ein Vertrag zählt hier, sobald er eine Heuer und Seetage hat.',
+  'earnings.notDaysAbroad':
+    'Seetage sind keine Auslandstage. Diese zählt das Finanzamt nach eigenen Regeln.',
+
+  'engineService.any': '{length} im Maschinendienst',
+  'engineService.cadet': '{length} als Maschinenkadett',
+  'engineService.officer': '{length} als technischer Offizier',
+  'engineService.senior': '{length} als Zweiter Ingenieur',
 
   'form.requiredLabel': '{label}, Pflichtfeld',
   'form.required': 'Bitte ausfüllen.',
   'form.tooLong': 'Geben Sie höchstens {max, number} Zeichen ein.',
-  'form.chooseDate': 'Datum wählen',
+  'form.chooseDate': 'Datum wählen: {label}',
+  'form.datePlaceholder': 'TT.MM.JJ',
+  'form.notADate':
+    'Geben Sie Tag, Monat und Jahr ein, etwa 12.3.27, oder wählen Sie im Kalender.',
+  'form.impossibleDate':
+    'Prüfen Sie das Jahr. Das Datum muss zwischen {earliest} und {latest} liegen.',
   'form.clearField': 'Leeren: {label}',
+  'form.notANumber': 'Geben Sie eine Zahl ein, nur in Ziffern.',
+  'form.ambiguous':
+    'Das können Tausender oder Nachkommastellen sein. Lassen Sie bei Tausendern das Trennzeichen weg. Hängen Sie bei Nachkommastellen eine Null an.',
+  'form.tooManyDecimals':
+    '{digits, plural, =0 {Geben Sie eine ganze Zahl ein.} one {Geben Sie höchstens # Nachkommastelle ein.} other {Geben Sie höchstens # Nachkommastellen ein.}}',
+  'form.tooLarge': 'Diese Zahl ist zu groß.',
   'form.done': 'Fertig',
   'form.choose': 'Auswählen',
   'form.suggestions': 'Vorschläge: {label}',
@@ -196,11 +324,110 @@ export const de: Record<string, string> = {
   'form.discard': 'Verwerfen',
   'form.keepEditing': 'Weiter bearbeiten',
 
+  'goalForm.title': 'Ihr Ziel',
+  'goalForm.licence': 'Befähigungszeugnis',
+  'goalForm.since': 'Fahrtzeit zählt ab',
+  'goalForm.sinceHint':
+    'Meist das Datum Ihres jetzigen Zeugnisses. Leer lassen, um alle Fahrtzeit zu zählen.',
+  'goalForm.ownRules': 'Vorgaben Ihrer Verwaltung',
+  'goalForm.ownRulesNote':
+    'Die Vorgaben sind je nach Verwaltung verschieden. Bleibt ein Feld leer, gilt der übliche Wert.',
+  'goalForm.months': 'Nötige Monate',
+  'goalForm.otherMonths': 'Monate auf dem anderen Weg',
+  'goalForm.partMonths': 'Davon im höheren Dienstgrad',
+  'goalForm.usually': 'Üblich: {requirement}.',
+  'goalForm.monthsRange': 'Geben Sie eine ganze Zahl von 1 bis {max} ein.',
+  'goalForm.leastTonnage': 'Mindest-BRZ',
+  'goalForm.leastPower': 'Mindestleistung in kW',
+  'goalForm.followRank': 'Wieder nach Dienstgrad',
+
+  'importContracts.title': 'Fahrtzeit-Import',
+  'importContracts.introTitle': 'Aus Ihrer eigenen Tabelle',
+  'importContracts.intro':
+    'Wählen Sie eine Excel-, OpenDocument-, CSV- oder Textdatei, etwa Ihren letzten Bewerbungsbogen. Nichts ändert sich, bevor Sie die Vorschau gesehen haben.',
+  'importContracts.chooseFile': 'Datei wählen',
+  'importContracts.pasted': 'Oder Zeilen samt Überschriften einfügen',
+  'importContracts.readPasted': 'Zeilen einlesen',
+  'importContracts.refused': 'Das ließ sich nicht lesen',
+  'importContracts.dateOrder': 'Welcher Tag ist {text}?',
+  'importContracts.dateOrderNote':
+    'Ihre Antwort gilt für jedes Datum in der Datei.',
+  'importContracts.answerFirst':
+    'Wählen Sie zuerst, wie das Datum zu lesen ist.',
+  'importContracts.currency': 'Währung der Heuer',
+  'importContracts.newContracts': 'Neue Verträge',
+  'importContracts.known':
+    '{count, plural, one {# Vertrag ist schon vorhanden und wird übersprungen.} other {# Verträge sind schon vorhanden und werden übersprungen.}}',
+  'importContracts.noneFound':
+    'Keine Verträge gefunden. Geben Sie unten an, in welchen Spalten Schiff und Anmusterung stehen, oder wählen Sie eine andere Datei.',
+  'importContracts.columns': 'Spalten',
+  'importContracts.column': 'Spalte {number}',
+  'importContracts.holds': 'Inhalt der Spalte',
+  'importContracts.ignored': 'Nicht importiert',
+  'importContracts.problems': 'Nicht lesbar ({count, number})',
+  'importContracts.contracts': 'Verträge ({count, number})',
+  'importContracts.rowSkipped': 'Zeile {row} wird ausgelassen',
+  'importContracts.valueSkipped':
+    'Zeile {row} wird ohne diesen Wert importiert',
+  'importContracts.import':
+    '{count, plural, one {# Vertrag importieren} other {# Verträge importieren}}',
+  'importContracts.another': 'Andere Datei wählen',
+
+  'importDocuments.title': 'Import',
+  'importDocuments.introTitle': 'Ein ganzer Ordner auf einmal',
+  'importDocuments.intro':
+    'Wählen Sie alle Ihre Zeugnisse, als PDFs oder Bilder. Sie werden auf diesem Gerät gelesen, und vor dem Speichern prüfen Sie die Liste.',
+  'importDocuments.limits':
+    'Jede Datei darf bis zu {megabytes}\u00a0MB und {pages} Seiten haben. Sie können Dateien auch aus E-Mails oder einem Messenger mit Dittybox teilen.',
+  'importDocuments.chooseFiles': 'Dateien wählen',
+  'importDocuments.choosePhotos': 'Fotos wählen',
+  'importDocuments.photo': 'Foto {number}',
+  'importDocuments.untitled': 'Unbenanntes Dokument',
+  'importDocuments.reading': 'Dateien werden gelesen…',
+  'importDocuments.readingCount': '{done, number} von {count, number}',
+  'importDocuments.saving': 'Wird gespeichert…',
+  'importDocuments.known':
+    '{count, plural, one {# Datei ist schon vorhanden und wurde übersprungen.} other {# Dateien sind schon vorhanden und wurden übersprungen.}}',
+  'importDocuments.needALook': 'Zu prüfen ({count, number})',
+  'importDocuments.ready': 'Bereit ({count, number})',
+  'importDocuments.attach': 'An „{title}“ anhängen',
+  'importDocuments.renew': 'Als Erneuerung von „{title}“ speichern',
+  'importDocuments.split':
+    'In {count, plural, one {# Dokument} other {# Dokumente}} aufteilen',
+  'importDocuments.saveAll': 'Alle speichern ({count, number})',
+  'importDocuments.uncheckedTitle': 'Ungeprüft speichern?',
+  'importDocuments.uncheckedExpiry':
+    '{count, plural, one {Bei # Dokument wurde kein Ablaufdatum gefunden. Es wird als „Unbefristet“ gespeichert und erhält keine Erinnerungen.} other {Bei # Dokumenten wurde kein Ablaufdatum gefunden. Sie werden als „Unbefristet“ gespeichert und erhalten keine Erinnerungen.}}',
+  'importDocuments.uncheckedDates':
+    'Bei {count, plural, one {# Dokument} other {# Dokumenten}} können die Datumsangaben falsch sein, und damit auch die Erinnerungen.',
+  'importDocuments.saveAnyway': 'Trotzdem speichern',
+  'importDocuments.checkFirst': 'Erst prüfen',
+
+  'importItem.title': 'Angaben prüfen',
+  'importItem.done': 'Fertig',
+  'importItem.pages': 'Seiten',
+  'importItem.join': 'Seiten eines anderen anfügen',
+  'importItem.splitHere': 'Neues Dokument ab Seite {page}',
+  'importItem.splitAll': 'Jede Seite als eigenes Dokument',
+  'importItem.remove': 'Nicht importieren',
+
+  'importWarning.severalDocuments': 'Enthält wohl mehrere Dokumente',
+  'importWarning.noTitle': 'Keine Bezeichnung gefunden',
+  'importWarning.noExpiry': 'Kein Ablaufdatum gefunden',
+  'importWarning.ambiguousDate': 'Ein Datum ist mehrdeutig',
+
   'joining.title': 'Klar zum Anmustern?',
   'joining.contract': 'Vertrag',
   'joining.offer': 'Ein Angebot',
   'joining.joiningDate': 'Anmusterung',
   'joining.length': 'Dauer in Monaten',
+  'joining.endDate': 'Oder das genaue Enddatum',
+  'joining.inThePast': 'Dieses Datum ist vorbei.',
+  'joining.beforeJoiningDate':
+    'Das Datum darf nicht vor der Anmusterung liegen.',
+  'joining.enterDates':
+    'Geben Sie einen Zeitraum ab heute ein, um Ihre Dokumente zu prüfen.',
+  'joining.more': 'und {count, number} mehr',
   'joining.allLast': 'Alles gilt lange genug',
   'joining.someLapse':
     '{count, plural, one {# Dokument läuft zu früh ab} other {# Dokumente laufen zu früh ab}}',
@@ -209,6 +436,47 @@ export const de: Record<string, string> = {
   'joining.tooSoonAfter': 'Ablauf zu kurz nach Abmusterung',
   'joining.margins':
     'Verträge werden oft verlängert. Der Reisepass sollte daher sechs Monate über die Abmusterung hinaus gelten, alles andere 30 Tage.',
+
+  'licence.deckOfficer': 'Nautischer Wachoffizier',
+  'licence.chiefMate': 'Erster Offizier',
+  'licence.master': 'Kapitän',
+  'licence.engineerOfficer': 'Technischer Wachoffizier',
+  'licence.secondEngineer': 'Zweiter technischer Offizier',
+  'licence.chiefEngineer': 'Leiter der Maschinenanlage',
+  'licence.deckRating': 'Wachbefähigung Brücke',
+  'licence.engineRating': 'Wachbefähigung Maschine',
+  'licence.ableDeck': 'Vollmatrose Deck',
+  'licence.ableEngine': 'Vollmatrose Maschine',
+
+  'missing.passport': 'Kein Reisepass mit Ablaufdatum erfasst',
+  'missing.medical': 'Kein Tauglichkeitszeugnis mit Ablaufdatum erfasst',
+
+  'nextLicence.change': 'Ändern',
+  'nextLicence.decides':
+    'Welche Fahrtzeit zählt, entscheidet Ihre Schifffahrtsverwaltung.',
+  'nextLicence.eitherRoute': 'Einer der beiden Wege genügt.',
+  'nextLicence.workshop':
+    'Werkstattzeit zählt ebenfalls, ist hier aber nicht enthalten.',
+  'nextLicence.onceQualified':
+    'Es zählt nur Fahrtzeit seit Ihrer Wachbefähigung. Tragen Sie diesen Tag unter „Ändern“ ein.',
+  'nextLicence.since': 'Gezählt ab {date}.',
+  'nextLicence.ofWhich': '{all}, davon {part}',
+  'nextLicence.leastTonnage':
+    '{service} auf Schiffen ab {size, number}\u00a0BRZ',
+  'nextLicence.leastPower': '{service} auf Schiffen ab {size, number}\u00a0kW',
+  'nextLicence.counted': 'Gezählt ({count, number})',
+  'nextLicence.notCounted': 'Nicht gezählt ({count, number})',
+  'nextLicence.noTonnage': 'Keine BRZ angegeben',
+  'nextLicence.noPower': 'Keine Maschinenleistung angegeben',
+  'nextLicence.tonnageTooSmall': 'Die BRZ ist zu klein',
+  'nextLicence.powerTooSmall': 'Die Maschinenleistung ist zu gering',
+  'nextLicence.otherRank':
+    'Dieser Dienstgrad zählt nicht für den kürzesten Weg',
+  'nextLicence.tooEarly': 'Vor dem Tag, ab dem die Fahrtzeit zählt',
+  'nextLicence.noEvidence': 'Kein Nachweis angehängt',
+  'nextLicence.noGoalTitle':
+    'Für Ihren Dienstgrad ist keine nächste Stufe bekannt',
+  'nextLicence.noGoal': 'Wählen Sie unter „Ändern“ ein Zeugnis.',
 
   'onboarding.welcome': 'Willkommen an Bord',
   'onboarding.promise':
@@ -219,11 +487,6 @@ export const de: Record<string, string> = {
 
   'owner.promptTitle': 'Bestätigen Sie Ihre Identität',
   'owner.promptCancel': 'Abbrechen',
-
-  'pageViewer.title': 'Seite {page} von {pages}',
-  'pageViewer.share': 'Teilen',
-  'pageViewer.previous': 'Zurück',
-  'pageViewer.next': 'Weiter',
 
   'paidStatus.unpaid': 'Offen',
   'paidStatus.partial': 'Teils gezahlt',
@@ -236,26 +499,44 @@ export const de: Record<string, string> = {
     'Prüfen Sie die Schreibweise oder suchen Sie mit weniger Wörtern.',
   'parts.calendarDenied':
     'Der Kalenderzugriff ist aus. Ablaufdaten lassen sich daher nicht in Ihren Kalender eintragen oder dort aktualisieren.',
+  'parts.freeLimit':
+    '{count, number} von {limit, number} in der kostenlosen Version',
+  'parts.overFreeLimit': 'Für mehr als {limit, number} brauchen Sie Pro',
+  'parts.exported': 'Backup gespeichert',
+  'parts.exportedHint': 'Bewahren Sie eine Kopie außerhalb dieses Geräts auf.',
+  'parts.exportedWithout':
+    '{count, plural, one {# Scan oder Datei wurde ausgelassen, da auf diesem Gerät nicht vorhanden oder beschädigt.} other {# Scans oder Dateien wurden ausgelassen, da sie auf diesem Gerät fehlen oder beschädigt sind.}}',
+  'parts.exportFailedTitle': 'Das Backup wurde nicht gespeichert',
+  'parts.exportFailed':
+    'Die Datei ließ sich auf diesem Gerät nicht schreiben. Prüfen Sie, ob Speicher frei ist, und versuchen Sie es erneut.',
   'parts.yearStart': 'Steuerjahr beginnt am',
+
+  'pay.monthlyWage': 'Monatsheuer',
+  'pay.dayRate': 'Tagessatz',
+  'pay.totalPay': 'Tatsächliche Summe',
+
+  'payBasis.monthlyWage': 'Pro Monat',
+  'payBasis.dayRate': 'Pro Tag',
+  'payBasis.totalPay': 'Insgesamt',
 
   'person.fullName': 'Vollständiger Name',
   'person.fullNameHint': 'Wie in Ihrem Reisepass.',
 
   'privacy.nothingTitle': 'Wir erheben keine Daten',
   'privacy.nothing':
-    'Dittybox hat kein Konto, keinen Server, keine Werbung und keine Nutzungsanalyse von uns. Wir sehen nie Ihre Dokumente, Ihre Seefahrtzeiten oder wie Sie die App nutzen.',
+    'Dittybox hat kein Konto, keinen Server, keine Werbung und keine Nutzungsanalyse. Wir sehen weder Ihre Dokumente noch Ihre Seefahrtzeiten noch, wie Sie die App nutzen.',
   'privacy.deviceTitle': 'Ihre Daten bleiben bei Ihnen',
   'privacy.device':
-    'Der Text Ihrer Scans wird auf diesem Gerät erkannt. Dittybox sendet Bilder und Text nirgendwohin, außer in Ihre eigene iCloud, wenn Sie auf einem iPhone oder iPad die Synchronisierung einschalten. Auch das Backup Ihres Geräts oder die Übertragung von Telefon zu Telefon kann sie enthalten.',
+    'Der Text Ihrer Scans und Dateien wird auf diesem Gerät gelesen. Dittybox sendet sie nirgendwohin, außer in Ihre eigene iCloud, wenn Sie auf einem iPhone oder iPad die Synchronisierung einschalten. Auch das Backup des iPhones und eine Übertragung von Telefon zu Telefon enthalten sie. Das Backup von Android enthält Ihre Einträge ohne Scans, und nur, wenn es Ende-zu-Ende-verschlüsselt ist.',
   'privacy.sharingTitle': 'Sie entscheiden, was Sie teilen',
   'privacy.sharing':
-    'Ein Backup, ein PDF, eine Aufstellung oder eine Seite gelangt nur dorthin, wohin Sie sie senden, und ist nicht verschlüsselt. Eine Erinnerung oder ein Kalendertermin zeigt Bezeichnung und Ablaufdatum eines Dokuments, und Ihr Kalender synchronisiert seine Termine möglicherweise mit seinem eigenen Konto.',
-  'privacy.othersTitle': 'Google und die Stores',
+    'Ein Backup, ein PDF, eine Tabelle oder eine Seite geht nur dorthin, wohin Sie sie senden, und ist nicht verschlüsselt. Erinnerungen und Kalendertermine zeigen Bezeichnung und Ablaufdatum eines Dokuments, und Ihr Kalender kann seine Termine mit seinem eigenen Konto synchronisieren.',
+  'privacy.othersTitle': 'Apple und Google',
   'privacy.others':
-    'Die Texterkennung nutzt ML Kit von Google. Unter iOS sendet diese Bibliothek eigene Nutzungsdaten an Google, etwa das Gerätemodell, Laufzeiten und eine Kennung der Installation, aber nie Ihre Bilder oder deren Text. Unter Android hat Dittybox keine Berechtigung, das Internet zu nutzen. Käufe wickeln der App Store oder Google Play nach ihren eigenen Bedingungen ab.',
+    'Unter iOS liest das System selbst den Text. Unter Android liest ihn Googles ML Kit innerhalb der App, die keine Berechtigung für das Internet hat. Käufe wickeln der App Store oder Google Play nach ihren eigenen Bedingungen ab.',
   'privacy.deletingTitle': 'Löschen',
   'privacy.deleting':
-    'Die Scans eines gelöschten Dokuments werden sofort vom Gerät entfernt. Der Rest eines gelöschten Eintrags wird nach 30 Tagen endgültig gelöscht, bei der nächsten Synchronisierung des jeweiligen Geräts auch aus iCloud; es bleiben nur eine zufällige Kennung und der Zeitpunkt der Löschung. Wenn Sie die App entfernen, werden alle ihre Daten vom Gerät gelöscht. Von einem Gerät, das nicht mehr synchronisiert, bleibt die letzte Kopie in Ihrer iCloud, bis Sie dort die Daten von Dittybox löschen.',
+    'Die Scans und Dateien eines gelöschten Eintrags verschwinden sofort vom Gerät. Der Rest wird nach 30 Tagen gelöscht, bei der nächsten Synchronisierung jedes Geräts auch aus iCloud; es bleiben nur eine zufällige Kennung und der Zeitpunkt der Löschung. Müssen beschädigte Daten ersetzt werden, bleibt eine Kopie samt Scans 30 Tage auf dem Gerät. Wenn Sie die App entfernen, werden alle ihre Daten vom Gerät gelöscht. Die letzte Kopie eines Geräts, das nicht mehr synchronisiert, bleibt in Ihrer iCloud, bis Sie dort die Daten von Dittybox löschen.',
 
   'pro.title': 'Dittybox Pro',
   'pro.heading': 'Platz für die ganze Laufbahn',
@@ -263,7 +544,8 @@ export const de: Record<string, string> = {
     'Die kostenlose Version fasst {documents} Dokumente und {contracts} Verträge.',
   'pro.unlimited': 'Beliebig viele Dokumente und Verträge',
   'pro.reminders': 'So viele Erinnerungen, wie Sie brauchen',
-  'pro.share': 'Lebenslauf als PDF teilen',
+  'pro.share': 'Lebenslauf und alle Kopien auf einmal senden',
+  'pro.trialEnds': 'Er endet am {date}.',
   'pro.sync': 'iPhone und iPad über Ihre iCloud synchronisieren',
   'pro.contacting': 'Store wird abgefragt…',
   'pro.perDay':
@@ -294,17 +576,41 @@ export const de: Record<string, string> = {
     'Der Store wickelt die Zahlung ab. Wir erhalten keine personenbezogenen Daten von Ihnen.',
   'pro.terms': 'Nutzungsbedingungen',
 
-  'profile.title': 'Profil',
-  'profile.forAgencies': 'Für Crewing-Agenturen',
-  'profile.forAgenciesNote':
-    'Steht oben in Ihrem PDF-Lebenslauf und wird für nichts anderes verwendet.',
-  'profile.badEmail':
-    'Eine E-Mail-Adresse enthält ein @ und keine Leerzeichen.',
+  'proReason.documents':
+    'Die kostenlose Version fasst {documents} Dokumente. Mit Pro können Sie weitere anlegen.',
+  'proReason.contracts':
+    'Die kostenlose Version fasst {contracts} Verträge. Mit Pro können Sie weitere anlegen.',
+  'proReason.rulesOfDocument':
+    'In der kostenlosen Version können Sie eine Erinnerung nur hinzufügen, wenn das Dokument keine hat.',
+  'proReason.defaultRules':
+    'Die kostenlose Version hat bis zu {defaultRules} Standarderinnerungen.',
+  'proReason.report':
+    'Die kostenlose Version zeigt Ihren Lebenslauf als Vorschau. Mit Pro können Sie ihn teilen.',
+  'proReason.send':
+    'Die kostenlose Version teilt Dokumente einzeln. Mit Pro senden Sie mehrere auf einmal und den Lebenslauf.',
+  'proReason.sync': 'Die Synchronisierung mit iCloud gehört zu Pro.',
 
   'proState.none': 'Kostenlose Version',
   'proState.trial': 'Ihr kostenloser Test läuft',
   'proState.active': 'Pro ist aktiv',
   'proState.expired': 'Pro ist abgelaufen',
+
+  'profile.title': 'Profil',
+  'profile.forAgencies': 'Für Crewing-Agenturen',
+  'profile.forAgenciesNote':
+    'Steht oben in Ihrem PDF-Lebenslauf und wird für nichts anderes verwendet.',
+  'profile.badEmail':
+    'Prüfen Sie die Adresse. Sie sollte wie name@example.com aussehen.',
+  'profile.more': 'Foto und mehr für Bewerbungsbögen',
+  'profile.photo': 'Foto',
+  'profile.choosePhoto': 'Foto wählen',
+  'profile.removePhoto': 'Foto entfernen',
+
+  'recordKind.documents': 'Dokumente',
+  'recordKind.reminderRules': 'Erinnerungen',
+  'recordKind.contracts': 'Verträge',
+  'recordKind.attachments': 'Scans und Dateien',
+  'recordKind.profile': 'Profil und Einstellungen',
 
   'recovery.logbookTitle': 'Ihre Einträge ließen sich nicht öffnen',
   'recovery.deviceTitle':
@@ -317,7 +623,29 @@ export const de: Record<string, string> = {
     'Diese Daten stammen aus einer neueren Version von Dittybox. Es wurde nichts geändert. Aktualisieren Sie die App, um sie zu öffnen.',
   'recovery.reset': 'Einstellungen zurücksetzen',
   'recovery.resetNote':
-    'Ihre Dokumente, Scans und Verträge sind unversehrt. Das Zurücksetzen schaltet nur App-Sperre, Synchronisierung und Kalenderaktualisierung aus.',
+    'Ihre Dokumente, Scans und Verträge bleiben unberührt. Das Zurücksetzen schaltet nur App-Sperre, Synchronisierung und Kalenderaktualisierung aus.',
+  'recovery.retryFailed':
+    'Das hat nicht geholfen. Die Daten lassen sich weiterhin nicht öffnen.',
+  'recovery.restoreProTitle': 'Pro muss wiederhergestellt werden',
+  'recovery.restorePro':
+    'Falls Sie Pro haben, ging der Nachweis mit den Einstellungen verloren. Er kommt zurück, wenn Sie Dittybox mit Internetverbindung öffnen oder „Käufe wiederherstellen“ wählen.',
+  'recovery.leftOut': 'Beschädigt und ausgelassen',
+  'recovery.openReadable': 'Lesbare Daten öffnen',
+  'recovery.afresh': 'Neu anfangen',
+  'recovery.afreshTitle': 'Ohne Einträge neu anfangen?',
+  'recovery.afreshMessage':
+    'Ist die Synchronisierung an, kommen Ihre Einträge aus iCloud zurück. Andernfalls sind sie nicht mehr in der App.',
+  'recovery.keptNote':
+    'In jedem Fall bleibt eine Kopie der beschädigten Daten samt Scans {days} Tage auf diesem Gerät.',
+
+  'refusedFile.notCopied':
+    'Nicht abrufbar. Laden Sie die Datei erst auf dieses Gerät.',
+  'refusedFile.otherType': 'Weder PDF noch Bild',
+  'refusedFile.damaged': 'Beschädigt, lässt sich nicht öffnen',
+  'refusedFile.password':
+    'Verlangt ein Passwort. Speichern Sie eine Kopie ohne Passwort und fügen Sie diese hinzu.',
+  'refusedFile.tooLarge': 'Größer als {megabytes}\u00a0MB',
+  'refusedFile.tooManyPages': 'Länger als {pages} Seiten',
 
   'reminders.channel': 'Erinnerungen vor Ablauf',
   'reminders.expires':
@@ -329,23 +657,38 @@ export const de: Record<string, string> = {
   'report.title': 'Seefahrt-Lebenslauf',
   'report.preview': 'Vorschau',
   'report.asOf': 'Status und Seefahrtzeit mit Stand vom {date}',
-  'report.contracts': 'Verträge',
-  'report.vessels': 'Schiffe',
-  'report.seaDays': 'Seetage',
+  'report.continued': '{title} (Fortsetzung)',
+  'report.rankSought': 'Bewerbung als {rank}',
+  'report.presentRank': 'Aktueller Dienstgrad',
+  'report.availability': 'Verfügbarkeit',
+  'report.availableNow': 'Ab sofort',
+  'report.keyDocuments': 'Wichtigste Dokumente',
+  'report.courses': 'STCW-Zeugnisse und Lehrgänge',
+  'report.otherDocuments': 'Weitere Lehrgänge und Dokumente',
   'report.document': 'Dokument',
+  'report.issuer': 'Aussteller',
   'report.number': 'Nummer',
   'report.issued': 'Ausgestellt',
   'report.expires': 'Gültig bis',
   'report.status': 'Status',
+  'report.total': 'Seefahrtzeit gesamt: {duration}',
+  'report.contractCount': '{count, plural, one {# Vertrag} other {# Verträge}}',
+  'report.vesselCount': '{count, plural, one {# Schiff} other {# Schiffe}}',
   'report.vessel': 'Schiff',
-  'report.particulars': 'Schiffsdaten',
-  'report.period': 'An- und Abmusterung',
-  'report.duration': 'Dauer',
-  'report.grossTonnage': '{value} BRZ',
-  'report.deadweight': '{value} tdw',
+  'report.formerly': 'ex {names}',
+  'report.type': 'Schiffstyp',
+  'report.flag': 'Flagge',
+  'report.grossTonnage': 'BRZ',
+  'report.deadweight': 'tdw',
+  'report.engine': 'Hauptmaschine',
   'report.power': '{value} kW',
+  'report.company': 'Reederei',
+  'report.signOn': 'Anmusterung',
+  'report.signOff': 'Abmusterung',
+  'report.days': 'Tage',
+  'report.monthsAndDays': '{months} M {days} T',
+  'report.earlierRanks': 'Frühere Dienstgrade',
   'report.currency': 'Währung',
-  'report.page': 'Seite {page} von {pages}',
   'report.nothingYet':
     'Es sind noch keine Dokumente oder Seefahrtzeiten erfasst.',
 
@@ -354,22 +697,19 @@ export const de: Record<string, string> = {
   'reportPreview.failedTitle': 'Das PDF ließ sich nicht erstellen',
   'reportPreview.failed':
     'Prüfen Sie, ob auf dem Gerät Speicher frei ist, und versuchen Sie es erneut.',
-  'reportPreview.tooManyScansTitle': 'Zu viele Kopien für ein PDF',
-  'reportPreview.tooManyScans':
-    'Die gewählten Scans ergeben {megabytes, number}\u00a0MB. Ein Bericht fasst bis zu {limit, number}\u00a0MB, damit er in eine E-Mail passt. Wählen Sie weniger Kategorien.',
-  'reportPreview.chooseCategories': 'Kategorien wählen',
+  'reportPreview.noSectionsTitle': 'Nichts zu drucken',
+  'reportPreview.chooseSections': 'Abschnitte wählen',
   'reportPreview.notShown':
     'Das PDF wurde erstellt, lässt sich hier aber nicht anzeigen.',
   'reportPreview.summary':
     'PDF-Lebenslauf von {name} mit diesen Abschnitten: {sections}',
-  'reportPreview.share': 'Teilen',
   'reportPreview.previewOnly':
     'Dies ist eine Vorschau. Mit Pro teilen Sie das PDF ohne Wasserzeichen.',
 
   'reportTab.title': 'Bericht',
-  'reportTab.heading': 'Ihr Lebenslauf als PDF',
-  'reportTab.pitch':
-    'Ein A4-Lebenslauf mit Ihren Zeugnissen und Seefahrtzeiten, fertig für die Crewing-Agentur.',
+  'reportTab.firstPage': 'Die erste Seite Ihres Lebenslaufs',
+  'reportTab.notShown':
+    'Die Seite ließ sich nicht anzeigen. Tippen Sie, um die Vorschau zu öffnen.',
   'reportTab.contact': 'Name und Kontaktdaten',
   'reportTab.contactMissing':
     'Ergänzen Sie E-Mail oder Telefonnummer, damit Agenturen Sie erreichen',
@@ -377,17 +717,12 @@ export const de: Record<string, string> = {
   'reportTab.sections': 'Abschnitte',
   'reportTab.sectionsNote':
     'Ihre Notizen und archivierte Dokumente erscheinen nie.',
-  'reportTab.scanCategories': 'Beizufügende Kopien',
+  'reportTab.joinHitches': 'Einsätze zusammenfassen',
+  'reportTab.joinHitchesDetail':
+    'Aufeinanderfolgende Verträge im selben Dienstgrad auf demselben Schiff stehen in einer Zeile',
+  'reportTab.send': 'Dokumente senden',
   'reportTab.preview': 'PDF-Vorschau',
 
-  'restore.title': 'Backup-Import',
-  'restore.introTitle': 'Backup-Datei wählen',
-  'restore.intro':
-    'Dittybox prüft die ganze Datei und zeigt, was sie enthält. Nichts ändert sich, bevor Sie bestätigen.',
-  'restore.chooseFile': 'Datei wählen',
-  'restore.checking': 'Datei wird geprüft…',
-  'restore.restoring': 'Wird wiederhergestellt…',
-  'restore.invalid': 'Kein gültiges Backup',
   'restore.empty': 'Die Datei ist leer.',
   'restore.notUtf8':
     'Die Datei ist kein UTF-8-Text. Wählen Sie die .json-Datei so, wie Dittybox sie exportiert hat.',
@@ -396,26 +731,36 @@ export const de: Record<string, string> = {
   'restore.cutOff':
     'Die Datei ist unvollständig oder beschädigt. Kopieren Sie sie erneut oder laden Sie sie noch einmal herunter.',
   'restore.otherFormat': 'Die Datei ist JSON, aber kein Dittybox-Backup.',
-  'restore.badValue': 'Ein Wert in der Datei fehlt oder ist falsch: {place}',
-  'restore.tooMuchText':
-    'Die Datei enthält neben den Scans mehr als {textLimit}\u00a0MB Daten.',
-  'restore.scanTooLarge':
-    'Ein Scan in der Datei ist größer als {scanLimit}\u00a0MB.',
-  'restore.updateTitle': 'Aktualisieren Sie zuerst Dittybox',
   'restore.newerVersion':
     'Dieses Backup stammt aus einer neueren Version von Dittybox. Aktualisieren Sie die App und versuchen Sie es erneut.',
+  'restore.badValue': 'Ein Wert in der Datei fehlt oder ist falsch: {place}',
+  'restore.tooMuchData':
+    'Die Datei enthält weit mehr Einträge, als Dittybox fassen kann.',
+  'restore.fileTooLarge':
+    'Ein Scan in der Datei ist größer als {megabytes}\u00a0MB.',
+  'restore.title': 'Backup-Import',
+  'restore.introTitle': 'Backup-Datei wählen',
+  'restore.intro':
+    'Dittybox prüft die ganze Datei und zeigt, was sie enthält. Nichts ändert sich, bevor Sie bestätigen.',
+  'restore.chooseFile': 'Datei wählen',
+  'restore.checking': 'Datei wird geprüft…',
+  'restore.restoring': 'Wird wiederhergestellt…',
+  'restore.invalid': 'Kein gültiges Backup',
+  'restore.updateTitle': 'Aktualisieren Sie zuerst Dittybox',
   'restore.failed': 'Das Backup wurde nicht wiederhergestellt',
   'restore.madeOn': 'Backup vom {date}',
   'restore.owner': 'Name',
-  'restore.documents': 'Dokumente',
-  'restore.contracts': 'Verträge',
-  'restore.scans': 'Scans',
+  'restore.deletedHere': 'Seit diesem Backup gelöscht',
+  'restore.deletedHereNote':
+    'Haken Sie an, was „Zusammenführen“ zurückholen soll.',
+  'restore.profileWillChange':
+    '„Zusammenführen“ übernimmt auch {count, plural, one {# neuere Angabe oder Einstellung} other {# neuere Angaben oder Einstellungen}} aus dem Profil des Backups.',
   'restore.merge': 'Zusammenführen',
   'restore.mergeNote':
     'Ergänzt, was hier fehlt. Gibt es einen Eintrag in beiden, bleibt der neuere.',
   'restore.mergeTitle': 'Zusammenführen und löschen?',
   'restore.mergeMessage':
-    'Laut diesem Backup wurden einige Ihrer Einträge später gelöscht. Beim Zusammenführen werden sie auch hier gelöscht.',
+    'Laut diesem Backup wurden einige Ihrer Einträge später gelöscht. Beim Zusammenführen werden sie auch hier gelöscht.\n\n{removed}',
   'restore.replace': 'Alles ersetzen',
   'restore.replaceNote':
     'Danach enthält dieses Gerät genau das, was im Backup ist.',
@@ -424,18 +769,36 @@ export const de: Record<string, string> = {
     'Einträge, die auf diesem Gerät, aber nicht im Backup sind, gehen verloren.',
   'restore.replaceSyncedMessage':
     'Die Synchronisierung ist an, daher werden auch die Einträge auf Ihren anderen Geräten ersetzt. Was nicht im Backup ist, geht auf allen verloren.',
-  'restore.restored': 'Backup wiederhergestellt',
-  'restore.added': 'Hinzugefügt',
-  'restore.updated': 'Aktualisiert',
-  'restore.skipped': 'Übersprungen',
-  'restore.removed': 'Entfernt',
-  'restore.skippedNote':
+  'restore.replacePausedMessage':
+    'Was nicht im Backup ist, geht verloren. Die Synchronisierung pausiert. Sobald sie weiterläuft, werden auch die Einträge auf Ihren anderen Geräten ersetzt.',
+
+  'restoreResult.title': 'Backup-Import',
+  'restoreResult.restored': 'Backup wiederhergestellt',
+  'restoreResult.added': 'Hinzugefügt',
+  'restoreResult.updated': 'Aktualisiert',
+  'restoreResult.skipped': 'Übersprungen',
+  'restoreResult.removed': 'Entfernt',
+  'restoreResult.skippedNote':
     'Ein Eintrag wird übersprungen, wenn dieses Gerät dieselbe oder eine neuere Fassung hat oder er hier später gelöscht wurde.',
-  'restore.done': 'Fertig',
+  'restoreResult.calendar':
+    'Sie hatten Ablaufdaten in Ihrem Kalender. Dittybox braucht erneut Zugriff, um sie aktuell zu halten.',
+  'restoreResult.done': 'Fertig',
 
   'rules.daysBefore':
     '{days, plural, =0 {Am Ablauftag} one {# Tag vorher} other {# Tage vorher}}',
   'rules.remove': 'Erinnerung entfernen: {rule}',
+  'rules.change': 'Erinnerung ändern: {rule}',
+  'rules.passed':
+    '{count, plural, one {# Erinnerung ist vorbei} other {# Erinnerungen sind vorbei}}',
+  'rules.removeTitle': 'Diese Erinnerung entfernen?',
+  'rules.removeMessage':
+    'Um sie wieder hinzuzufügen, bräuchten Sie Pro. Sie können stattdessen die Tage ändern.',
+  'rules.removeConfirm': 'Entfernen',
+  'rules.notificationsOff':
+    'Mitteilungen sind aus, daher erreicht Sie keine Erinnerung.',
+  'rules.turnOn': 'Einschalten',
+  'rules.failed':
+    'Einige Erinnerungen ließen sich nicht einrichten. Dittybox versucht es bei jedem Öffnen erneut.',
   'rules.addReminder': 'Erinnerung hinzufügen',
   'rules.add': 'Hinzufügen',
   'rules.days': 'Tage vor Ablauf',
@@ -462,7 +825,7 @@ export const de: Record<string, string> = {
   'scan.use': 'Weiter',
   'scan.review':
     'Die markierten Angaben wurden von der Seite gelesen. Vergleichen Sie sie mit dem Original, vor allem das Ablaufdatum.',
-  'scan.otherDates': 'Datumsangaben auf der Seite: {label}',
+  'scan.addPage': 'Seite hinzufügen',
   'scan.retake': 'Neu scannen',
 
   'seaTime.title': 'Seefahrtzeit',
@@ -480,18 +843,51 @@ export const de: Record<string, string> = {
   'seaTime.earningsForTax': 'Heuer für die Steuer',
   'seaTime.percent': '{percent, number}\u00a0%',
   'seaTime.progress': 'Fortschritt',
-  'seaTime.overdue':
-    'Der Vertrag auf {vessel} sollte am {date} enden. Haben Sie abgemustert?',
-  'seaTime.overtaken':
-    'Für {vessel} fehlt das Abmusterungsdatum, obwohl schon ein späterer Vertrag begonnen hat. Haben Sie abgemustert?',
-  'seaTime.enterSignOff': 'Abmusterung eintragen',
+  'seaTime.daysLeft':
+    '{days, plural, =0 {Letzter Tag an Bord} one {Noch # Tag} other {Noch # Tage}}',
+  'seaTime.dayOnBoard': 'Tag {day, number} an Bord',
+  'seaTime.joiningIn':
+    'Anmusterung in {days, plural, one {# Tag} other {# Tagen}}',
+  'seaTime.estimated': 'Die Heuer ist anhand Ihrer Seetage geschätzt.',
+  'seaTime.chooseGoal': 'Ein Zeugnis als Ziel wählen',
+  'seaTime.importSheet': 'Tabelle importieren',
+  'seaTime.shareSheet': 'Als Tabelle teilen',
+  'seaTime.wagesTitle': 'Heuer mit aufnehmen?',
+  'seaTime.wagesMessage':
+    'Die Tabelle enthält jeden Vertrag mit allen Angaben und Ihren Notizen.',
+  'seaTime.withWages': 'Mit Heuer',
+  'seaTime.withoutWages': 'Ohne Heuer',
 
   'section.summary': 'Erfahrung',
   'section.documents': 'Zeugnisse und Dokumente',
   'section.timeline': 'Zeitleiste der Schiffe',
   'section.seaService': 'Seefahrtzeiten',
   'section.earnings': 'Heuer',
-  'section.scans': 'Kopien der Dokumente',
+  'section.personal': 'Persönliche Angaben',
+
+  'send.title': 'Dokumente senden',
+  'send.withCv': 'Lebenslauf beifügen',
+  'send.combined': 'Alles in einem PDF',
+  'send.combinedDetail': 'Statt eines PDFs je Dokument',
+  'send.slowLink': 'Kleiner, für langsames Netz',
+  'send.slowLinkDetail':
+    'Ziel sind {slowLink}\u00a0MB statt der {email}\u00a0MB einer E-Mail',
+  'send.evidence': 'Nachweise zu Verträgen',
+  'send.archived': 'Archiviert',
+  'send.tickAll': 'Alle: {group}',
+  'send.withoutFiles':
+    '{count, plural, one {# Dokument hat weder Scan noch Datei und fehlt daher in der Liste.} other {# Dokumente haben weder Scan noch Datei und fehlen daher in der Liste.}}',
+  'send.prepare': 'Vorbereiten ({count, number})',
+  'send.nothingTicked':
+    'Haken Sie mindestens ein Dokument an oder fügen Sie den Lebenslauf bei.',
+  'send.preparing': 'PDFs werden erstellt…',
+  'send.back': 'Auswahl ändern',
+  'send.files': 'Dateien ({count, number})',
+  'send.total': 'Gesamtgröße',
+  'send.megabytes': '{size}\u00a0MB',
+  'send.tooLarge': 'Das passt nicht in {megabytes}\u00a0MB. Am größten sind:',
+  'send.incomplete':
+    'Dateien, die auf diesem Gerät fehlen oder beschädigt sind, wurden ausgelassen bei:',
 
   'settings.title': 'Einstellungen',
   'settings.profile': 'Profil',
@@ -516,6 +912,10 @@ export const de: Record<string, string> = {
   'settings.full': 'Ihr iCloud-Speicher ist voll.',
   'settings.unreachable':
     'Warten auf iCloud. Ihre Änderungen sind auf diesem Gerät gespeichert.',
+  'settings.damaged':
+    'Die Einträge eines anderen Geräts in iCloud sind beschädigt. Öffnen Sie Dittybox auf jenem Gerät, um sie zu reparieren.',
+  'settings.unexpected':
+    'Bei der Synchronisierung trat in Dittybox ein Fehler auf. Ihre Änderungen sind auf diesem Gerät gespeichert, und die App versucht es erneut.',
   'settings.deviceFull':
     'Auf diesem Gerät ist kein Platz für die Änderungen aus iCloud.',
   'settings.backup': 'Backup',
@@ -524,13 +924,30 @@ export const de: Record<string, string> = {
   'settings.export': 'Backup exportieren',
   'settings.lastBackup': 'Letztes Backup: {date}',
   'settings.noBackup': 'Noch kein Backup',
-  'settings.exporting': 'Backup wird erstellt…',
-  'settings.exported': 'Backup gespeichert',
-  'settings.exportFailedTitle': 'Das Backup wurde nicht gespeichert',
-  'settings.exportFailed':
-    'Prüfen Sie, ob hier und am Speicherort Platz frei ist, und versuchen Sie es erneut.',
   'settings.import': 'Backup importieren',
   'settings.version': 'Version {version}',
+
+  'sheetError.tooLarge':
+    'Die Datei ist größer als {megabytes}\u00a0MB. Kopieren Sie die Seefahrtzeiten in eine eigene Datei.',
+  'sheetError.tooManyRows':
+    'Die Tabelle hat mehr als {rows, number} Zeilen. Kopieren Sie die Seefahrtzeiten in eine eigene Datei.',
+  'sheetError.oldCodePage':
+    'Die Datei hat eine alte Kodierung, daher sind ihre Buchstaben nicht eindeutig. Öffnen Sie sie in Ihrem Tabellenprogramm und speichern Sie sie als „CSV UTF-8“ oder .xlsx.',
+  'sheetError.password':
+    'Die Datei verlangt ein Passwort. Speichern Sie eine Kopie ohne Passwort und wählen Sie diese.',
+  'sheetError.unreadable':
+    'Die Datei ist beschädigt oder keine Tabelle. Wählen Sie eine Datei im Format .xlsx, .xls, .ods, .csv oder .txt.',
+  'sheetError.empty': 'Die Tabelle enthält keine Zeilen.',
+
+  'sheetProblem.missing': 'Der Wert fehlt.',
+  'sheetProblem.notADate': 'Das ist kein vollständiges Datum.',
+  'sheetProblem.impossibleYear': 'Das Jahr kann nicht stimmen.',
+  'sheetProblem.beforeSignOn': 'Das Datum liegt vor der Anmusterung.',
+  'sheetProblem.notANumber': 'Das ist keine Zahl.',
+  'sheetProblem.ambiguous': 'Der Wert ist mehrdeutig.',
+  'sheetProblem.notRecognised': 'Der Wert wurde nicht erkannt.',
+  'sheetProblem.secondPay':
+    'Die Heuer dieses Vertrags steht in einer anderen Spalte.',
 
   'statement.fileName': 'Heuer {year}',
   'statement.vessel': 'Schiff',
@@ -539,6 +956,12 @@ export const de: Record<string, string> = {
   'statement.from': 'Von',
   'statement.to': 'Bis',
   'statement.days': 'Tage',
+  'statement.basis': 'Grundlage',
+  'statement.estimate': 'Schätzung',
+  'statement.actual': 'Tatsächlich',
+  'statement.sharedDays': 'Gemeinsame Tage zweier Verträge',
+  'statement.totalDays': 'Seetage gesamt',
+  'statement.total': 'Summe',
   'statement.currency': 'Währung',
 
   'status.expired': 'Abgelaufen',
@@ -555,7 +978,24 @@ export const de: Record<string, string> = {
   'terms.phone': 'Telefon',
   'terms.nearestAirport': 'Nächster Flughafen',
   'terms.availableFrom': 'Verfügbar ab',
+  'terms.rankSought': 'Bewerbung als',
+  'terms.placeOfBirth': 'Geburtsort',
+  'terms.address': 'Anschrift',
+  'terms.nextOfKin': 'Nächste Angehörige',
+  'terms.education': 'Ausbildung',
+  'terms.spokenLanguages': 'Sprachen',
+  'terms.height': 'Körpergröße',
+  'terms.weight': 'Gewicht',
+  'terms.coverallSize': 'Overallgröße',
+  'terms.shoeSize': 'Schuhgröße',
+  'terms.years': '{years} Jahre',
+  'terms.withCompany': 'Bei der Reederei',
+  'terms.inRank': 'Im Dienstgrad',
+  'terms.onType': 'Auf diesem Schiffstyp',
+  'terms.onTankers': 'Auf allen Tankern',
   'terms.totalSeaTime': 'Seefahrtzeit gesamt',
+  'terms.noSections':
+    'Alle Abschnitte des Lebenslaufs sind aus. Schalten Sie im Tab „Bericht“ mindestens einen ein.',
   'terms.byRank': 'Nach Dienstgrad',
   'terms.byVesselType': 'Nach Schiffstyp',
   'terms.notStated': 'Keine Angabe',
@@ -565,7 +1005,20 @@ export const de: Record<string, string> = {
   'terms.paid': 'Gezahlt',
   'terms.unpaid': 'Offen',
   'terms.earningsFormula':
-    'Eine Schätzung: Monatsheuer × Seetage ÷ 30. Währungen werden nie umgerechnet.',
+    'Eine Schätzung: Monatsheuer × Seetage ÷ 30 oder Tagessatz × Seetage. Eine tatsächliche Summe wird auf die Tage ihres Vertrags verteilt. Währungen werden nie umgerechnet.',
+
+  'title.medical': 'Seediensttauglichkeitszeugnis I/9',
+  'title.vaccination': 'Internationale Impfbescheinigung',
+  'title.drugTest': 'Drogen- und Alkoholtest',
+  'title.passport': 'Reisepass',
+  'title.crewVisa': 'US-Visum C1/D',
+  'title.schengenVisa': 'Schengen-Visum',
+  'title.australianVisa': 'Australisches Seeleutevisum (MCV)',
+  'title.visitorVisa': 'US-Visum B1/B2',
+  'title.seamansBook': 'Seefahrtbuch',
+  'title.identity': 'Seeleute-Ausweis',
+  'title.cook': 'Schiffskochzeugnis',
+  'title.agreement': 'Heuervertrag',
 
   'wrapper.saveFailedTitle': 'Ihre letzte Änderung ist nicht gespeichert',
   'wrapper.saveFailed':
