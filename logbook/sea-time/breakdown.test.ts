@@ -63,3 +63,21 @@ it('does not split a group over letter case or stray spaces', () => {
     {name: 'Chief Officer', seaDays: 15},
   ]);
 });
+
+it.each([
+  ['rank', ['2/O', '2nd Mate', 'Second Officer', 'II oficer']],
+  ['vesselType', ['VLCC', 'Oil tanker', 'Öltanker', 'Pétrolier']],
+  ['company', ['Nordkap AS', 'NORDKAP AS', 'Nordkap, AS', ' nordkap as']],
+])('makes one group by %s of %j', (grouping, spellings) => {
+  const contracts = spellings.map((text, index) =>
+    aContract({
+      [grouping]: text,
+      signOn: `${2020 + index}-01-01`,
+      signOff: `${2020 + index}-01-10`,
+    }),
+  );
+
+  expect(
+    seaTimeBy(grouping, contracts, 'calendar', '2027-01-07'),
+  ).toMatchObject([{seaDays: 40}]);
+});

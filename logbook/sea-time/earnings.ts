@@ -26,21 +26,25 @@ const receivedOf = ({paidStatus, amountPaid = 0, currency}: Contract): number =>
 export const hasPay = (contract: Contract): boolean =>
   payBasisOf(contract) !== undefined || receivedOf(contract) > 0;
 
-const earnedThrough = (day: Day, contract: Contract, today: Day): number => {
+/** The pay, and the days that it is for. With no pay stated, it is what was received. */
+const rateOf = (
+  contract: Contract,
+  served: Period,
+  today: Day,
+): {amount: number; days: number} => {
   const basis = payBasisOf(contract);
   if (!basis) {
-    return 0;
+    return {amount: receivedOf(contract), days: daysIn(served)};
   }
-  const daysPaidFor = {
+  const days = {
     monthlyWage: DAYS_IN_MONTH,
     dayRate: 1,
     totalPay: daysIn(bookedPeriod(contract, today)),
   };
-  const days = Math.max(0, daysBetween(contract.signOn, day) + 1);
-  return Math.round(
-    (toMinorUnits(contract[basis] ?? 0, contract.currency) * days) /
-      daysPaidFor[basis],
-  );
+  return {
+    amount: toMinorUnits(contract[basis] ?? 0, contract.currency),
+    days: days[basis],
+  };
 };
 
 /**
@@ -62,12 +66,16 @@ export const earningsWithin = (
     return undefined;
   }
   const received = receivedOf(contract);
+  const rate = rateOf(contract, whole, today);
+  const earnedThrough = (day: Day): number =>
+    Math.round(
+      (rate.amount * Math.max(0, daysBetween(contract.signOn, day) + 1)) /
+        rate.days,
+    );
   const before =
-    part.from === whole.from
-      ? 0
-      : earnedThrough(plusDays(part.from, -1), contract, today);
+    part.from === whole.from ? 0 : earnedThrough(plusDays(part.from, -1));
   const through = Math.max(
-    earnedThrough(part.to, contract, today),
+    earnedThrough(part.to),
     part.to === whole.to ? received : 0,
   );
   const earned = through - before;

@@ -1,4 +1,4 @@
-import {type Day, daysBetween, inOrder, plusDays} from '../days';
+import {type Day, inOrder, plusDays} from '../days';
 import type {Contract} from '../records/contract';
 import type {CountingMethod, Goal, Licence} from '../records/preferences';
 import {bookedPeriod} from './contracts';
@@ -127,6 +127,9 @@ export const goalProgress = (
   today: Day,
 ): GoalProgress => progressByRoute(goal, contracts, method, today)[0];
 
+// Beyond any date that the contract form takes.
+const FORECAST_DAYS = 2000;
+
 /** The day on which the current and planned contracts reach a goal that is not met yet, if they do. */
 export const goalReachedOn = (
   goal: Goal,
@@ -142,11 +145,8 @@ export const goalReachedOn = (
   const isMetAfter = (days: number): boolean =>
     goalProgress(goal, booked, method, plusDays(today, days)).isMet;
   let tooSoon = 0;
-  let enough = Math.max(
-    0,
-    ...booked.map(({signOff = today}) => daysBetween(today, signOff)),
-  );
-  if (enough === 0 || !isMetAfter(enough)) {
+  let enough = FORECAST_DAYS;
+  if (!isMetAfter(enough)) {
     return undefined;
   }
   while (enough - tooSoon > 1) {

@@ -3,7 +3,7 @@ import type {Contract} from '../records/contract';
 import type {Licence} from '../records/preferences';
 import {newestFirst} from './contracts';
 import {recogniseRank} from './ranks';
-import {type Department, type Level, LEVELS} from './rankTable';
+import type {Department, Level} from './rankTable';
 
 /** The ranks of a department whose service counts: all, cadets only, or a level and above. */
 export type Capacity = 'any' | 'cadet' | 'officer' | 'senior';
@@ -106,6 +106,16 @@ const NEXT_STEPS: Partial<Record<Department, Partial<Record<Level, Licence>>>> =
     },
   };
 
+// A cadet may fill in as a rating, and is still training to be an officer.
+const CAREER_ORDER: Level[] = [
+  'rating',
+  'able',
+  'cadet',
+  'officer',
+  'senior',
+  'head',
+];
+
 /** The next step from the higher of the profile's rank and the latest one sailed in. */
 export const nextLicence = (
   profileRank: string,
@@ -117,6 +127,8 @@ export const nextLicence = (
   );
   const [rank] = [latest?.rank ?? '', profileRank]
     .flatMap(text => recogniseRank(text) ?? [])
-    .sort((a, b) => LEVELS.indexOf(b.level) - LEVELS.indexOf(a.level));
+    .sort(
+      (a, b) => CAREER_ORDER.indexOf(b.level) - CAREER_ORDER.indexOf(a.level),
+    );
   return rank && NEXT_STEPS[rank.department]?.[rank.level];
 };

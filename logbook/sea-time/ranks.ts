@@ -4,13 +4,19 @@ import {fold, plainWords, tidy} from '../text';
 import {nameIn} from './names';
 import {type Level, LEVELS, type Rank, RANKS} from './rankTable';
 
-/** The ways of writing first to fourth. */
-const ORDINALS = [
-  'i first pierwszy erster erste eerste premier primer primero первый',
-  'ii second drugi zweiter zweite tweede deuxieme segundo segunda второй',
-  'iii third trzeci dritter dritte derde troisieme tercer tercero tercera третий',
-  'iv fourth czwarty vierter vierte vierde quatrieme cuarto четвертый',
-];
+/** The other ways of writing a word that many ranks have. */
+const SPELLINGS = {
+  1: 'i first pierwszy erster erste eerste premier primer primero первый',
+  2: 'ii second drugi zweiter zweite tweede deuxieme segundo segunda второй',
+  3: 'iii third trzeci dritter dritte derde troisieme tercer tercero tercera третий',
+  4: 'iv fourth czwarty vierter vierte vierde quatrieme cuarto четвертый',
+  chief: 'ch chf',
+  officer: 'off offr ofcr',
+  engineer: 'eng engr',
+  assistant: 'asst',
+  помощник: 'пом',
+  механик: 'мех',
+};
 
 // 2nd, 2e, 2ème, 2º, 2-й
 const NUMBER_WITH_ENDING =
@@ -20,20 +26,20 @@ const NUMBER_WITH_ENDING =
 const EXTRAS =
   /\b(?:[sj]?dpo|sso|senior|sr|snr|junior|jr|jnr|relief|unlimited)\b/g;
 
-const digitsByWord = new Map(
-  ORDINALS.flatMap((words, index) =>
-    fold(words)
+const usualWords = new Map(
+  Object.entries(SPELLINGS).flatMap(([usual, others]) =>
+    fold(others)
       .split(' ')
-      .map(word => [word, String(index + 1)]),
+      .map(word => [word, usual]),
   ),
 );
 
-/** The same for "2nd Off.", "Second off" and "II OFF". */
+/** The same for "2nd Off.", "Second Officer" and "II OFF". */
 const keyOf = (words: string): string =>
   words
     .replace(NUMBER_WITH_ENDING, '$1')
     .split(' ')
-    .map(word => digitsByWord.get(word) ?? word)
+    .map(word => usualWords.get(word) ?? word)
     .join('');
 
 let ranksByKey: Map<string, Rank> | undefined;

@@ -1,6 +1,6 @@
 import type {Day} from '../days';
 import type {Contract} from '../records/contract';
-import {newestFirst} from './contracts';
+import {newestFirst, phaseOf} from './contracts';
 import {
   type Earnings,
   earningsByCurrency,
@@ -17,7 +17,7 @@ export interface StatementRow {
   served?: Period;
   days: number;
   earnings?: Earnings;
-  /** Only a payslips' total that lies wholly within the year is not one. */
+  /** Only a sum that was really paid, and lies wholly within the year, is not one. */
   isEstimate: boolean;
 }
 
@@ -29,6 +29,26 @@ export interface Statement {
   totals: Earnings[];
 }
 
+const isEstimate = (contract: Contract, days: number, today: Day): boolean => {
+  const isShare = days < totalSeaDays([contract], today);
+  const basis = payBasisOf(contract);
+  return basis === 'totalPay'
+    ? isShare || phaseOf(contract, today) !== 'finished'
+    : isShare || basis !== undefined;
+};
+
+const rowFor = (contract: Contract, year: Period, today: Day): StatementRow => {
+  const served = servedPeriod(contract, today, year);
+  const days = served ? daysIn(served) : 0;
+  return {
+    contract,
+    served,
+    days,
+    earnings: earningsWithin(contract, today, year),
+    isEstimate: isEstimate(contract, days, today),
+  };
+};
+
 export const statementFor = (
   contracts: Contract[],
   year: Period,
@@ -36,25 +56,8 @@ export const statementFor = (
 ): Statement => ({
   rows: newestFirst(contracts)
     .reverse()
-    .flatMap(contract => {
-      const served = servedPeriod(contract, today, year);
-      const earnings = earningsWithin(contract, today, year);
-      const basis = payBasisOf(contract);
-      const isWhole =
-        served?.from === contract.signOn && served.to === contract.signOff;
-      const isEstimate = basis === 'totalPay' ? !isWhole : basis !== undefined;
-      return served || earnings
-        ? [
-            {
-              contract,
-              served,
-              days: served ? daysIn(served) : 0,
-              earnings,
-              isEstimate,
-            },
-          ]
-        : [];
-    }),
+    .map(contract => rowFor(contract, year, today))
+    .filter(({served, earnings}) => served || earnings),
   seaDays: totalSeaDays(contracts, today, year),
   totals: earningsByCurrency(contracts, today, year),
 });

@@ -1,0 +1,14 @@
+import {aContract} from '../../test/builders';
+import {yearsOf} from './years';
+
+it('lists each tax year with a day at sea, the latest first', () => {
+  const contract = aContract({signOn: '2026-04-05', signOff: '2026-04-06'});
+
+  expect(yearsOf([contract], '04-06', '2027-01-07')).toEqual([2026, 2025]);
+});
+
+it('leaves out a sign-on in 9999', () => {
+  expect(
+    yearsOf([aContract({signOn: '9999-01-01'})], '01-01', '2027-01-07'),
+  ).toEqual([]);
+});
