@@ -17,25 +17,42 @@ export const renewalDoubt = (
     : undefined;
 };
 
-/** The current document that is joined to this one by renewals, in either direction. */
-export const currentEditionOf = (
+/** Gives a document's id, and then those of the ones that it renews, back to the first. */
+const editionsIn = (
   documents: Logbook['documents'],
-  documentId: string,
-): Document | undefined => {
+): ((id: string) => string[]) => {
   const renewedIds = new Map(
     documents.map(each => [
       each.id,
       isTombstone(each) ? undefined : each.renewedId,
     ]),
   );
-  const firstEditionOf = (id: string): string | undefined => {
+  return id => {
     // A set, since a backup could bring a circle of renewals.
-    const chain = new Set([id]);
-    chain.forEach(each => chain.add(renewedIds.get(each) ?? each));
-    return [...chain].at(-1);
+    const ids = new Set([id]);
+    ids.forEach(each => ids.add(renewedIds.get(each) ?? each));
+    return [...ids];
   };
-  const first = firstEditionOf(documentId);
+};
+
+/** The current document that is joined to this one by renewals, in either direction. */
+export const currentEditionOf = (
+  documents: Logbook['documents'],
+  documentId: string,
+): Document | undefined => {
+  const editionsOf = editionsIn(documents);
+  const first = editionsOf(documentId).at(-1);
   return currentDocuments(documents).find(
-    ({id}) => firstEditionOf(id) === first,
+    ({id}) => editionsOf(id).at(-1) === first,
+  );
+};
+
+export const hasCurrentRenewal = (
+  documents: Logbook['documents'],
+  documentId: string,
+): boolean => {
+  const editionsOf = editionsIn(documents);
+  return currentDocuments(documents).some(
+    ({id}) => id !== documentId && editionsOf(id).includes(documentId),
   );
 };

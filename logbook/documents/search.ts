@@ -1,3 +1,4 @@
+import type {Day} from '../days';
 import {memoised} from '../memoised';
 import type {Document} from '../records/document';
 import {plainWords} from '../text';
@@ -8,9 +9,14 @@ export type DocumentSearch = (
   query: string,
 ) => Document[];
 
-/** `c1d` finds "C1/D": from the start of a word, spaces and punctuation may fall anywhere. */
-const fromWordStart = (word: string): RegExp =>
-  new RegExp(` ${[...word].join(' ?')}`);
+/**
+ * Spaces and punctuation may fall anywhere, so `c1d` finds "C1/D". Letters alone
+ * must begin a word for that, or `sso` would find "class of".
+ */
+const patternOf = (word: string): RegExp =>
+  new RegExp(`${/\d/.test(word) ? '' : ' '}${[...word].join(' ?')}`);
+
+const dayFirst = (day: Day = ''): string => day.split('-').reverse().join(' ');
 
 /** `shownWords` gives what the screens add to a document, such as its category's name. */
 export const createDocumentSearch = (
@@ -27,8 +33,8 @@ export const createDocumentSearch = (
         issuer,
         holderName,
         notes,
-        issueDate,
-        expiryDate,
+        dayFirst(issueDate),
+        dayFirst(expiryDate),
         shownWords(document),
       ].join(' '),
     );
@@ -40,7 +46,7 @@ export const createDocumentSearch = (
       .split(' ')
       .map(word => plainWords(word).replaceAll(' ', ''))
       .filter(Boolean);
-    const patterns = words.map(fromWordStart);
+    const patterns = words.map(patternOf);
     return documents.filter(document =>
       words.every((word, index) => {
         const {own, withTradeNames} = textsOf(document);

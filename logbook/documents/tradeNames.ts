@@ -7,6 +7,7 @@ const TRADE_NAMES = {
     'certificate of competency, certificate of competence, coc, master mariner, master unlimited, chief mate, officer of the watch, officer in charge, oow, oicnw, eoow, chief engineer, second engineer, merchant mariner credential, mmc, befähigungszeugnis, vaarbevoegdheidsbewijs, dyplom, brevet d aptitude, título de competencia, рабочий диплом',
   endorsement:
     'flag state endorsement, endorsement of recognition, certificate of equivalent competency, cec, coe, cor, fse',
+  receipt: 'receipt of application, cra',
   basicSafety: 'basic safety, bst, bt, stcw 95',
   personalSurvival: 'personal survival, pst',
   firePrevention: 'fire prevention, fpff, basic fire fighting',
@@ -33,6 +34,7 @@ const TRADE_NAMES = {
   engineRating: 'engine room watch rating, rfpew, ewr',
   ableDeck: 'able seafarer deck, able seaman, ab',
   oilAndChemical: 'basic oil and chemical, btoc, octco, tanker familiarisation',
+  basicGas: 'basic liquefied gas, btlgt',
   advancedOil: 'advanced oil, atot, tasco, dce oil',
   advancedChemical: 'advanced chemical, atct, chemco, dce chemical',
   advancedGas: 'advanced liquefied gas, atlgt, gasco, dce gas',
@@ -40,10 +42,12 @@ const TRADE_NAMES = {
     'medical certificate, medical fitness, eng1, eng 1, peme, świadectwo zdrowia, seediensttauglichkeitszeugnis, geneeskundige verklaring, certificat médical, certificado médico, медицинское свидетельство',
   vaccination:
     'vaccination, yellow fever, yellow book, yellow card, icv, szczepień, impfbescheinigung, vaccinatiebewijs, vacunación, вакцинации',
-  drugTest: 'drug and alcohol, d a test',
+  drugTest:
+    'drug and alcohol, d a test, drug, drugs, alcohol, alkohol, alkoholu, alkoholtest, alcool, алкоголь',
   seamansBook:
-    'seaman s book, seamans book, discharge book, continuous discharge certificate, cdc, sirb, książeczka żeglarska, seefahrtbuch, monsterboekje, livret professionnel maritime, libreta marítima, мореходная книжка',
+    'seaman s book, seamans book, discharge book, continuous discharge certificate, cdc, seafarer s record book, sirb, srb, książeczka żeglarska, seefahrtbuch, monsterboekje, livret professionnel maritime, libreta marítima, мореходная книжка',
   identity: 'seafarer s identity document, sid',
+  crewVisa: 'maritime crew visa, mcv',
   agreement: 'employment agreement, sea agreement',
   offshoreSafety: 'bosiet, foet, basic offshore safety',
   helicopter: 'helicopter underwater escape, huet',
@@ -74,3 +78,12 @@ export const tradeNamesOf = (title: string): string[] =>
 /** A radio operator's certificate calls itself one too, but is not the licence. */
 export const isCertificateOfCompetency = (title: string): boolean =>
   keysIn(title).includes('competency') && !keysIn(title).includes('radio');
+
+/** These are kept under Medical too, but do not say that their holder is fit. */
+export const isVaccinationOrDrugTest = (title: string): boolean => {
+  const keys = keysIn(title);
+  return (
+    !keys.includes('medical') &&
+    (keys.includes('vaccination') || keys.includes('drugTest'))
+  );
+};

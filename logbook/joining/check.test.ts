@@ -1,5 +1,5 @@
 import {aDocument} from '../../test/builders';
-import {shortfallsFor} from './check';
+import {missingEssentials, shortfallsFor} from './check';
 
 const voyage = {from: '2027-03-01', to: '2027-08-31'};
 
@@ -39,4 +39,42 @@ it('lists the soonest expiry first', () => {
   expect(
     shortfallsFor(documents, voyage).map(({expiryDate}) => expiryDate),
   ).toEqual(['2027-04-01', '2027-07-15']);
+});
+
+it('flags a document on a contract that a backup plans until 9999', () => {
+  expect(
+    shortfallsFor([aDocument({expiryDate: '2027-07-15'})], {
+      ...voyage,
+      to: '9999-12-31',
+    }),
+  ).toMatchObject([{reason: 'onBoard'}]);
+});
+
+describe('the passport and the medical', () => {
+  const passport = aDocument({category: 'passport', expiryDate: '2030-01-01'});
+  const medical = aDocument({
+    category: 'medical',
+    title: 'Fit for duty',
+    expiryDate: '2030-01-01',
+  });
+
+  it('are both missed when there are no documents', () => {
+    expect(missingEssentials([])).toEqual(['passport', 'medical']);
+  });
+
+  it('are known by their categories', () => {
+    expect(missingEssentials([passport, medical])).toEqual([]);
+  });
+
+  it.each([
+    {expiryDate: undefined},
+    {archived: true},
+    {belongsTo: 'someoneElse'},
+    {title: 'Yellow fever'},
+    {title: 'Drug and Alcohol Test'},
+  ])('do not include a medical with %p', fields => {
+    expect(missingEssentials([passport, {...medical, ...fields}])).toEqual([
+      'medical',
+    ]);
+  });
 });

@@ -1,5 +1,6 @@
 import {type Day, plusDays, plusMonths} from '../days';
 import {currentDocuments, ownDocuments} from '../documents/current';
+import {isVaccinationOrDrugTest} from '../documents/tradeNames';
 import type {Document} from '../records/document';
 import type {Period} from '../sea-time/periods';
 import {compareText} from '../text';
@@ -34,7 +35,8 @@ export const shortfallsFor = (
     .flatMap(document => {
       const {category, expiryDate} = document;
       const margin = category === 'passport' ? passportMargin : otherMargin;
-      return expiryDate && expiryDate <= margin
+      // A margin past the year 9999 is no day, and does not compare as one.
+      return expiryDate && (expiryDate <= voyage.to || expiryDate <= margin)
         ? [{document, expiryDate, reason: reasonFor(expiryDate, voyage)}]
         : [];
     })
@@ -47,7 +49,8 @@ export type Essential = (typeof ESSENTIALS)[number];
 /** Nobody joins without these two. Both always expire, so one with no date proves nothing. */
 export const missingEssentials = (documents: Document[]): Essential[] => {
   const dated = ownDocuments(currentDocuments(documents)).filter(
-    ({expiryDate}) => expiryDate,
+    ({category, title, expiryDate}) =>
+      expiryDate && !(category === 'medical' && isVaccinationOrDrugTest(title)),
   );
   return ESSENTIALS.filter(
     essential => !dated.some(({category}) => category === essential),

@@ -1,4 +1,4 @@
-import {proStateOn} from './entitlement';
+import {isStillPending, proStateOn} from './entitlement';
 
 const active = {
   productId: 'pro',
@@ -14,3 +14,13 @@ it('keeps Pro for 365 days after the store last answered, past its renewal date'
 it('lets an answer go stale after that', () => {
   expect(proStateOn(active, '2027-01-08')).toBe('expired');
 });
+
+it.each([
+  ['2027-01-14', true],
+  ['2027-01-15', false],
+])(
+  'says whether a purchase of 7 January is still pending on %s',
+  (today, isPending) => {
+    expect(isStillPending('2027-01-07', today)).toBe(isPending);
+  },
+);

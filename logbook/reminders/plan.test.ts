@@ -31,9 +31,27 @@ it('keeps today’s reminder before 09:00', () => {
 it('skips a rule whose time has passed', () => {
   expect(
     fireTimes(
-      plan([aDocument({expiryDate: '2027-01-14'})], [7], '2027-01-07T09:00'),
+      plan([aDocument({expiryDate: '2027-01-14'})], [7, 1], '2027-01-07T09:00'),
     ),
-  ).toEqual([]);
+  ).toEqual(['2027-01-13T09:00:00.000Z']);
+});
+
+it('plans one on the expiry day when all the rules have passed', () => {
+  expect(
+    fireTimes(plan([aDocument({expiryDate: '2027-01-12'})], [90, 30, 7])),
+  ).toEqual(['2027-01-12T09:00:00.000Z']);
+});
+
+it('does not double a rule for the expiry day', () => {
+  expect(
+    fireTimes(plan([aDocument({expiryDate: '2027-01-12'})], [7, 0])),
+  ).toEqual(['2027-01-12T09:00:00.000Z']);
+});
+
+it('plans nothing for a document whose rules were all removed', () => {
+  expect(fireTimes(plan([aDocument({expiryDate: '2027-01-12'})], []))).toEqual(
+    [],
+  );
 });
 
 it.each([{archived: true}, {deleted: true}, {expiryDate: undefined}])(
