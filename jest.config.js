@@ -5,7 +5,6 @@ const untranspiledPackages = [
   '@reduxjs',
   'immer',
   'intl-messageformat',
-  'mrz',
   'react-intl',
   'react-redux',
   'uuid',

@@ -5,6 +5,9 @@ import {startingWith} from './startingWith';
 
 const VITE_OPTIONS: InlineConfig = {root: 'dev', logLevel: 'error'};
 
+// Any sooner, the app could take a tap for the second of a double tap.
+const BETWEEN_TAPS_MS = 360;
+
 /** The preview in a browser tab of its own, as a fresh install. */
 export interface PreviewTab {
   page: Page;
@@ -34,7 +37,10 @@ const tabOn = (page: Page): PreviewTab => {
     page,
     phone,
     control,
-    tap: label => control('button', label).click(),
+    tap: async label => {
+      await page.waitForTimeout(BETWEEN_TAPS_MS);
+      await control('button', label).click();
+    },
     type: (label, text) => control('textbox', label).fill(text),
     choose: async (label, option) => {
       await panel.getByLabel(label, {exact: true}).selectOption(option);
