@@ -108,6 +108,12 @@ export const titleNames = defineMessages({
   },
   drugTest: {id: 'title.drugTest', defaultMessage: 'Drug and Alcohol Test'},
   passport: {id: 'title.passport', defaultMessage: 'Passport'},
+  identityCard: {id: 'title.identityCard', defaultMessage: 'Identity Card'},
+  residencePermit: {
+    id: 'title.residencePermit',
+    defaultMessage: 'Residence Permit',
+  },
+  visa: {id: 'title.visa', defaultMessage: 'Visa'},
   crewVisa: {id: 'title.crewVisa', defaultMessage: 'US C1/D Visa'},
   schengenVisa: {id: 'title.schengenVisa', defaultMessage: 'Schengen Visa'},
   australianVisa: {

@@ -1,6 +1,7 @@
+import {useFormikContext} from 'formik';
 import type {FC} from 'react';
 import {useLocale} from '../../helpers/locale';
-import type {Day} from '../../logbook/days';
+import {asDay, type Day, plusMonths} from '../../logbook/days';
 import type {Reading} from '../../logbook/import/reading';
 import {Chip} from '../Chip';
 import {ChipChoice, Chips} from '../Chips';
@@ -21,8 +22,12 @@ export const ReadDateField: FC<Props> = ({reading, dates = [], ...rest}) => {
   const props = {...rest, label: fieldNames[rest.name]};
   const {label, value, pick} = useBoundField(props);
   const readings = reading?.ambiguous[rest.name];
+  const {values} = useFormikContext<{issueDate: string}>();
+  const issueDate = asDay(values.issueDate) ?? reading?.suggestions.issueDate;
   const workedOut =
-    rest.name === 'expiryDate' && !value ? reading?.workedOutExpiry : undefined;
+    rest.name === 'expiryDate' && !value && issueDate && reading?.validMonths
+      ? plusMonths(issueDate, reading.validMonths)
+      : undefined;
   const others = dates.filter(day => day !== value);
 
   if (readings) {

@@ -30,8 +30,8 @@ export const combinedReading = (readings: Reading[]): Reading => {
       issueDate: firstWith('issueDate')?.ambiguous.issueDate,
       expiryDate: firstWith('expiryDate')?.ambiguous.expiryDate,
     },
-    workedOutExpiry: readings.find(each => each.workedOutExpiry)
-      ?.workedOutExpiry,
+    validMonths: readings.find(each => each.validMonths)
+      ?.validMonths,
   };
 };
 

@@ -39,11 +39,11 @@ export const suggestionsFor = (
   );
 
 export const hasValuesToReview = (
-  {suggestions, workedOutExpiry}: Reading,
+  {suggestions, validMonths}: Reading,
   openFields: SuggestedField[],
 ): boolean =>
   REVIEWED_FIELDS.some(
     field =>
       openFields.includes(field) &&
-      (suggestions[field] || (field === 'expiryDate' && workedOutExpiry)),
+      (suggestions[field] || (field === 'expiryDate' && validMonths)),
   );

@@ -1,13 +1,13 @@
-import {type Day, plusMonths} from '../days';
+import type {Day} from '../days';
 import {readPage} from './page';
 import {readValidity} from './validity';
-import {validMonths} from './validMonths';
+import {readValidMonths} from './validMonths';
 
 export interface DateChoices {
   /** Both readings of a suggested date, day first and then month first. */
   ambiguous: {issueDate?: [Day, Day]; expiryDate?: [Day, Day]};
-  /** The suggested issue date plus "valid for five years", where no end date is printed. */
-  workedOutExpiry?: Day;
+  /** From "valid for five years", where there is an issue date and no end date. */
+  validMonths?: number;
 }
 
 /** The dates that only the user can settle. */
@@ -24,8 +24,6 @@ export const dateChoices = (lines: string[], today: Day): DateChoices => {
     }
   }
   const {issueDate, expiryDate} = suggested;
-  const months = !expiryDate && validMonths(lines);
-  return issueDate && months
-    ? {ambiguous, workedOutExpiry: plusMonths(issueDate, months)}
-    : {ambiguous};
+  const months = !expiryDate && readValidMonths(lines);
+  return issueDate && months ? {ambiguous, validMonths: months} : {ambiguous};
 };

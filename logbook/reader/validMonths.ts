@@ -21,7 +21,7 @@ const numberFrom = (word: string): number =>
   );
 
 /** For how many months the page says that its document is valid. */
-export const validMonths = (lines: string[]): number | undefined => {
+export const readValidMonths = (lines: string[]): number | undefined => {
   const page = plainWords(
     lines.filter(line => !isAboutApproval(line)).join(' '),
   );
