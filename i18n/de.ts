@@ -90,7 +90,7 @@ export const de: Record<string, string> = {
     'Mit Ihren laufenden und geplanten Verträgen am {date} erreicht.',
   'contract.notReached':
     'Ihre laufenden und geplanten Verträge reichen dafür noch nicht.',
-  'contract.nextLicence': 'Nächstes Zeugnis',
+  'contract.nextLicence': 'Nächstes Patent',
   'contract.unknownRank':
     'Der Dienstgrad wurde nicht erkannt. Zum Korrigieren tippen.',
   'contract.unknownType':
@@ -151,7 +151,7 @@ export const de: Record<string, string> = {
   'crop.cropCancel': 'Abbrechen',
 
   'deckService.any': '{length} im Decksdienst',
-  'deckService.cadet': '{length} als Deckskadett',
+  'deckService.cadet': '{length} als nautischer Offiziersassistent',
   'deckService.officer': '{length} als nautischer Offizier',
   'deckService.senior': '{length} als Erster Offizier',
 
@@ -296,7 +296,7 @@ export const de: Record<string, string> = {
     'Seetage sind keine Auslandstage. Diese zählt das Finanzamt nach eigenen Regeln.',
 
   'engineService.any': '{length} im Maschinendienst',
-  'engineService.cadet': '{length} als Maschinenkadett',
+  'engineService.cadet': '{length} als technischer Offiziersassistent',
   'engineService.officer': '{length} als technischer Offizier',
   'engineService.senior': '{length} als Zweiter Ingenieur',
 
@@ -325,10 +325,10 @@ export const de: Record<string, string> = {
   'form.keepEditing': 'Weiter bearbeiten',
 
   'goalForm.title': 'Ihr Ziel',
-  'goalForm.licence': 'Befähigungszeugnis',
+  'goalForm.licence': 'Patent',
   'goalForm.since': 'Fahrtzeit zählt ab',
   'goalForm.sinceHint':
-    'Meist das Datum Ihres jetzigen Zeugnisses. Leer lassen, um alle Fahrtzeit zu zählen.',
+    'Meist das Datum Ihres jetzigen Patents. Leer lassen, um alle Fahrtzeit zu zählen.',
   'goalForm.ownRules': 'Vorgaben Ihrer Verwaltung',
   'goalForm.ownRulesNote':
     'Die Vorgaben sind je nach Verwaltung verschieden. Bleibt ein Feld leer, gilt der übliche Wert.',
@@ -476,7 +476,7 @@ export const de: Record<string, string> = {
   'nextLicence.noEvidence': 'Kein Nachweis angehängt',
   'nextLicence.noGoalTitle':
     'Für Ihren Dienstgrad ist keine nächste Stufe bekannt',
-  'nextLicence.noGoal': 'Wählen Sie unter „Ändern“ ein Zeugnis.',
+  'nextLicence.noGoal': 'Wählen Sie unter „Ändern“ ein Patent.',
 
   'onboarding.welcome': 'Willkommen an Bord',
   'onboarding.promise':
@@ -849,7 +849,7 @@ export const de: Record<string, string> = {
   'seaTime.joiningIn':
     'Anmusterung in {days, plural, one {# Tag} other {# Tagen}}',
   'seaTime.estimated': 'Die Heuer ist anhand Ihrer Seetage geschätzt.',
-  'seaTime.chooseGoal': 'Ein Zeugnis als Ziel wählen',
+  'seaTime.chooseGoal': 'Ein Patent als Ziel wählen',
   'seaTime.importSheet': 'Tabelle importieren',
   'seaTime.shareSheet': 'Als Tabelle teilen',
   'seaTime.wagesTitle': 'Heuer mit aufnehmen?',
@@ -1011,6 +1011,9 @@ export const de: Record<string, string> = {
   'title.vaccination': 'Internationale Impfbescheinigung',
   'title.drugTest': 'Drogen- und Alkoholtest',
   'title.passport': 'Reisepass',
+  'title.identityCard': 'Personalausweis',
+  'title.residencePermit': 'Aufenthaltstitel',
+  'title.visa': 'Visum',
   'title.crewVisa': 'US-Visum C1/D',
   'title.schengenVisa': 'Schengen-Visum',
   'title.australianVisa': 'Australisches Seeleutevisum (MCV)',

@@ -1,4 +1,21 @@
 export const es: Record<string, string> = {
+  'attachment.page': 'Página {page}',
+  'attachment.removePage': 'Quitar la página {page}',
+  'attachment.pdf': 'PDF, {pages, plural, one {# página} other {# páginas}}',
+  'attachment.removePdf': 'Quitar el PDF {page}',
+  'attachment.pageOf': 'Página {page} de {pages}',
+  'attachment.previous': 'Anterior',
+  'attachment.next': 'Siguiente',
+  'attachment.fullScreen': 'Ver a pantalla completa',
+  'attachment.missing': 'Falta el archivo',
+  'attachment.onItsWay': 'Llegando de iCloud',
+  'attachment.notShown': 'No se puede mostrar',
+  'attachment.scanPage': 'Escanear una página',
+  'attachment.addPage': 'Añadir una página',
+  'attachment.addFile': 'Adjuntar archivo',
+
+  'attachmentViewer.title': '{number} de {count}',
+
   'breakdown.title': 'Desglose',
   'breakdown.method': 'Método de cómputo',
   'breakdown.calendar': 'Meses naturales',
@@ -10,12 +27,21 @@ export const es: Record<string, string> = {
   'breakdown.byFlag': 'Por bandera',
   'breakdown.revalidation': 'Revalidación (STCW A-I/11)',
   'breakdown.revalidationNote':
-    'Basta con una de las dos vías. Tu administración marítima decide qué embarques cuentan.',
+    'Solo cuentan los embarques como oficial, y basta con una de las dos vías. Decide tu administración marítima.',
+  'breakdown.byCompany': 'Por naviera',
+  'breakdown.tankers': 'Certificados de buques tanque',
+  'breakdown.tankersNote':
+    'Cada uno exige 3 meses como oficial en ese tipo de buque en los últimos cinco años.',
+  'breakdown.experienceNote':
+    'El tiempo en la naviera va en años naturales, vacaciones incluidas. Lo demás son años a bordo.',
+  'breakdown.notCounted': 'Sin computar',
+  'breakdown.notCountedNote':
+    'Cuentan en tu tiempo total de embarque, pero no en lo que depende del cargo o del tipo de buque.',
   'breakdown.fiveYears': '12 meses en los últimos cinco años',
   'breakdown.sixMonths': '3 meses en los últimos seis meses',
-  'breakdown.met': 'Cumplido',
-  'breakdown.toGo': '{length} más',
-  'breakdown.served': 'Navegado: {length}',
+  'breakdown.oil': 'Petroleros',
+  'breakdown.chemical': 'Quimiqueros',
+  'breakdown.gas': 'Gaseros',
 
   'category.stcw': 'Certificado STCW',
   'category.medical': 'Reconocimiento médico',
@@ -28,6 +54,17 @@ export const es: Record<string, string> = {
   'common.close': 'Cerrar',
   'common.save': 'Guardar',
   'common.delete': 'Eliminar',
+  'common.share': 'Compartir',
+  'common.import': 'Importar',
+  'common.exporting': 'Creando la copia…',
+  'common.calendarFailed':
+    'No se ha podido actualizar tu calendario, así que puede mostrar fechas antiguas.',
+  'common.syncPaused':
+    'La sincronización está en pausa porque Pro ha terminado.',
+  'common.syncStopped':
+    'iCloud ya no tiene lo que guardó este dispositivo, como ocurre al cambiar de cuenta o de teléfono. No se ha combinado ni enviado nada. Comprueba que la cuenta de iCloud es tuya y vuelve a activar la sincronización en la pestaña «Ajustes».',
+  'common.updateThisDevice':
+    'Tu otro dispositivo tiene una versión más reciente de Dittybox. Actualiza la app también aquí para seguir sincronizando.',
   'common.retry': 'Reintentar',
   'common.openSettings': 'Abrir ajustes',
   'common.syncPending': 'Por sincronizar',
@@ -36,6 +73,26 @@ export const es: Record<string, string> = {
   'common.language': 'Idioma',
   'common.noPasscode':
     'Este dispositivo no tiene bloqueo de pantalla. Configura un código en los ajustes del sistema y vuelve a intentarlo.',
+
+  'contract.overdue':
+    'El contrato en {vessel} debía terminar el {date}. ¿Has desembarcado?',
+  'contract.stillOpen':
+    '{vessel} no tiene fecha de desembarque, así que sus días siguen contando. ¿Has desembarcado?',
+  'contract.enterSignOff': 'Anotar el desembarque',
+  'contract.signOffTitle': '¿Has desembarcado?',
+  'contract.signOffMessage':
+    'Un contrato que debería haber terminado no tiene fecha de desembarque. Sus días de mar y su salario se cuentan hasta hoy.',
+  'contract.stillOnBoard': 'Sigo a bordo',
+  'contract.met': 'Cumplido',
+  'contract.toGo': '{length} más',
+  'contract.served': 'Navegado: {length}',
+  'contract.reachedOn':
+    'Con tus contratos en curso y previstos lo alcanzas el {date}.',
+  'contract.notReached': 'Tus contratos en curso y previstos aún no bastan.',
+  'contract.nextLicence': 'Próximo título',
+  'contract.unknownRank': 'No se reconoce el cargo. Toca para corregirlo.',
+  'contract.unknownType':
+    'No se reconoce el tipo de buque, así que no cuenta como buque tanque. Toca para corregirlo.',
 
   'contractForm.addTitle': 'Nuevo contrato',
   'contractForm.editTitle': 'Editar',
@@ -60,7 +117,14 @@ export const es: Record<string, string> = {
     'La fecha de fin prevista ya pasó. ¿Has desembarcado? Los días siguen contando hasta que indiques la fecha.',
   'contractForm.pay': 'Salario',
   'contractForm.currency': 'Moneda',
-  'contractForm.monthlyWage': 'Salario mensual',
+  'contractForm.payBasis': 'Salario indicado',
+  'contractForm.totalHint':
+    'Todo lo que cobras por el contrato, según tus nóminas: también horas extra, vacaciones, primas y sueldo en tierra.',
+  'contractForm.amountNeeded': 'Indica cuánto has cobrado.',
+  'contractForm.evidence': 'Justificantes',
+  'contractForm.evidenceNote':
+    'La página de la libreta marítima, un certificado de embarque, el contrato o las nóminas.',
+  'contractForm.repeat': 'Repetir este contrato',
   'contractForm.paidStatus': 'Estado del cobro',
   'contractForm.amountPaid': 'Importe cobrado',
   'contractForm.moreDetails': 'Más datos',
@@ -70,19 +134,24 @@ export const es: Record<string, string> = {
   'contractForm.engineType': 'Tipo de motor',
   'contractForm.enginePower': 'Potencia del motor en kW',
   'contractForm.notes': 'Notas',
-  'contractForm.notANumber': 'Escribe un número, solo con cifras.',
-  'contractForm.ambiguous':
-    'Pueden ser miles o decimales. Si son miles, quita el separador. Si son decimales, añade un cero al final.',
-  'contractForm.tooManyDecimals':
-    '{digits, plural, =0 {Escribe un número entero.} one {Usa # decimal como máximo.} other {Usa # decimales como máximo.}}',
-  'contractForm.tooLarge': 'Este número es demasiado grande.',
   'contractForm.deleteTitle': '¿Eliminar este contrato?',
   'contractForm.deleteMessage':
-    'Sus días de mar y sus ingresos se restarán de tus totales. No se puede deshacer.',
+    'Sus días de mar y sus ingresos saldrán de tus totales, y se eliminarán sus justificantes. No se puede deshacer.',
 
-  'crop.cropTitle': 'Recortar la página',
+  'copies.cv': 'CV',
+  'copies.documents': 'Documentos',
+  'copies.cvAndDocuments': 'CV y documentos',
+  'copies.incomplete':
+    'Un archivo de este documento falta en este dispositivo o está dañado. Aún puedes abrir y compartir los demás uno a uno.',
+
+  'crop.cropTitle': 'Recortar',
   'crop.cropConfirm': 'Usar',
   'crop.cropCancel': 'Cancelar',
+
+  'deckService.any': '{length} en cubierta',
+  'deckService.cadet': '{length} como alumno de puente',
+  'deckService.officer': '{length} como oficial de puente',
+  'deckService.senior': '{length} como primer oficial',
 
   'defaultReminders.title': 'Avisos por defecto',
   'defaultReminders.note':
@@ -94,7 +163,17 @@ export const es: Record<string, string> = {
   'dialogs.failed':
     'Tus datos no han cambiado. Comprueba que hay espacio libre en el dispositivo y vuelve a intentarlo.',
   'dialogs.logbookFull':
-    'Tus datos han alcanzado el límite de {megabytes}\u00a0MB de texto, así que esto no se ha guardado. Acorta las notas largas para hacer sitio.',
+    'Tus datos han llegado al límite de {megabytes}\u00a0MB de texto, así que esto no se ha guardado. Elimina un registro o acorta las notas largas para hacer sitio.',
+  'dialogs.alreadyRenewed':
+    'Este documento se ha renovado mientras tanto. Edita esa renovación.',
+  'dialogs.datesChanged':
+    'Mientras tanto se ha cambiado una fecha en tu otro dispositivo y las dos ya no cuadran. Vuelve a abrir el formulario.',
+  'dialogs.lockedMeanwhile':
+    'Dittybox se bloqueó antes de que el archivo estuviera listo. Mantén la app abierta y vuelve a intentarlo.',
+  'dialogs.notSavedThere':
+    'La ubicación elegida no ha admitido el archivo. Comprueba su espacio libre o elige otra.',
+  'dialogs.libraryDenied':
+    'Dittybox no tiene acceso a tus fotos. Permítelo en los ajustes del sistema.',
   'dialogs.noCalendar':
     'Ningún calendario de este dispositivo admite eventos nuevos. Añade uno en tu app de calendario y vuelve a intentarlo.',
 
@@ -104,12 +183,17 @@ export const es: Record<string, string> = {
   'document.archived': 'Archivado',
   'document.expiryBeforeIssue':
     'La fecha de caducidad no puede ser anterior a la de expedición.',
-  'document.page': 'Página {page}',
-  'document.removePage': 'Quitar la página {page}',
-  'document.imageMissing': 'Falta la imagen',
-  'document.imageOnItsWay': 'Llegando de iCloud',
-  'document.missingScans':
-    '{count, plural, one {Se omite # escaneo porque su imagen no está en este dispositivo.} other {Se omiten # escaneos porque sus imágenes no están en este dispositivo.}}',
+  'document.noExpiryHint': 'Déjala en blanco si no caduca.',
+  'document.otherDates': 'Fechas de la página: {label}',
+  'document.twoReadings':
+    'Esta fecha se puede leer de dos formas. Elige la correcta.',
+  'document.readings': 'Lecturas posibles: {label}',
+  'document.workedOut': 'Según su vigencia: {date}',
+  'document.whoseTitle': '¿De quién es este documento?',
+  'document.whose':
+    '«{title}» está a nombre de {holder}. Si es de otra persona, queda fuera de tu CV y de la revisión antes de embarcar, pero conserva sus avisos.',
+  'document.mine': 'Mío',
+  'document.someoneElses': 'De otra persona',
 
   'documentDetail.title': 'Documento',
   'documentDetail.edit': 'Editar',
@@ -119,6 +203,23 @@ export const es: Record<string, string> = {
   'documentDetail.remindersNote': 'Los avisos llegan a las 09:00, hora local.',
   'documentDetail.noExpiryNote':
     'Los avisos empiezan cuando el documento tiene fecha de caducidad.',
+  'documentDetail.expiryDayNote':
+    'Ya han pasado todos, así que llegará uno más el día que caduque, a las 09:00.',
+  'documentDetail.noneToCome': 'No queda ningún aviso por llegar.',
+  'documentDetail.sharePdf': 'Compartir en PDF',
+  'documentDetail.scanNext': 'Escanear otro',
+  'documentDetail.inCv': 'Mostrar en mi CV',
+  'documentDetail.someoneElses': 'Documento de otra persona',
+  'documentDetail.someoneElsesDetail':
+    'Fuera del CV y de la revisión antes de embarcar',
+  'documentDetail.archiveTitle': '¿Archivar este documento?',
+  'documentDetail.archiveMessage':
+    'Sus avisos dejarán de llegar. Tienes más de los {documents} documentos de la versión gratuita, así que necesitarías Pro para desarchivarlo.',
+  'documentDetail.bringOldBackTitle': '¿Desarchivar el documento anterior?',
+  'documentDetail.bringOldBackMessage':
+    'Has eliminado una renovación. El documento al que sustituía está archivado y no tiene avisos.',
+  'documentDetail.bringOldBack': 'Desarchivar',
+  'documentDetail.leaveArchived': 'Dejar archivado',
   'documentDetail.passed': 'Ya pasó',
   'documentDetail.addToCalendar': 'Añadir al calendario',
   'documentDetail.removeFromCalendar': 'Quitar del calendario',
@@ -140,7 +241,7 @@ export const es: Record<string, string> = {
   'documentField.issueDate': 'Fecha de expedición',
   'documentField.expiryDate': 'Fecha de caducidad',
   'documentField.notes': 'Notas',
-  'documentField.scans': 'Escaneos',
+  'documentField.scans': 'Escaneos y archivos',
 
   'documentForm.addTitle': 'Documento',
   'documentForm.editTitle': 'Editar',
@@ -149,9 +250,12 @@ export const es: Record<string, string> = {
     'No se ha podido leer el texto; rellena los datos a mano',
   'documentForm.renewing':
     'Escanea el documento nuevo o escribe su número y sus fechas. Al guardarlo se archiva el anterior.',
-  'documentForm.noExpiryHint': 'Déjala en blanco si no caduca.',
-  'documentForm.scanPage': 'Escanear una página',
-  'documentForm.addPage': 'Añadir una página',
+  'documentForm.renewAnywayTitle': '¿Sustituir el documento anterior?',
+  'documentForm.renewalHasNoExpiry':
+    'Esta renovación no tiene fecha de caducidad. El documento anterior se archivará y no habrá avisos de ninguno de los dos.',
+  'documentForm.renewalIsNotLater':
+    'Esta renovación no caduca más tarde que el documento anterior. Revisa su fecha de caducidad.',
+  'documentForm.renewAnyway': 'Guardar igualmente',
 
   'documents.title': 'Documentos',
   'documents.add': 'Añadir',
@@ -161,12 +265,17 @@ export const es: Record<string, string> = {
     'Escanea un certificado o añádelo a mano. Dittybox te avisa semanas antes de que caduque.',
   'documents.group': '{name} ({count, number})',
   'documents.archived': 'Archivo',
-  'documents.notificationsOffTitle': 'Las notificaciones están desactivadas',
-  'documents.notificationsOff':
-    'Dittybox no puede avisarte antes de que caduque un documento.',
-  'documents.turnOn': 'Activar notificaciones',
-  'documents.remindersFailed':
-    'No se han podido programar algunos avisos. Dittybox lo reintenta cada vez que abres la app.',
+  'documents.importFolder': 'Importar PDF y fotos',
+  'documents.filter': 'Filtrar por categoría',
+  'documents.allCategories': 'Todos',
+  'documents.details': 'Detalles',
+  'documents.syncStoppedTitle': 'La sincronización se ha desactivado',
+  'documents.syncStopped':
+    'Sincronización desactivada: iCloud ya no tiene los datos de este dispositivo.',
+  'documents.backupDue': 'Hay datos sin copia de seguridad.',
+  'documents.backUp': 'Crear copia',
+  'documents.mayPause':
+    'Android puede pausar tus avisos mientras estás en la mar.',
   'documents.pausingTitle': 'Mantén tus avisos activos en la mar',
   'documents.pausing':
     'Android pausa las apps que pasan unos meses sin usarse, y sus avisos dejan de llegar. En los ajustes de Android para Dittybox, desactiva la opción de pausar la actividad si no se usa. Un evento en el calendario es un buen segundo aviso.',
@@ -182,13 +291,31 @@ export const es: Record<string, string> = {
   'earnings.seaDays': 'Días de mar',
   'earnings.share': 'Compartir extracto (CSV)',
   'earnings.noWages':
-    'No hay ingresos en este año. Un contrato cuenta cuando tiene salario mensual y días de mar.',
+    'No hay ingresos en este año. Un contrato los genera cuando tiene salario y días de mar.',
+  'earnings.notDaysAbroad':
+    'Los días de mar no son días en el extranjero. Hacienda cuenta estos con sus propias reglas.',
+
+  'engineService.any': '{length} en máquinas',
+  'engineService.cadet': '{length} como alumno de máquinas',
+  'engineService.officer': '{length} como oficial de máquinas',
+  'engineService.senior': '{length} como primer oficial de máquinas',
 
   'form.requiredLabel': '{label}, obligatorio',
   'form.required': 'Rellena este campo.',
   'form.tooLong': 'Usa {max, number} caracteres como máximo.',
-  'form.chooseDate': 'Elige una fecha',
+  'form.chooseDate': 'Elegir fecha: {label}',
+  'form.datePlaceholder': 'dd/mm/aa',
+  'form.notADate':
+    'Escribe el día, el mes y el año, como 12/3/27, o elige en el calendario.',
+  'form.impossibleDate':
+    'Revisa el año. La fecha debe estar entre el {earliest} y el {latest}.',
   'form.clearField': 'Borrar: {label}',
+  'form.notANumber': 'Escribe un número, solo con cifras.',
+  'form.ambiguous':
+    'Pueden ser miles o decimales. Si son miles, quita el separador. Si son decimales, añade un cero al final.',
+  'form.tooManyDecimals':
+    '{digits, plural, =0 {Escribe un número entero.} one {Usa # decimal como máximo.} other {Usa # decimales como máximo.}}',
+  'form.tooLarge': 'Este número es demasiado grande.',
   'form.done': 'Listo',
   'form.choose': 'Elegir',
   'form.suggestions': 'Sugerencias: {label}',
@@ -197,11 +324,108 @@ export const es: Record<string, string> = {
   'form.discard': 'Descartar',
   'form.keepEditing': 'Seguir editando',
 
+  'goalForm.title': 'Tu objetivo',
+  'goalForm.licence': 'Título',
+  'goalForm.since': 'Contar embarques desde',
+  'goalForm.sinceHint':
+    'Suele ser la fecha de tu título actual. Déjala en blanco para contar todos los embarques.',
+  'goalForm.ownRules': 'Requisitos de tu administración',
+  'goalForm.ownRulesNote':
+    'Varían según la administración. Deja un campo en blanco para usar la cifra habitual.',
+  'goalForm.months': 'Meses necesarios',
+  'goalForm.otherMonths': 'Meses por la otra vía',
+  'goalForm.partMonths': 'De ellos, en el cargo superior',
+  'goalForm.usually': 'Normalmente, {requirement}.',
+  'goalForm.monthsRange': 'Escribe un número entero de 1 a {max}.',
+  'goalForm.leastTonnage': 'Arqueo bruto mínimo',
+  'goalForm.leastPower': 'Potencia mínima en kW',
+  'goalForm.followRank': 'Volver a seguir mi cargo',
+
+  'importContracts.title': 'Importar',
+  'importContracts.introTitle': 'Desde tu hoja de cálculo',
+  'importContracts.intro':
+    'Elige un archivo de Excel, OpenDocument, CSV o texto, como tu última solicitud de embarque. No cambia nada hasta que veas la vista previa.',
+  'importContracts.chooseFile': 'Elegir archivo',
+  'importContracts.pasted': 'O pega filas, con sus encabezados',
+  'importContracts.readPasted': 'Leer estas filas',
+  'importContracts.refused': 'No se ha podido leer',
+  'importContracts.dateOrder': '¿Qué fecha es {text}?',
+  'importContracts.dateOrderNote':
+    'Tu respuesta vale para todas las fechas del archivo.',
+  'importContracts.answerFirst': 'Elige primero cómo se leen las fechas.',
+  'importContracts.currency': 'Moneda de los salarios',
+  'importContracts.newContracts': 'Contratos nuevos',
+  'importContracts.known':
+    '{count, plural, one {# contrato ya está aquí y se omite.} other {# contratos ya están aquí y se omiten.}}',
+  'importContracts.noneFound':
+    'No se han encontrado contratos. Indica abajo qué columnas tienen el buque y la fecha de embarque, o elige otro archivo.',
+  'importContracts.columns': 'Columnas',
+  'importContracts.column': 'Columna {number}',
+  'importContracts.holds': 'Esta columna contiene',
+  'importContracts.ignored': 'No se importa',
+  'importContracts.problems': 'No se ha podido leer ({count, number})',
+  'importContracts.contracts': 'Contratos ({count, number})',
+  'importContracts.rowSkipped': 'La fila {row} se omite',
+  'importContracts.valueSkipped': 'La fila {row} se importa sin este valor',
+  'importContracts.import':
+    'Importar {count, plural, one {# contrato} other {# contratos}}',
+  'importContracts.another': 'Elegir otro archivo',
+
+  'importDocuments.title': 'Importar',
+  'importDocuments.introTitle': 'Toda una carpeta de una vez',
+  'importDocuments.intro':
+    'Elige todos tus certificados, en PDF o como imágenes. Se leen en este dispositivo y revisas la lista antes de que se guarde nada.',
+  'importDocuments.limits':
+    'Cada archivo puede tener hasta {megabytes}\u00a0MB y {pages} páginas. También puedes compartir archivos con Dittybox desde el correo o una app de mensajería.',
+  'importDocuments.chooseFiles': 'Elegir archivos',
+  'importDocuments.choosePhotos': 'Elegir fotos',
+  'importDocuments.photo': 'Foto {number}',
+  'importDocuments.untitled': 'Documento sin nombre',
+  'importDocuments.reading': 'Leyendo tus archivos…',
+  'importDocuments.readingCount': '{done, number} de {count, number}',
+  'importDocuments.saving': 'Guardando…',
+  'importDocuments.known':
+    '{count, plural, one {# archivo ya está aquí y se ha omitido.} other {# archivos ya están aquí y se han omitido.}}',
+  'importDocuments.needALook': 'Por revisar ({count, number})',
+  'importDocuments.ready': 'Listos ({count, number})',
+  'importDocuments.attach': 'Adjuntar a «{title}»',
+  'importDocuments.renew': 'Guardar como renovación de «{title}»',
+  'importDocuments.split':
+    'Dividir en {count, plural, one {# documento} other {# documentos}}',
+  'importDocuments.saveAll': 'Guardar todo ({count, number})',
+  'importDocuments.uncheckedTitle': '¿Guardar sin revisar?',
+  'importDocuments.uncheckedExpiry':
+    '{count, plural, one {No se ha encontrado la fecha de caducidad de # documento. Se guardará como «Sin caducidad» y no tendrá avisos.} other {No se ha encontrado la fecha de caducidad de # documentos. Se guardarán como «Sin caducidad» y no tendrán avisos.}}',
+  'importDocuments.uncheckedDates':
+    'Las fechas de {count, plural, one {# documento} other {# documentos}} pueden estar mal, y con ellas sus avisos.',
+  'importDocuments.saveAnyway': 'Guardar igualmente',
+  'importDocuments.checkFirst': 'Revisar antes',
+
+  'importItem.title': 'Revisar datos',
+  'importItem.done': 'Listo',
+  'importItem.pages': 'Páginas',
+  'importItem.join': 'Añadir las páginas de otro',
+  'importItem.splitHere': 'Nuevo documento desde la página {page}',
+  'importItem.splitAll': 'Un documento por página',
+  'importItem.remove': 'No importar',
+
+  'importWarning.severalDocuments': 'Parece contener varios documentos',
+  'importWarning.noTitle': 'No se ha encontrado el nombre',
+  'importWarning.noExpiry': 'No se ha encontrado la caducidad',
+  'importWarning.ambiguousDate': 'Una fecha se puede leer de dos formas',
+
   'joining.title': 'Antes de embarcar',
   'joining.contract': 'Contrato',
   'joining.offer': 'Una oferta',
   'joining.joiningDate': 'Fecha de embarque',
   'joining.length': 'Duración en meses',
+  'joining.endDate': 'O la fecha de fin exacta',
+  'joining.inThePast': 'Esta fecha ya pasó.',
+  'joining.beforeJoiningDate':
+    'Esta fecha no puede ser anterior a la de embarque.',
+  'joining.enterDates':
+    'Indica fechas de hoy en adelante para revisar tus documentos.',
+  'joining.more': 'y {count, number} más',
   'joining.allLast': 'Todo seguirá vigente',
   'joining.someLapse':
     '{count, plural, one {# documento caduca demasiado pronto} other {# documentos caducan demasiado pronto}}',
@@ -210,6 +434,47 @@ export const es: Record<string, string> = {
   'joining.tooSoonAfter': 'Poco margen tras desembarcar',
   'joining.margins':
     'Los contratos se alargan, así que el pasaporte debería seguir vigente seis meses tras el desembarque, y lo demás, 30 días.',
+
+  'licence.deckOfficer': 'Oficial de puente',
+  'licence.chiefMate': 'Primer oficial de puente',
+  'licence.master': 'Capitán',
+  'licence.engineerOfficer': 'Oficial de máquinas',
+  'licence.secondEngineer': 'Primer oficial de máquinas',
+  'licence.chiefEngineer': 'Jefe de máquinas',
+  'licence.deckRating': 'Marinero de puente',
+  'licence.engineRating': 'Marinero de máquinas',
+  'licence.ableDeck': 'Marinero de primera de puente',
+  'licence.ableEngine': 'Marinero de primera de máquinas',
+
+  'missing.passport': 'No consta ningún pasaporte con fecha de caducidad',
+  'missing.medical':
+    'No consta ningún reconocimiento médico con fecha de caducidad',
+
+  'nextLicence.change': 'Cambiar',
+  'nextLicence.decides':
+    'Tu administración marítima decide qué embarques cuentan.',
+  'nextLicence.eitherRoute': 'Basta con una de las dos vías.',
+  'nextLicence.workshop':
+    'Las prácticas de taller también cuentan, pero no se incluyen aquí.',
+  'nextLicence.onceQualified':
+    'Solo cuentan los embarques desde que obtuviste el certificado de marinero de puente o de máquinas. Indica ese día en «Cambiar».',
+  'nextLicence.since': 'Se cuenta desde el {date}.',
+  'nextLicence.ofWhich': '{all}, de ellos {part}',
+  'nextLicence.leastTonnage':
+    '{service} en buques de {size, number}\u00a0GT o más',
+  'nextLicence.leastPower':
+    '{service} en buques de {size, number}\u00a0kW o más',
+  'nextLicence.counted': 'Computados ({count, number})',
+  'nextLicence.notCounted': 'Sin computar ({count, number})',
+  'nextLicence.noTonnage': 'Arqueo sin indicar',
+  'nextLicence.noPower': 'Potencia sin indicar',
+  'nextLicence.tonnageTooSmall': 'Arqueo insuficiente',
+  'nextLicence.powerTooSmall': 'Potencia insuficiente',
+  'nextLicence.otherRank': 'Este cargo no cuenta para la vía más corta',
+  'nextLicence.tooEarly': 'Anterior al día desde el que se cuenta',
+  'nextLicence.noEvidence': 'Sin justificantes adjuntos',
+  'nextLicence.noGoalTitle': 'No se conoce el siguiente paso para tu cargo',
+  'nextLicence.noGoal': 'Elige un título en «Cambiar».',
 
   'onboarding.welcome': 'Te damos la bienvenida a bordo',
   'onboarding.promise':
@@ -221,11 +486,6 @@ export const es: Record<string, string> = {
   'owner.promptTitle': 'Confirma que eres tú',
   'owner.promptCancel': 'Cancelar',
 
-  'pageViewer.title': 'Página {page} de {pages}',
-  'pageViewer.share': 'Compartir',
-  'pageViewer.previous': 'Anterior',
-  'pageViewer.next': 'Siguiente',
-
   'paidStatus.unpaid': 'Sin cobrar',
   'paidStatus.partial': 'Cobro parcial',
   'paidStatus.paid': 'Cobrado',
@@ -236,26 +496,44 @@ export const es: Record<string, string> = {
   'parts.noMatchesHint': 'Revisa la ortografía o prueba con menos palabras.',
   'parts.calendarDenied':
     'El acceso al calendario está desactivado, así que no se pueden añadir ni actualizar en él las fechas de caducidad.',
+  'parts.freeLimit':
+    '{count, number} de {limit, number} en la versión gratuita',
+  'parts.overFreeLimit': 'Añadir más de {limit, number} requiere Pro',
+  'parts.exported': 'Copia guardada',
+  'parts.exportedHint': 'Guarda una copia fuera de este dispositivo.',
+  'parts.exportedWithout':
+    '{count, plural, one {Se ha omitido # escaneo o archivo porque falta en este dispositivo o está dañado.} other {Se han omitido # escaneos o archivos porque faltan en este dispositivo o están dañados.}}',
+  'parts.exportFailedTitle': 'La copia no se ha guardado',
+  'parts.exportFailed':
+    'No se ha podido escribir el archivo en este dispositivo. Comprueba que hay espacio libre y vuelve a intentarlo.',
   'parts.yearStart': 'Inicio del año fiscal',
+
+  'pay.monthlyWage': 'Salario mensual',
+  'pay.dayRate': 'Salario diario',
+  'pay.totalPay': 'Total real',
+
+  'payBasis.monthlyWage': 'Por mes',
+  'payBasis.dayRate': 'Por día',
+  'payBasis.totalPay': 'En total',
 
   'person.fullName': 'Nombre y apellidos',
   'person.fullNameHint': 'Como en tu pasaporte.',
 
   'privacy.nothingTitle': 'No recopilamos nada',
   'privacy.nothing':
-    'Dittybox no tiene cuenta, ni servidor, ni publicidad, ni analítica nuestra. Nunca vemos tus documentos, tus embarques ni cómo usas la app.',
+    'Dittybox no tiene cuenta, servidor, publicidad ni analíticas. Nunca vemos tus documentos, tus embarques ni cómo usas la app.',
   'privacy.deviceTitle': 'Tus datos se quedan contigo',
   'privacy.device':
-    'El texto de tus escaneos se lee en este dispositivo. Dittybox no envía imágenes ni texto a ningún sitio, salvo a tu propio iCloud si activas la sincronización en un iPhone o iPad. La copia de seguridad del propio dispositivo o la transferencia de un teléfono a otro también pueden incluirlos.',
+    'El texto de tus escaneos y archivos se lee en este dispositivo. Dittybox no los envía a ningún sitio, salvo a tu propio iCloud si activas la sincronización en un iPhone o iPad. También se incluyen en la copia de seguridad del iPhone y al transferir datos entre teléfonos. La copia de Android incluye tus registros sin sus escaneos, y solo si está cifrada de extremo a extremo.',
   'privacy.sharingTitle': 'Tú eliges qué compartir',
   'privacy.sharing':
-    'Una copia de seguridad, un PDF, un extracto o una página solo van adonde tú los envíes, y no están cifrados. Un aviso o un evento del calendario muestra el nombre y la fecha de caducidad de un documento, y tu calendario puede sincronizar sus eventos con su propia cuenta.',
-  'privacy.othersTitle': 'Google y las tiendas',
+    'Una copia de seguridad, un PDF, una hoja de cálculo o una página solo va adonde tú la envíes, y sin cifrar. Un aviso o un evento del calendario muestra el nombre y la fecha de caducidad de un documento, y tu calendario puede sincronizar sus eventos con su propia cuenta.',
+  'privacy.othersTitle': 'Apple y Google',
   'privacy.others':
-    'El reconocimiento de texto usa ML Kit de Google. En iOS, esa biblioteca envía a Google sus propias métricas de uso, como el modelo del dispositivo, tiempos de ejecución y un identificador de la instalación, pero nunca tus imágenes ni su texto. En Android, Dittybox no tiene permiso para usar internet. Las compras las gestionan App Store o Google Play según sus propias condiciones.',
+    'En iOS, el texto lo lee el propio sistema. En Android lo lee ML Kit de Google dentro de la app, que no tiene permiso para usar internet. Las compras las gestiona App Store o Google Play según sus propias condiciones.',
   'privacy.deletingTitle': 'Eliminación',
   'privacy.deleting':
-    'Los escaneos de un documento eliminado se borran del dispositivo al instante. El resto de un registro eliminado se borra a los 30 días, también de iCloud en la siguiente sincronización de cada dispositivo; solo quedan un identificador aleatorio y el momento de la eliminación. Al eliminar la app se borran todos sus datos del dispositivo. Un dispositivo que ya no se sincroniza deja su última copia en tu iCloud hasta que elimines allí los datos de Dittybox.',
+    'Los escaneos y archivos de un registro eliminado desaparecen del dispositivo al momento. El resto se borra a los 30 días, también de iCloud en la siguiente sincronización de cada dispositivo; solo quedan un identificador aleatorio y la hora de la eliminación. Si hay que sustituir datos dañados, una copia de ellos y de sus escaneos se queda 30 días en el dispositivo. Al eliminar la app se borran todos sus datos del dispositivo. Un dispositivo que ya no se sincroniza deja su última copia en tu iCloud hasta que elimines allí los datos de Dittybox.',
 
   'pro.title': 'Dittybox Pro',
   'pro.heading': 'Espacio para toda tu carrera',
@@ -263,7 +541,8 @@ export const es: Record<string, string> = {
     'La versión gratuita admite {documents} documentos y {contracts} contratos.',
   'pro.unlimited': 'Documentos y contratos ilimitados',
   'pro.reminders': 'Todos los avisos que necesites',
-  'pro.share': 'Comparte tu CV en PDF',
+  'pro.share': 'Envía tu CV y todas tus copias de una vez',
+  'pro.trialEnds': 'Termina el {date}.',
   'pro.sync': 'Sincroniza iPhone y iPad con tu iCloud',
   'pro.contacting': 'Conectando con la tienda…',
   'pro.perDay':
@@ -295,17 +574,41 @@ export const es: Record<string, string> = {
     'La tienda gestiona el pago. No recibimos ningún dato personal tuyo.',
   'pro.terms': 'Condiciones de uso',
 
-  'profile.title': 'Perfil',
-  'profile.forAgencies': 'Para agencias de embarque',
-  'profile.forAgenciesNote':
-    'Estos datos encabezan tu CV en PDF y no se usan para nada más.',
-  'profile.badEmail':
-    'Una dirección de correo lleva una @ y no tiene espacios.',
+  'proReason.documents':
+    'La versión gratuita admite {documents} documentos. Con Pro puedes añadir más.',
+  'proReason.contracts':
+    'La versión gratuita admite {contracts} contratos. Con Pro puedes añadir más.',
+  'proReason.rulesOfDocument':
+    'En la versión gratuita solo puedes añadir un aviso a un documento que no tenga ninguno.',
+  'proReason.defaultRules':
+    'La versión gratuita admite hasta {defaultRules} avisos por defecto.',
+  'proReason.report':
+    'La versión gratuita muestra una vista previa de tu CV. Con Pro puedes compartirlo.',
+  'proReason.send':
+    'La versión gratuita comparte los documentos de uno en uno. Con Pro puedes enviar varios, y también el CV.',
+  'proReason.sync': 'La sincronización con iCloud es parte de Pro.',
 
   'proState.none': 'Versión gratuita',
   'proState.trial': 'Tu prueba gratis está en curso',
   'proState.active': 'Pro está activo',
   'proState.expired': 'Pro ha terminado',
+
+  'profile.title': 'Perfil',
+  'profile.forAgencies': 'Para agencias de embarque',
+  'profile.forAgenciesNote':
+    'Estos datos encabezan tu CV en PDF y no se usan para nada más.',
+  'profile.badEmail':
+    'Revisa la dirección. Debe tener la forma nombre@example.com.',
+  'profile.more': 'Foto y más datos para las agencias',
+  'profile.photo': 'Foto',
+  'profile.choosePhoto': 'Elegir foto',
+  'profile.removePhoto': 'Quitar la foto',
+
+  'recordKind.documents': 'Documentos',
+  'recordKind.reminderRules': 'Avisos',
+  'recordKind.contracts': 'Contratos',
+  'recordKind.attachments': 'Escaneos y archivos',
+  'recordKind.profile': 'Perfil y preferencias',
 
   'recovery.logbookTitle': 'No se han podido abrir tus datos',
   'recovery.deviceTitle':
@@ -318,7 +621,28 @@ export const es: Record<string, string> = {
     'Estos datos se guardaron con una versión más reciente de Dittybox. No se ha cambiado nada. Actualiza la app para abrirlos.',
   'recovery.reset': 'Restablecer estos ajustes',
   'recovery.resetNote':
-    'Tus documentos, escaneos y contratos están intactos. Al restablecer solo se desactivan el bloqueo de la app, la sincronización y la actualización del calendario.',
+    'Tus documentos, escaneos y contratos no se tocan. Al restablecer solo se desactivan el bloqueo de la app, la sincronización y la actualización del calendario.',
+  'recovery.retryFailed': 'No ha servido. Sigue sin poder abrirse.',
+  'recovery.restoreProTitle': 'Hay que restaurar Pro',
+  'recovery.restorePro':
+    'Si tienes Pro, su registro se perdió con los ajustes. Volverá cuando abras Dittybox con conexión o elijas «Restaurar compras».',
+  'recovery.leftOut': 'Datos dañados y omitidos',
+  'recovery.openReadable': 'Abrir lo que sea legible',
+  'recovery.afresh': 'Empezar de cero',
+  'recovery.afreshTitle': '¿Empezar sin ningún dato?',
+  'recovery.afreshMessage':
+    'Si la sincronización está activada, tus datos volverán de iCloud. Si no, dejarán de estar en la app.',
+  'recovery.keptNote':
+    'Elijas lo que elijas, una copia de los datos dañados y de sus escaneos se queda {days} días en este dispositivo.',
+
+  'refusedFile.notCopied':
+    'No se ha podido obtener. Descárgalo antes en este dispositivo.',
+  'refusedFile.otherType': 'No es un PDF ni una imagen',
+  'refusedFile.damaged': 'Está dañado y no se puede abrir',
+  'refusedFile.password':
+    'Pide contraseña. Guarda una copia sin ella y añade esa.',
+  'refusedFile.tooLarge': 'Ocupa más de {megabytes}\u00a0MB',
+  'refusedFile.tooManyPages': 'Tiene más de {pages} páginas',
 
   'reminders.channel': 'Avisos de caducidad',
   'reminders.expires':
@@ -330,23 +654,39 @@ export const es: Record<string, string> = {
   'report.title': 'CV marítimo',
   'report.preview': 'Vista previa',
   'report.asOf': 'Vigencia y días de mar a {date}',
-  'report.contracts': 'Contratos',
-  'report.vessels': 'Buques',
-  'report.seaDays': 'Días de mar',
+  'report.continued': '{title} (continuación)',
+  'report.rankSought': 'Cargo solicitado: {rank}',
+  'report.presentRank': 'Cargo actual',
+  'report.availability': 'Disponibilidad',
+  'report.availableNow': 'Inmediata',
+  'report.keyDocuments': 'Documentos principales',
+  'report.courses': 'Certificados y cursos STCW',
+  'report.otherDocuments': 'Otros cursos y documentos',
   'report.document': 'Documento',
+  'report.issuer': 'Expedido por',
   'report.number': 'Número',
   'report.issued': 'Expedición',
   'report.expires': 'Caducidad',
   'report.status': 'Estado',
+  'report.total': 'Tiempo total de embarque: {duration}',
+  'report.contractCount':
+    '{count, plural, one {# contrato} other {# contratos}}',
+  'report.vesselCount': '{count, plural, one {# buque} other {# buques}}',
   'report.vessel': 'Buque',
-  'report.particulars': 'Características',
-  'report.period': 'Periodo de embarque',
-  'report.duration': 'Duración',
-  'report.grossTonnage': '{value} GT',
-  'report.deadweight': '{value} TPM',
+  'report.formerly': 'ex {names}',
+  'report.type': 'Tipo',
+  'report.flag': 'Bandera',
+  'report.grossTonnage': 'GT',
+  'report.deadweight': 'TPM',
+  'report.engine': 'Motor principal',
   'report.power': '{value} kW',
+  'report.company': 'Naviera',
+  'report.signOn': 'Embarque',
+  'report.signOff': 'Desembarque',
+  'report.days': 'Días',
+  'report.monthsAndDays': '{months} m {days} d',
+  'report.earlierRanks': 'Cargos anteriores',
   'report.currency': 'Moneda',
-  'report.page': 'Página {page} de {pages}',
   'report.nothingYet': 'Aún no se han registrado documentos ni embarques.',
 
   'reportPreview.title': 'Vista previa',
@@ -354,22 +694,19 @@ export const es: Record<string, string> = {
   'reportPreview.failedTitle': 'No se ha podido crear el PDF',
   'reportPreview.failed':
     'Comprueba que hay espacio libre en el dispositivo y vuelve a intentarlo.',
-  'reportPreview.tooManyScansTitle': 'Demasiadas copias para un PDF',
-  'reportPreview.tooManyScans':
-    'Los escaneos elegidos suman {megabytes, number}\u00a0MB, y un informe admite hasta {limit, number}\u00a0MB para que quepa en un correo. Elige menos categorías.',
-  'reportPreview.chooseCategories': 'Elegir categorías',
+  'reportPreview.noSectionsTitle': 'Nada que imprimir',
+  'reportPreview.chooseSections': 'Elegir secciones',
   'reportPreview.notShown':
     'El PDF se ha creado, pero no se puede mostrar aquí.',
   'reportPreview.summary':
     'CV en PDF de {name}, con estas secciones: {sections}',
-  'reportPreview.share': 'Compartir',
   'reportPreview.previewOnly':
     'Esto es una vista previa. Con Pro compartes el PDF sin marca de agua.',
 
   'reportTab.title': 'Informe',
-  'reportTab.heading': 'Tu trayectoria en PDF',
-  'reportTab.pitch':
-    'Un CV en A4 con tus certificados y embarques, listo para una agencia de embarque.',
+  'reportTab.firstPage': 'La primera página de tu CV',
+  'reportTab.notShown':
+    'No se ha podido mostrar la página. Toca para abrir la vista previa.',
   'reportTab.contact': 'Nombre y datos de contacto',
   'reportTab.contactMissing':
     'Añade un correo o un teléfono para que las agencias puedan localizarte',
@@ -377,17 +714,12 @@ export const es: Record<string, string> = {
   'reportTab.sections': 'Secciones',
   'reportTab.sectionsNote':
     'Tus notas y los documentos archivados nunca aparecen.',
-  'reportTab.scanCategories': 'Copias que se incluyen',
+  'reportTab.joinHitches': 'Agrupar campañas',
+  'reportTab.joinHitchesDetail':
+    'Los contratos seguidos en un mismo cargo y buque salen en una sola fila',
+  'reportTab.send': 'Enviar documentos',
   'reportTab.preview': 'Ver el PDF',
 
-  'restore.title': 'Importar copia',
-  'restore.introTitle': 'Elige una copia de seguridad',
-  'restore.intro':
-    'Dittybox comprueba todo el archivo y muestra lo que contiene. No cambia nada hasta que confirmes.',
-  'restore.chooseFile': 'Elegir archivo',
-  'restore.checking': 'Comprobando el archivo…',
-  'restore.restoring': 'Restaurando…',
-  'restore.invalid': 'No es una copia válida',
   'restore.empty': 'El archivo está vacío.',
   'restore.notUtf8':
     'El archivo no es texto UTF-8. Elige el archivo .json tal como lo exportó Dittybox.',
@@ -397,26 +729,35 @@ export const es: Record<string, string> = {
     'El archivo está incompleto o dañado. Vuelve a copiarlo o descargarlo.',
   'restore.otherFormat':
     'El archivo es JSON, pero no es una copia de Dittybox.',
-  'restore.badValue': 'Falta un valor en el archivo o es incorrecto: {place}',
-  'restore.tooMuchText':
-    'Aparte de los escaneos, el archivo contiene más de {textLimit}\u00a0MB de datos.',
-  'restore.scanTooLarge':
-    'Un escaneo del archivo supera los {scanLimit}\u00a0MB.',
-  'restore.updateTitle': 'Actualiza Dittybox primero',
   'restore.newerVersion':
     'Esta copia se hizo con una versión más reciente de Dittybox. Actualiza la app y vuelve a intentarlo.',
+  'restore.badValue': 'Falta un valor en el archivo o es incorrecto: {place}',
+  'restore.tooMuchData':
+    'El archivo contiene muchos más registros de los que admite Dittybox.',
+  'restore.fileTooLarge':
+    'Un escaneo del archivo ocupa más de {megabytes}\u00a0MB.',
+  'restore.title': 'Importar copia',
+  'restore.introTitle': 'Elige una copia de seguridad',
+  'restore.intro':
+    'Dittybox comprueba todo el archivo y muestra lo que contiene. No cambia nada hasta que confirmes.',
+  'restore.chooseFile': 'Elegir archivo',
+  'restore.checking': 'Comprobando el archivo…',
+  'restore.restoring': 'Restaurando…',
+  'restore.invalid': 'No es una copia válida',
+  'restore.updateTitle': 'Actualiza Dittybox primero',
   'restore.failed': 'La copia no se ha restaurado',
   'restore.madeOn': 'Copia del {date}',
   'restore.owner': 'Nombre',
-  'restore.documents': 'Documentos',
-  'restore.contracts': 'Contratos',
-  'restore.scans': 'Escaneos',
+  'restore.deletedHere': 'Eliminados después de esta copia',
+  'restore.deletedHereNote': 'Marca los que «Combinar» deba recuperar.',
+  'restore.profileWillChange':
+    '«Combinar» también toma {count, plural, one {# dato o preferencia más reciente} other {# datos o preferencias más recientes}} del perfil de la copia.',
   'restore.merge': 'Combinar',
   'restore.mergeNote':
     'Añade lo que falta aquí. Si un registro está en ambos sitios, se queda el más reciente.',
   'restore.mergeTitle': '¿Combinar y eliminar?',
   'restore.mergeMessage':
-    'Según esta copia, algunos de tus registros se eliminaron después. Al combinar, también se eliminarán aquí.',
+    'Según esta copia, algunos de tus registros se eliminaron después. Al combinar se eliminarán también aquí.\n\n{removed}',
   'restore.replace': 'Reemplazar todo',
   'restore.replaceNote':
     'Deja en este dispositivo exactamente lo que contiene la copia.',
@@ -425,18 +766,36 @@ export const es: Record<string, string> = {
     'Se perderán los registros de este dispositivo que no estén en la copia.',
   'restore.replaceSyncedMessage':
     'La sincronización está activada, así que también se reemplazarán los registros de tus otros dispositivos. Lo que no esté en la copia se perderá en todos.',
-  'restore.restored': 'Copia restaurada',
-  'restore.added': 'Añadidos',
-  'restore.updated': 'Actualizados',
-  'restore.skipped': 'Omitidos',
-  'restore.removed': 'Eliminados',
-  'restore.skippedNote':
+  'restore.replacePausedMessage':
+    'Lo que no esté en la copia se perderá. La sincronización está en pausa. Cuando se reanude, también se reemplazarán los registros de tus otros dispositivos.',
+
+  'restoreResult.title': 'Importar copia',
+  'restoreResult.restored': 'Copia restaurada',
+  'restoreResult.added': 'Añadidos',
+  'restoreResult.updated': 'Actualizados',
+  'restoreResult.skipped': 'Omitidos',
+  'restoreResult.removed': 'Eliminados',
+  'restoreResult.skippedNote':
     'Un registro se omite si este dispositivo tiene la misma versión o una más reciente, o si lo eliminó después.',
-  'restore.done': 'Listo',
+  'restoreResult.calendar':
+    'Tenías fechas de caducidad en tu calendario. Dittybox necesita acceso otra vez para mantenerlas al día.',
+  'restoreResult.done': 'Listo',
 
   'rules.daysBefore':
     '{days, plural, =0 {El mismo día} one {# día antes} other {# días antes}}',
   'rules.remove': 'Quitar el aviso: {rule}',
+  'rules.change': 'Cambiar el aviso: {rule}',
+  'rules.passed':
+    '{count, plural, one {# aviso ya pasó} other {# avisos ya pasaron}}',
+  'rules.removeTitle': '¿Quitar este aviso?',
+  'rules.removeMessage':
+    'Para volver a añadirlo necesitarías Pro. En su lugar, puedes cambiar sus días.',
+  'rules.removeConfirm': 'Quitar',
+  'rules.notificationsOff':
+    'Las notificaciones están desactivadas: no te llegará ningún aviso.',
+  'rules.turnOn': 'Activar',
+  'rules.failed':
+    'No se han podido programar algunos avisos. Dittybox lo reintenta cada vez que abres la app.',
   'rules.addReminder': 'Añadir aviso',
   'rules.add': 'Añadir',
   'rules.days': 'Días antes de caducar',
@@ -462,7 +821,7 @@ export const es: Record<string, string> = {
   'scan.use': 'Usar',
   'scan.review':
     'Los datos resaltados se han leído de la página. Compáralos con el original, sobre todo la fecha de caducidad.',
-  'scan.otherDates': 'Fechas de la página: {label}',
+  'scan.addPage': 'Añadir una página',
   'scan.retake': 'Repetir',
 
   'seaTime.title': 'Días de mar',
@@ -480,18 +839,49 @@ export const es: Record<string, string> = {
   'seaTime.earningsForTax': 'Ingresos a declarar',
   'seaTime.percent': '{percent, number}\u00a0%',
   'seaTime.progress': 'Avance',
-  'seaTime.overdue':
-    'El contrato en {vessel} debía terminar el {date}. ¿Has desembarcado?',
-  'seaTime.overtaken':
-    '{vessel} no tiene fecha de desembarque, pero ya ha empezado un contrato posterior. ¿Has desembarcado?',
-  'seaTime.enterSignOff': 'Anotar el desembarque',
+  'seaTime.daysLeft':
+    '{days, plural, =0 {Último día a bordo} one {Queda # día} other {Quedan # días}}',
+  'seaTime.dayOnBoard': 'Día {day, number} a bordo',
+  'seaTime.joiningIn': 'Embarque en {days, plural, one {# día} other {# días}}',
+  'seaTime.estimated': 'Los ingresos se estiman a partir de tus días de mar.',
+  'seaTime.chooseGoal': 'Elige el título al que aspiras',
+  'seaTime.importSheet': 'Importar hoja de cálculo',
+  'seaTime.shareSheet': 'Compartir hoja de cálculo',
+  'seaTime.wagesTitle': '¿Incluir tus salarios?',
+  'seaTime.wagesMessage':
+    'La hoja incluye cada contrato con sus datos y tus notas.',
+  'seaTime.withWages': 'Con salarios',
+  'seaTime.withoutWages': 'Sin salarios',
 
   'section.summary': 'Experiencia',
   'section.documents': 'Certificados y documentos',
   'section.timeline': 'Cronología de buques',
   'section.seaService': 'Embarques',
   'section.earnings': 'Ingresos',
-  'section.scans': 'Copias de documentos',
+  'section.personal': 'Datos personales',
+
+  'send.title': 'Enviar',
+  'send.withCv': 'Incluir el CV',
+  'send.combined': 'Un solo PDF',
+  'send.combinedDetail': 'En vez de un PDF por documento',
+  'send.slowLink': 'Reducir para conexión lenta',
+  'send.slowLinkDetail':
+    'Intenta ocupar {slowLink}\u00a0MB en vez de los {email}\u00a0MB de un correo',
+  'send.evidence': 'Justificantes de contratos',
+  'send.archived': 'Archivo',
+  'send.tickAll': 'Todo: {group}',
+  'send.withoutFiles':
+    '{count, plural, one {# documento no tiene escaneo ni archivo, así que no aparece.} other {# documentos no tienen escaneo ni archivo, así que no aparecen.}}',
+  'send.prepare': 'Preparar ({count, number})',
+  'send.nothingTicked': 'Marca al menos un documento o incluye el CV.',
+  'send.preparing': 'Creando los PDF…',
+  'send.back': 'Cambiar la selección',
+  'send.files': 'Archivos ({count, number})',
+  'send.total': 'Tamaño total',
+  'send.megabytes': '{size}\u00a0MB',
+  'send.tooLarge': 'No cabe en {megabytes}\u00a0MB. Los más grandes son:',
+  'send.incomplete':
+    'Se han omitido archivos dañados o que faltan en este dispositivo en:',
 
   'settings.title': 'Ajustes',
   'settings.profile': 'Perfil',
@@ -516,6 +906,10 @@ export const es: Record<string, string> = {
   'settings.full': 'Tu almacenamiento de iCloud está lleno.',
   'settings.unreachable':
     'Esperando a iCloud. Tus cambios están a salvo en este dispositivo.',
+  'settings.damaged':
+    'Los datos de otro dispositivo en iCloud están dañados. Abre Dittybox en ese dispositivo para repararlos.',
+  'settings.unexpected':
+    'La sincronización ha fallado dentro de Dittybox. Tus cambios están a salvo en este dispositivo y se volverá a intentar.',
   'settings.deviceFull':
     'Este dispositivo no tiene espacio para los cambios de iCloud.',
   'settings.backup': 'Copia de seguridad',
@@ -524,13 +918,29 @@ export const es: Record<string, string> = {
   'settings.export': 'Exportar copia',
   'settings.lastBackup': 'Última copia: {date}',
   'settings.noBackup': 'Aún no hay copia',
-  'settings.exporting': 'Creando la copia…',
-  'settings.exported': 'Copia guardada',
-  'settings.exportFailedTitle': 'La copia no se ha guardado',
-  'settings.exportFailed':
-    'Comprueba que hay espacio libre aquí y donde la guardas, y vuelve a intentarlo.',
   'settings.import': 'Importar copia',
   'settings.version': 'Versión {version}',
+
+  'sheetError.tooLarge':
+    'El archivo ocupa más de {megabytes}\u00a0MB. Copia los embarques en un archivo aparte.',
+  'sheetError.tooManyRows':
+    'Tiene más de {rows, number} filas. Copia los embarques en un archivo aparte.',
+  'sheetError.oldCodePage':
+    'El archivo usa una codificación antigua y no se pueden determinar sus letras. Ábrelo en tu programa de hojas de cálculo y guárdalo como «CSV UTF-8» o .xlsx.',
+  'sheetError.password':
+    'El archivo pide contraseña. Guarda una copia sin ella y elige esa.',
+  'sheetError.unreadable':
+    'El archivo está dañado o no es una hoja de cálculo. Elige un archivo .xlsx, .xls, .ods, .csv o .txt.',
+  'sheetError.empty': 'No contiene ninguna fila.',
+
+  'sheetProblem.missing': 'Falta el valor.',
+  'sheetProblem.notADate': 'No es una fecha completa.',
+  'sheetProblem.impossibleYear': 'El año no puede ser correcto.',
+  'sheetProblem.beforeSignOn': 'La fecha es anterior al embarque.',
+  'sheetProblem.notANumber': 'No es un número.',
+  'sheetProblem.ambiguous': 'Se puede leer de más de una forma.',
+  'sheetProblem.notRecognised': 'No se reconoce el valor.',
+  'sheetProblem.secondPay': 'Otra columna indica el salario de este contrato.',
 
   'statement.fileName': 'Ingresos {year}',
   'statement.vessel': 'Buque',
@@ -539,6 +949,12 @@ export const es: Record<string, string> = {
   'statement.from': 'Desde',
   'statement.to': 'Hasta',
   'statement.days': 'Días',
+  'statement.basis': 'Base',
+  'statement.estimate': 'Estimación',
+  'statement.actual': 'Real',
+  'statement.sharedDays': 'Días en común entre dos contratos',
+  'statement.totalDays': 'Total de días de mar',
+  'statement.total': 'Total',
   'statement.currency': 'Moneda',
 
   'status.expired': 'Caducado',
@@ -555,7 +971,24 @@ export const es: Record<string, string> = {
   'terms.phone': 'Teléfono',
   'terms.nearestAirport': 'Aeropuerto más cercano',
   'terms.availableFrom': 'Disponible desde',
+  'terms.rankSought': 'Cargo solicitado',
+  'terms.placeOfBirth': 'Lugar de nacimiento',
+  'terms.address': 'Dirección',
+  'terms.nextOfKin': 'Familiar más cercano',
+  'terms.education': 'Formación',
+  'terms.spokenLanguages': 'Idiomas',
+  'terms.height': 'Estatura',
+  'terms.weight': 'Peso',
+  'terms.coverallSize': 'Talla de mono',
+  'terms.shoeSize': 'Talla de calzado',
+  'terms.years': '{years} años',
+  'terms.withCompany': 'En la naviera',
+  'terms.inRank': 'En el cargo',
+  'terms.onType': 'En este tipo de buque',
+  'terms.onTankers': 'En buques tanque',
   'terms.totalSeaTime': 'Tiempo total de embarque',
+  'terms.noSections':
+    'Todas las secciones del CV están desactivadas. Activa al menos una en la pestaña «Informe».',
   'terms.byRank': 'Por cargo',
   'terms.byVesselType': 'Por tipo de buque',
   'terms.notStated': 'Sin indicar',
@@ -565,7 +998,23 @@ export const es: Record<string, string> = {
   'terms.paid': 'Cobrado',
   'terms.unpaid': 'Pendiente',
   'terms.earningsFormula':
-    'Estimación: salario mensual × días de mar ÷ 30. Las monedas nunca se convierten.',
+    'Una estimación: salario mensual × días de mar ÷ 30, o salario diario × días de mar. Un total real se reparte entre los días de su contrato. Las monedas nunca se convierten.',
+
+  'title.medical': 'Certificado médico de embarque I/9',
+  'title.vaccination': 'Certificado internacional de vacunación',
+  'title.drugTest': 'Prueba de drogas y alcohol',
+  'title.passport': 'Pasaporte',
+  'title.identityCard': 'Documento de identidad',
+  'title.residencePermit': 'Permiso de residencia',
+  'title.visa': 'Visado',
+  'title.crewVisa': 'Visado estadounidense C1/D',
+  'title.schengenVisa': 'Visado Schengen',
+  'title.australianVisa': 'Visado australiano de tripulante (MCV)',
+  'title.visitorVisa': 'Visado estadounidense B1/B2',
+  'title.seamansBook': 'Libreta marítima',
+  'title.identity': 'Documento de identidad de la gente de mar',
+  'title.cook': 'Certificado de cocinero de buque',
+  'title.agreement': 'Contrato de embarque',
 
   'wrapper.saveFailedTitle': 'Tu último cambio no se ha guardado',
   'wrapper.saveFailed':
