@@ -57,3 +57,10 @@ it('takes the number that a visa sticker prints without a label', () => {
 it('leaves out a date that is joined to the number', () => {
   expect(read('stcw', 'No. 7302/02.04.2025')).toBe('7302');
 });
+
+it.each(['GOC-31877', 'CoC/2021/123', 'REF/2231'])(
+  'reads %s, which starts with a word of a label',
+  number => {
+    expect(read('stcw', `No. ${number}`)).toBe(number);
+  },
+);

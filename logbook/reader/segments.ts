@@ -110,8 +110,8 @@ export const segmentsOf = (
 ): Segment[] => {
   const marks: (Span & Omit<Segment, 'text'>)[] = [
     ...dates.map(date => ({...date, kind: 'date' as const})),
-    ...findLabels(words).filter(
-      ({end}) => !REST_OF_CODE.test(text.slice(end, end + 12)),
+    ...findLabels(
+      words.filter(({end}) => !REST_OF_CODE.test(text.slice(end, end + 12))),
     ),
   ].sort((a, b) => a.start - b.start);
 
