@@ -54,7 +54,7 @@ const sampleAttachment = (index: number, scanned: Document[]): Attachment => {
 /** An invented career, the same on every run. The caller makes its image files. */
 export const sampleCareer = (size: CareerSize, today: Day): Logbook => {
   const seafarer = SEAFARERS[size.seafarer];
-  const {details, ageInDays, papers, archive = []} = seafarer;
+  const {details, ageInDays, papers, archive = [], nextLicence} = seafarer;
   const current = times(size.scale, () => papers)
     .flat()
     .map((paper, index) =>
@@ -72,6 +72,7 @@ export const sampleCareer = (size: CareerSize, today: Day): Logbook => {
       ...details,
       id: idOf('profile'),
       rank: contracts[0].rank,
+      goal: nextLicence && {licence: nextLicence, since: current[0].issueDate},
       dateOfBirth: plusDays(today, -ageInDays),
       availableFrom: plusDays(
         bookedPeriod(contracts[0], today).to,

@@ -1,3 +1,4 @@
+import type {Licence} from '../../logbook/records/preferences';
 import type {ProfileValues} from '../../logbook/records/profile';
 import type {Service} from './contracts';
 import type {Paper} from './documents';
@@ -13,6 +14,8 @@ interface Seafarer extends Service {
   ageInDays: number;
   papers: Paper[];
   archive?: Paper[];
+  /** Service toward it counts from the day on which the first of the papers was issued. */
+  nextLicence?: Licence;
 }
 
 const cadet: Seafarer = {
@@ -31,6 +34,7 @@ const cadet: Seafarer = {
 };
 
 const chiefOfficer: Seafarer = {
+  nextLicence: 'master',
   details: {
     fullName: 'Paweł Żółciński',
     nationality: 'Polish',

@@ -22,14 +22,14 @@ export interface RouteProgress {
   percent: number;
 }
 
-/** The progress of whichever requirement has the most to go. Shared days count once. */
+/** The progress of whichever requirement has the most to go, or else of the first. Shared days count once. */
 export const routeProgress = (
   requirements: Requirement[],
   contracts: Contract[],
   method: CountingMethod,
   within: Period,
 ): RouteProgress => {
-  const [{needed, served}] = requirements
+  const [{needed, served, toGo}] = requirements
     .map(({months, counts}) => ({
       needed: months * DAYS_IN_MONTH,
       served: creditedDays(
@@ -37,11 +37,12 @@ export const routeProgress = (
         method,
       ),
     }))
-    .sort((a, b) => b.needed - b.served - (a.needed - a.served));
+    .map(days => ({...days, toGo: Math.max(0, days.needed - days.served)}))
+    .sort((a, b) => b.toGo - a.toGo);
   return {
-    isMet: served >= needed,
+    isMet: toGo === 0,
     served: inMonthsAndDays(served),
-    toGo: inMonthsAndDays(Math.max(0, needed - served)),
+    toGo: inMonthsAndDays(toGo),
     percent: Math.min(100, Math.floor((100 * served) / needed)),
   };
 };
