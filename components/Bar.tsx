@@ -4,7 +4,7 @@ import {spoken} from '../i18n/lists';
 import {space} from '../theme/sizes';
 import {AppText} from './AppText';
 import {ProgressBar} from './ProgressBar';
-import {SpaceBetween} from './SpaceBetween';
+import {RowLine} from './RowLine';
 
 interface Props extends PropsWithChildren {
   name: string;
@@ -25,10 +25,9 @@ export const Bar: FC<Props> = ({
     accessible
     aria-label={spoken(name, spokenValue, note)}
     style={styles.bar}>
-    <SpaceBetween>
+    <RowLine end={children}>
       <AppText size="detail">{name}</AppText>
-      {children}
-    </SpaceBetween>
+    </RowLine>
     <View aria-hidden>
       <ProgressBar label={name} percent={percent} />
     </View>

@@ -1,20 +1,12 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useIsLargeText} from '../helpers/textSize';
 import {spoken} from '../i18n/lists';
 import {AppText} from './AppText';
 import {FigureText} from './FigureText';
 
-/** A total under its label. Two share a line in a SpaceBetween, unless one is `wide`. */
-export const Figure: FC<{label: string; value: string; wide?: boolean}> = ({
-  label,
-  value,
-  wide,
-}) => (
-  <View
-    accessible
-    aria-label={spoken(label, value)}
-    style={[styles.figure, (useIsLargeText() || wide) && styles.stacked]}>
+/** A total under its label. Two share a line in a SpaceBetween, as long as they fit. */
+export const Figure: FC<{label: string; value: string}> = ({label, value}) => (
+  <View accessible aria-label={spoken(label, value)} style={styles.figure}>
     <AppText size="caption" color="muted">
       {label}
     </AppText>
@@ -25,6 +17,5 @@ export const Figure: FC<{label: string; value: string; wide?: boolean}> = ({
 );
 
 const styles = StyleSheet.create({
-  figure: {flexGrow: 1, width: '46%', gap: 2},
-  stacked: {width: '100%'},
+  figure: {flexGrow: 1, minWidth: '30%', maxWidth: '100%', gap: 2},
 });

@@ -7,7 +7,12 @@ const MAX_BYTES = 200;
 /** A name that every file system and mail program takes, in any alphabet. */
 const plainName = (name: string): string => {
   const letters = [
-    ...tidy(name.normalize('NFC').replace(/[^\p{L}\p{M}\p{N}-]/gu, ' ')),
+    ...tidy(
+      name
+        .normalize('NFC')
+        .replace(/\b\/\b/g, '-')
+        .replace(/[^\p{L}\p{M}\p{N}-]/gu, ' '),
+    ),
   ].slice(0, MAX_BYTES);
   while (utf8Of(letters.join('')).length > MAX_BYTES) {
     letters.pop();

@@ -44,6 +44,9 @@ export interface ItemContext {
   untitled: string;
 }
 
+// ".pdf" or ".jpeg"
+const EXTENSION = /\.[a-z]{3,4}$/i;
+
 export const pageKeyOf = (hash: string, index: number): string =>
   `${hash}/${index}`;
 
@@ -65,7 +68,8 @@ export const itemOf = (
     category: 'other',
     title: title
       ? context.translate(title)
-      : tidy(file.name).slice(0, MAX_TITLE_LENGTH) || context.untitled,
+      : tidy(file.name.replace(EXTENSION, '')).slice(0, MAX_TITLE_LENGTH) ||
+        context.untitled,
     number: '',
     holderName: context.ownerName,
     issuer: '',

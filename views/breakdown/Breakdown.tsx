@@ -44,7 +44,6 @@ export const Breakdown: FC = () => {
         <NavyTheme>
           <Card>
             <Figure
-              wide
               label={t(terms.totalSeaTime)}
               value={duration(seaTimeOf(contracts, method, today).length)}
             />

@@ -1,9 +1,12 @@
 import type {FC} from 'react';
-import {Card} from '../../components/Card';
-import {LabelledValue} from '../../components/LabelledValue';
+import {View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {RowCard} from '../../components/Card';
+import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
+import {spoken} from '../../i18n/lists';
 import {sectionNames, terms} from '../../i18n/messages';
 import {experienceOf} from '../../logbook/sea-time/experience';
 import {rankName} from '../../logbook/sea-time/ranks';
@@ -38,15 +41,25 @@ export const ExperienceFigures: FC = () => {
   ];
   return (
     <Section title={t(sectionNames.summary)} note={t(messages.experienceNote)}>
-      <Card>
-        {figures.map(({label, name, value}) => (
-          <LabelledValue
-            key={label.id}
-            label={name ? `${t(label)} (${name})` : t(label)}
-            value={value === undefined ? t(terms.notStated) : years(value)}
-          />
-        ))}
-      </Card>
+      <RowCard>
+        {figures.map(({label, name, value}) => {
+          const figure =
+            value === undefined ? t(terms.notStated) : years(value);
+          return (
+            <View
+              key={label.id}
+              accessible
+              aria-label={spoken(
+                name ? `${t(label)} (${name})` : t(label),
+                figure,
+              )}>
+              <Row title={t(label)} detail={name}>
+                <AppText bold>{figure}</AppText>
+              </Row>
+            </View>
+          );
+        })}
+      </RowCard>
     </Section>
   );
 };

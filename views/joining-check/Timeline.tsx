@@ -26,6 +26,17 @@ const MOST_MONTH_LABELS = 6;
 const MOST_MARKS = 12;
 const MARK_SIZE = 10;
 
+const across = (from: number, to: number): ViewStyle => ({
+  left: `${from}%`,
+  width: `${to - from}%`,
+});
+
+/** A label runs from what it names toward the side that has more room. */
+const labelled = (from: number, to: number): ViewStyle =>
+  100 - from >= to
+    ? across(from, 100)
+    : {...across(0, to), flexDirection: 'row-reverse'};
+
 interface Props {
   voyage: Period & {vesselName?: string};
   voyages: Voyage[];
@@ -60,21 +71,16 @@ export const Timeline: FC<Props> = ({
 
   const bands = [...new Set([...voyages, voyage])].flatMap(each => {
     const shown = overlapOf(each, span);
-    const place =
-      shown &&
-      ({
-        left: `${percentAt(shown.from)}%`,
-        width: `${(100 * daysIn(shown)) / daysIn(span)}%`,
-      } as const);
-    return place
-      ? [
-          {
-            name: each.vesselName ?? t(messages.offer),
-            isChosen: each === voyage,
-            place,
-          },
-        ]
-      : [];
+    if (!shown) {
+      return [];
+    }
+    const from = percentAt(shown.from);
+    return {
+      name: each.vesselName ?? t(messages.offer),
+      isChosen: each === voyage,
+      from,
+      to: from + (100 * daysIn(shown)) / daysIn(span),
+    };
   });
 
   const marks = ownDocuments(documents)
@@ -91,8 +97,8 @@ export const Timeline: FC<Props> = ({
     <Card>
       <Pinned maxFontSize={fontSize.body + 1}>
         <View testID="timeline" aria-hidden style={styles.chart}>
-          {bands.map(({place}, index) => (
-            <View key={index} style={[styles.band, place]} />
+          {bands.map(({from, to}, index) => (
+            <View key={index} style={[styles.band, across(from, to)]} />
           ))}
           <View style={styles.axis} />
           {months.map(month => (
@@ -108,28 +114,31 @@ export const Timeline: FC<Props> = ({
               </AppText>
             </View>
           ))}
-          <View style={styles.bandNames}>
-            {bands.map(({name, isChosen, place}, index) => (
-              <AppText
-                key={index}
-                size="caption"
-                bold
-                color={isChosen ? 'onAction' : 'action'}
-                numberOfLines={1}
-                style={[styles.bandName, isChosen && styles.chosen, place]}>
-                {name}
-              </AppText>
-            ))}
-          </View>
+          {bands.map(({name, isChosen, from, to}, index) => (
+            <View key={index}>
+              <View style={[styles.lane, labelled(from, to)]}>
+                <AppText
+                  size="caption"
+                  bold
+                  color={isChosen ? 'action' : 'muted'}
+                  numberOfLines={1}>
+                  {name}
+                </AppText>
+              </View>
+              <View
+                style={[
+                  styles.bar,
+                  isChosen && styles.chosen,
+                  across(from, to),
+                ]}
+              />
+            </View>
+          ))}
           {marks.slice(0, MOST_MARKS).map(({id, title, expiryDate}) => {
             const at = percentAt(expiryDate);
-            const side: ViewStyle =
-              at <= 50
-                ? {left: `${at}%`, width: `${100 - at}%`}
-                : {width: `${at}%`, flexDirection: 'row-reverse'};
             const color = tones[toneOf(id)].text;
             return (
-              <View key={id} style={[styles.lane, side]}>
+              <View key={id} style={[styles.lane, labelled(at, at)]}>
                 <View style={[styles.mark, {backgroundColor: color}]} />
                 <AppText size="caption" numberOfLines={1} style={{color}}>
                   {title}
@@ -159,13 +168,11 @@ const useSheet = themedSheet(colors => ({
     borderRadius: 4,
     backgroundColor: colors.actionTint,
   },
-  bandNames: {height: 24},
-  bandName: {
-    position: 'absolute',
-    overflow: 'hidden',
-    paddingHorizontal: space.xs,
-    lineHeight: 24,
-    borderRadius: 4,
+  bar: {
+    height: 6,
+    marginTop: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.outline,
   },
   chosen: {backgroundColor: colors.action},
   month: {

@@ -41,7 +41,6 @@ export const GoalSummary: FC<{outlook: GoalOutlook}> = ({outlook}) => {
           <Figure
             label={licenceTitle(licence, locale)}
             value={routeVerdict(progress, locale)}
-            wide
           />
           {forecast && (
             <AppText size="detail" color="muted">

@@ -74,11 +74,7 @@ export const Prepared: FC<Props> = ({
           <Section>
             <NavyTheme>
               <Card>
-                <Figure
-                  wide
-                  label={t(messages.total)}
-                  value={sizeText(total)}
-                />
+                <Figure label={t(messages.total)} value={sizeText(total)} />
               </Card>
             </NavyTheme>
             {total > megabytes * MEGABYTE && (
