@@ -203,6 +203,23 @@ describe('a file is refused', () => {
     expect(() => readSeaService(base64, TODAY)).toThrow(refusal('password'));
   });
 
+  // Without its patch, the library never returns from this file.
+  it('when its compressed data has no end', () => {
+    expect(() =>
+      readText('PK\x03\x04\x14\x00\x00\x00\x08\x00', 'latin1'),
+    ).toThrow(refusal('unreadable'));
+  });
+
+  it('when a changed digit breaks its checksum', () => {
+    const bytes = write(bookOf([HEADINGS, ['Tern', ...DATES]]), {
+      type: 'binary',
+    });
+
+    expect(() => readText(bytes.replace('44278', '44279'), 'latin1')).toThrow(
+      refusal('unreadable'),
+    );
+  });
+
   it.each([
     ['a damaged workbook', 'PK\x03\x04 cut short'],
     ['a PDF', '%PDF-1.7\n\xe2\xe3'],
