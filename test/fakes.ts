@@ -207,3 +207,9 @@ export const held = () => {
   const promise = new Promise(resolve => (release = resolve));
   return {promise, release};
 };
+
+/** The bytes of every stored attachment. */
+export const storedFiles = fakes =>
+  storedLogbook(fakes).attachments.map(({filePath}) =>
+    fakes.files.contents.get(`/app/${filePath}`),
+  );

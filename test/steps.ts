@@ -43,3 +43,10 @@ export const chooseBackup = async (fakes, bytes) => {
   await tap('Import backup');
   await tap('Choose file');
 };
+
+/** From the Documents tab. The folder is bytes by their files' names. */
+export const importFolder = async (fakes, folder) => {
+  fakes.filePicker.state.folder = folder;
+  await tap('Import');
+  await tap('Choose files');
+};
