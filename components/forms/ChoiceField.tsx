@@ -1,3 +1,4 @@
+import {useFormikContext} from 'formik';
 import type {ReactElement} from 'react';
 import {ChipChoice} from '../Chips';
 import {FieldFrame} from './FieldFrame';
@@ -8,12 +9,21 @@ interface Props<Value> extends FieldProps {
   labelOf(value: Value): string;
 }
 
+/** Whether the user has made this choice. `touched` cannot tell: a refused save touches every field. */
+export const useIsChosen = (name: string): boolean =>
+  Boolean(useFormikContext().status?.[name]);
+
 export const ChoiceField = <Value extends string>({
   values,
   labelOf,
   ...props
 }: Props<Value>): ReactElement => {
   const field = useBoundField(props);
+  const {status, setStatus} = useFormikContext();
+  const choose = (value: string): void => {
+    setStatus({...status, [props.name]: true});
+    field.pick(value);
+  };
   return (
     <FieldFrame field={field}>
       <ChipChoice<string>
@@ -21,7 +31,7 @@ export const ChoiceField = <Value extends string>({
         values={values}
         labelOf={labelOf}
         selected={field.value}
-        onPick={field.pick}
+        onPick={choose}
       />
     </FieldFrame>
   );

@@ -73,8 +73,8 @@ it('check 3: a scanned certificate prefills the form with its number and dates',
 
   expect(shown().getByText('Add document')).toBeVisible();
   expect(field('Number')).toHaveDisplayValue('GMDSS-4471');
-  expect(control('button', 'Issue date, 3 Feb 2022')).toBeVisible();
-  expect(control('button', 'Expiry date, 3 Feb 2027')).toBeVisible();
+  expect(field('Issue date')).toHaveDisplayValue('3 Feb 2022');
+  expect(field('Expiry date')).toHaveDisplayValue('3 Feb 2027');
 });
 
 it('check 4: an expiry before the issue date blocks Save, with an error on the field', async () => {

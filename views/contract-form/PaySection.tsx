@@ -2,7 +2,7 @@ import {useFormikContext} from 'formik';
 import {type FC, useEffect} from 'react';
 import {Card} from '../../components/Card';
 import {currencyOptions} from '../../components/contracts/currencyOptions';
-import {ChoiceField} from '../../components/forms/ChoiceField';
+import {ChoiceField, useIsChosen} from '../../components/forms/ChoiceField';
 import {ListField} from '../../components/forms/ListField';
 import {TextField} from '../../components/forms/TextField';
 import {Section} from '../../components/Section';
@@ -25,13 +25,14 @@ export const PaySection: FC<{others: Contract[]; isNew: boolean}> = ({
 }) => {
   const {t, language} = useLocale();
   const today = useSelect(selectToday);
-  const {values, touched, setFieldValue} = useFormikContext<ContractValues>();
+  const {values, setFieldValue} = useFormikContext<ContractValues>();
   const {paidStatus, payBasis, signOff} = values;
+  const hasChosenStatus = useIsChosen('paidStatus');
 
   // A new contract that has already ended starts as paid, until the user chooses.
   const usualStatus = isDay(signOff) && signOff <= today ? 'paid' : 'unpaid';
   const followsSignOff =
-    isNew && !touched.paidStatus && paidStatus !== usualStatus;
+    isNew && !hasChosenStatus && paidStatus !== usualStatus;
   useEffect(() => {
     if (followsSignOff) {
       setFieldValue('paidStatus', usualStatus);

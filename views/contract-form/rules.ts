@@ -41,7 +41,12 @@ export const contractRules = (locale: Locale, today: Day): ObjectShape => {
     amountPaid: string()
       .when('paidStatus', {
         is: 'partial',
-        then: () => money.required(locale.t(messages.amountNeeded)),
+        then: () =>
+          money.test(
+            'aboveZero',
+            locale.t(messages.amountNeeded),
+            (typed = '') => /[1-9]/.test(typed),
+          ),
       })
       .when('paidStatus', {is: 'paid', then: () => money}),
     company: optionalText(locale),

@@ -3,6 +3,7 @@ import type {FC} from 'react';
 import {AttachmentsField} from '../../components/attachments/AttachmentsField';
 import {Banner} from '../../components/Banner';
 import {fieldNames} from '../../components/documents/messages';
+import {useIsChosen} from '../../components/forms/ChoiceField';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
 import {useNavigation} from '../../helpers/useNavigation';
@@ -14,6 +15,7 @@ import {
   type Scanned,
   suggestionsFor,
 } from '../../logbook/import/scanned';
+import {stillOpen} from '../scan/stillOpen';
 import {messages} from './messages';
 import {
   type DocumentValues,
@@ -27,8 +29,8 @@ export const ScansField: FC<{documentId?: string}> = ({documentId}) => {
   const locale = useLocale();
   const {t} = locale;
   const navigation = useNavigation();
-  const {values, touched, setValues} = useFormikContext<DocumentValues>();
-  const hasChosenCategory = Boolean(touched.category);
+  const {values, setFormikState} = useFormikContext<DocumentValues>();
+  const hasChosenCategory = useIsChosen('category');
   const openFields = openFieldsOf(values, hasChosenCategory);
   const nothingRead =
     !documentId &&
@@ -37,36 +39,44 @@ export const ScansField: FC<{documentId?: string}> = ({documentId}) => {
     !values.number &&
     !values.expiryDate;
 
+  // `setValues` would start from the last render, and undo a change to the drafts since.
+  const update = (change: (current: DocumentValues) => DocumentValues): void =>
+    setFormikState(state => ({
+      ...state,
+      values: change(state.values),
+      errors: {},
+    }));
+
   // Reading a file takes a while, and the user may have typed meanwhile.
-  const take = (scanned: Scanned[]): unknown =>
-    setValues(
-      current =>
-        scanned.reduce(
-          (next, each) =>
-            withScanned(next, {
-              ...each,
-              suggested: suggestionsFor(
-                openFieldsOf(next, hasChosenCategory),
-                each.suggested,
-              ),
-            }),
-          current,
+  const take = (scanned: Scanned): void =>
+    update(current =>
+      withScanned(current, {
+        ...scanned,
+        suggested: suggestionsFor(
+          openFieldsOf(current, hasChosenCategory),
+          scanned.suggested,
         ),
-      true,
+      }),
     );
 
-  const readFiles = (drafts: ImportedFile[]): unknown => {
-    const [draft] = drafts;
+  const readFiles = (
+    [draft, ...rest]: ImportedFile[],
+    open = openFields,
+  ): unknown => {
     const reading = translatedReading(combinedReading(draft.readings), locale);
-    return hasValuesToReview(reading, openFields)
+    const accept = (scanned: Scanned): unknown => {
+      take(scanned);
+      return rest.length > 0 && readFiles(rest, stillOpen(open, [scanned]));
+    };
+    return hasValuesToReview(reading, open)
       ? navigation.present({
           screen: 'ScanReview',
           draft,
           reading,
-          openFields,
-          onAccept: scanned => take([scanned]),
+          openFields: open,
+          onAccept: accept,
         })
-      : take([{draft, suggested: reading.suggestions}]);
+      : accept({draft, suggested: reading.suggestions});
   };
 
   return (
@@ -78,13 +88,15 @@ export const ScansField: FC<{documentId?: string}> = ({documentId}) => {
         owner={{documentId}}
         title={values.title || t(fieldNames.scans)}
         onScan={() =>
-          navigation.present({screen: 'Scan', openFields, onScanned: take})
+          navigation.present({
+            screen: 'Scan',
+            openFields,
+            onScanned: pages => pages.forEach(take),
+          })
         }
         onFilesAdded={readFiles}
         onDraftRemoved={path =>
-          setValues(current =>
-            withoutFillings(current, path, hasChosenCategory),
-          )
+          update(current => withoutFillings(current, path, hasChosenCategory))
         }
       />
     </Section>

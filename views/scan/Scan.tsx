@@ -17,6 +17,7 @@ import {selectProfile} from '../../store/logbook';
 import {selectToday} from '../../store/session';
 import {Capture} from './Capture';
 import {Review} from './Review';
+import {stillOpen} from './stillOpen';
 
 export const Scan: FC<ScreenParams['Scan']> = ({
   openFields: openInForm = SUGGESTED_FIELDS,
@@ -32,12 +33,7 @@ export const Scan: FC<ScreenParams['Scan']> = ({
     draft: DraftAttachment;
     reading: Reading;
   }>();
-  const openFields = openInForm.filter(
-    field =>
-      !accepted.some(
-        ({suggested, corrected}) => suggested[field] ?? corrected?.[field],
-      ),
-  );
+  const openFields = stillOpen(openInForm, accepted);
 
   const goToForm = (scanned: Scanned[]): Promise<void> => {
     scanned.forEach(({draft}) => workFolders.handOver(draft.folder));

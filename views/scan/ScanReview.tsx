@@ -10,9 +10,10 @@ export const ScanReview: FC<ScreenParams['ScanReview']> = ({
   ...props
 }) => {
   const navigation = useNavigation();
-  const accept = (scanned: Scanned): Promise<void> => {
-    onAccept(scanned);
-    return navigation.close();
+  // It closes first, since the next file's review may follow.
+  const accept = async (scanned: Scanned): Promise<void> => {
+    await navigation.close();
+    return onAccept(scanned);
   };
   return <Review {...props} onAccept={accept} />;
 };
