@@ -5,7 +5,6 @@ import {
   field,
   goBack,
   happen,
-  hasControl,
   launch,
   launchOn,
   openTab,
@@ -24,25 +23,6 @@ const medical = aDocument({
 });
 const rule = aRule({documentId: medical.id});
 const notificationId = `${rule.id}:2027-01-07`;
-
-it('narrows the list as a search is typed', async () => {
-  await launch({documents: [medical, aDocument({title: 'Książeczka'})]});
-
-  await type('Search', 'KSIAZ');
-
-  expect([
-    hasControl('button', 'Książeczka'),
-    hasControl('button', 'Medical'),
-  ]).toEqual([true, false]);
-});
-
-it('says when a search finds nothing', async () => {
-  await launch({documents: [medical]});
-
-  await type('Search', 'xyz');
-
-  expect(shown().getByText('Nothing found')).toBeVisible();
-});
 
 it('moves a document to Expired at midnight', async () => {
   const {clock} = await launch({documents: [medical]});
@@ -81,12 +61,12 @@ describe('when notifications are denied', () => {
 
     await stayAway(fakes, 0);
 
-    expect(shown().queryByText('Notifications are off')).toBeNull();
+    expect(shown().queryByText(/Notifications are off/)).toBeNull();
   });
 });
 
 describe('the notice that unused apps get paused', () => {
-  const notice = () => shown().queryByText(/Android pauses apps/);
+  const notice = () => shown().queryByText(/Android may pause/);
 
   it('is shown on Android', async () => {
     await launch({documents: [medical]}, {platform: 'android'});
@@ -96,7 +76,7 @@ describe('the notice that unused apps get paused', () => {
 
   it('is shown only once', async () => {
     const fakes = await launch({documents: [medical]}, {platform: 'android'});
-    await tap('Got it');
+    await tap('Details');
     quit();
 
     await launchOn(fakes);

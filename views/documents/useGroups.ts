@@ -107,7 +107,10 @@ export const useGroups = (): Groups => {
 
   return {
     filter,
-    setFilter,
+    setFilter: next => {
+      setFilter(next);
+      setArchiveOpen({...archiveOpen, searching: true});
+    },
     groups,
     toggleArchive: () =>
       setArchiveOpen({...archiveOpen, [mode]: !isArchiveOpen}),
