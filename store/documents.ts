@@ -8,7 +8,7 @@ import {
   type DocumentFields,
   newDocumentRecords,
 } from '../logbook/documents/edits';
-import {currentEditionOf} from '../logbook/documents/renewals';
+import {hasCurrentRenewal} from '../logbook/documents/renewals';
 import type {Document} from '../logbook/records/document';
 import type {Logbook} from '../logbook/records/logbook';
 import {editsOnLatest} from '../logbook/records/stamps';
@@ -19,6 +19,14 @@ import {applyEdits} from './edits';
 import {UserError} from './errors';
 import {selectDocument, selectLogbook} from './logbook';
 import type {Thunk} from './types';
+
+export const refuseSecondRenewal =
+  (id: string): Thunk<void> =>
+  (_dispatch, getState) => {
+    if (hasCurrentRenewal(selectLogbook(getState()).documents, id)) {
+      throw new UserError(messages.alreadyRenewed);
+    }
+  };
 
 /** Resolves with the new document's id. */
 export const addDocument =
@@ -34,16 +42,12 @@ export const addDocument =
         {documentId: id},
         {drafts, removedAttachmentIds: []},
         () => {
-          const logbook = selectLogbook(getState());
           const renewed = selectDocument(getState(), renewedId);
-          if (
-            renewed?.archived &&
-            currentEditionOf(logbook.documents, renewed.id)
-          ) {
-            throw new UserError(messages.alreadyRenewed);
+          if (renewed) {
+            dispatch(refuseSecondRenewal(renewed.id));
           }
           return newDocumentRecords(
-            logbook,
+            selectLogbook(getState()),
             {id, fields, renewed},
             clock.now(),
           );

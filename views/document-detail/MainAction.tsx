@@ -5,7 +5,7 @@ import {useSelect, useStoreDispatch} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useWithinLimit} from '../../helpers/usePro';
 import type {Document} from '../../logbook/records/document';
-import {setArchived} from '../../store/documents';
+import {refuseSecondRenewal, setArchived} from '../../store/documents';
 import {selectDocumentCount} from '../../store/logbook';
 import {messages} from './messages';
 
@@ -22,13 +22,15 @@ export const MainAction: FC<{document: Document; wasJustScanned?: boolean}> = ({
   );
 
   // A renewal takes the old document's place, but bringing one back is adding.
-  const renew = (): Promise<void> =>
-    navigation.present({
+  const renew = (): Promise<void> => {
+    dispatch(refuseSecondRenewal(id));
+    return navigation.present({
       screen: 'DocumentForm',
       renewedId: id,
       onAdded: documentId =>
         navigation.replace({screen: 'DocumentDetail', documentId}),
     });
+  };
   const bringBack = (): unknown =>
     withinLimit(() => dispatch(setArchived(id, false)));
   const scanNext = (): unknown =>
