@@ -48,6 +48,9 @@ export const importContracts =
     );
   };
 
+const hasDatesInOrder = ({signOn, signOff, plannedEnd}: Contract): boolean =>
+  inOrder(signOn, signOff) && inOrder(signOn, plannedEnd);
+
 const contractEdits =
   (shown: Contract, changes: Partial<Contract>): Thunk<Partial<Logbook>> =>
   (_dispatch, getState, {clock}) => {
@@ -57,7 +60,7 @@ const contractEdits =
       selectLogbook(getState()).contracts,
       clock.now(),
     );
-    if (contracts.some(({signOn, signOff}) => !inOrder(signOn, signOff))) {
+    if (hasDatesInOrder(shown) && !contracts.every(hasDatesInOrder)) {
       throw new UserError(messages.datesChanged);
     }
     return {contracts};

@@ -10,7 +10,6 @@ import {useLocale} from '../../helpers/locale';
 import {useSnapshot, useStoreDispatch} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useWithinLimit} from '../../helpers/usePro';
-import {changedFields} from '../../logbook/records/content';
 import type {ScreenParams} from '../../services/navigator';
 import {addContract, deleteContract, editContract} from '../../store/contracts';
 import {
@@ -24,7 +23,13 @@ import {PaySection} from './PaySection';
 import {contractRules} from './rules';
 import {ServiceSection} from './ServiceSection';
 import {ShipDetails} from './ShipDetails';
-import {type ContractValues, fieldsOf, repeatOf, valuesOf} from './values';
+import {
+  changesOf,
+  type ContractValues,
+  fieldsOf,
+  repeatOf,
+  valuesOf,
+} from './values';
 import {VesselSection} from './VesselSection';
 
 type Props = ScreenParams['ContractForm'];
@@ -53,11 +58,7 @@ const OneContractForm: FC<Props> = ({contractId, repeatedId}) => {
   const store = (values: ContractValues): Promise<void> =>
     dispatch(
       contract
-        ? editContract(
-            contract,
-            changedFields(fieldsOf(initialValues), fieldsOf(values)),
-            values,
-          )
+        ? editContract(contract, changesOf(initialValues, values), values)
         : addContract(fieldsOf(values), values.drafts),
     );
 

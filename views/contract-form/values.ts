@@ -1,9 +1,11 @@
 import type {AttachmentChanges} from '../../logbook/attachments/edits';
 import {asDay} from '../../logbook/days';
-import type {
-  Contract,
-  PaidStatus,
-  PayBasis,
+import {changedFields} from '../../logbook/records/content';
+import {
+  type Contract,
+  type PaidStatus,
+  PAY_BASES,
+  type PayBasis,
 } from '../../logbook/records/contract';
 import {readAmount, writeAmount} from '../../logbook/sea-time/amounts';
 import type {ContractFields} from '../../logbook/sea-time/contracts';
@@ -108,4 +110,17 @@ export const fieldsOf = (values: ContractValues): ContractFields => {
     deadweight: measure(values.deadweight),
     enginePowerKw: measure(values.enginePowerKw),
   };
+};
+
+/** What the user changed. The three ways of stating pay are one field in the form, so they change together. */
+export const changesOf = (
+  before: ContractValues,
+  after: ContractValues,
+): Partial<ContractFields> => {
+  const fields = fieldsOf(after);
+  const {monthlyWage, dayRate, totalPay} = fields;
+  const changes = changedFields(fieldsOf(before), fields);
+  return PAY_BASES.some(basis => basis in changes)
+    ? {...changes, monthlyWage, dayRate, totalPay}
+    : changes;
 };
