@@ -1,5 +1,6 @@
 import {useFormikContext} from 'formik';
 import type {FC} from 'react';
+import {shallowEqual} from 'react-redux';
 import {type ObjectShape, string} from 'yup';
 import {Button} from '../../components/Button';
 import {Card, RowCard} from '../../components/Card';
@@ -26,6 +27,7 @@ import {LICENCE_RULES} from '../../logbook/sea-time/licences';
 import type {ScreenParams} from '../../services/navigator';
 import {selectProfile} from '../../store/logbook';
 import {changeProfile} from '../../store/profile';
+import {selectGoalOutlook} from '../../store/seaTime';
 import {requirementText} from '../next-licence/requirementText';
 import {messages} from './messages';
 
@@ -147,6 +149,7 @@ export const GoalForm: FC<ScreenParams['GoalForm']> = ({goal}) => {
   const {t} = useLocale();
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
+  const hasGoal = useSnapshot(selectGoalOutlook) !== undefined;
   const hasChosen = useSnapshot(
     state => selectProfile(state).goal !== undefined,
   );
@@ -156,11 +159,14 @@ export const GoalForm: FC<ScreenParams['GoalForm']> = ({goal}) => {
     return navigation.close();
   };
 
+  // Saved unchanged, the rank's own next step would stop following the rank.
+  const submit = (values: GoalValues): Promise<void> =>
+    hasGoal && shallowEqual(values, valuesOf(goal))
+      ? navigation.close()
+      : save(goalOf(values));
+
   return (
-    <Form
-      initialValues={valuesOf(goal)}
-      rules={rules}
-      onSubmit={values => save(goalOf(values))}>
+    <Form initialValues={valuesOf(goal)} rules={rules} onSubmit={submit}>
       <FormScreen title={messages.title}>
         <GoalFields />
         {hasChosen && (
