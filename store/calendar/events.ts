@@ -91,28 +91,6 @@ const updateCalendarEvent =
     }
   };
 
-export const addToCalendar =
-  (documentId: string): Thunk =>
-  async (dispatch, getState) => {
-    if (await dispatch(requestCalendarAccess())) {
-      await dispatch(
-        updateCalendarEvent(
-          selectCalendarLink(getState(), documentId) ?? {documentId},
-        ),
-      );
-    }
-  };
-
-export const removeFromCalendar =
-  (documentId: string): Thunk =>
-  async (dispatch, getState, {calendar}) => {
-    const event = selectCalendarLink(getState(), documentId)?.event;
-    if (event) {
-      await calendar.remove(event.id, documentId);
-    }
-    dispatch(calendarUnlinked(documentId));
-  };
-
 /** Links the events that an earlier installation made for documents that are here again. */
 const linkOldEvents: Thunk = async (dispatch, getState, {calendar}) => {
   const today = selectToday(getState());
@@ -134,6 +112,32 @@ const linkOldEvents: Thunk = async (dispatch, getState, {calendar}) => {
     );
   dispatch(calendarSearched(links));
 };
+
+export const addToCalendar =
+  (documentId: string): Thunk =>
+  async (dispatch, getState) => {
+    if (!(await dispatch(requestCalendarAccess()))) {
+      return;
+    }
+    if (selectDevice(getState()).calendarSearchDue) {
+      await dispatch(linkOldEvents);
+    }
+    await dispatch(
+      updateCalendarEvent(
+        selectCalendarLink(getState(), documentId) ?? {documentId},
+      ),
+    );
+  };
+
+export const removeFromCalendar =
+  (documentId: string): Thunk =>
+  async (dispatch, getState, {calendar}) => {
+    const event = selectCalendarLink(getState(), documentId)?.event;
+    if (event) {
+      await calendar.remove(event.id, documentId);
+    }
+    dispatch(calendarUnlinked(documentId));
+  };
 
 export const calendarReconciler: Reconciler = {
   watches: ({logbook, device, session}) => [
