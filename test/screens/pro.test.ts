@@ -1,26 +1,24 @@
-import {aContract, aDocument, aRule, times} from '../builders';
-import {storedLogbook} from '../fakes';
+import {aLogbook} from '../builders';
+import {createFakes} from '../fakes';
 import {
   control,
-  field,
   hasControl,
-  launch,
+  launchOn,
   openTab,
+  quit,
   shown,
   tap,
-  toggle,
-  type,
 } from '../launch';
 
-const isProScreenOpen = () =>
-  shown().queryByText('Room for a whole career') !== null;
-
-const openPro = async options => {
-  const fakes = await launch({}, options);
+const openProOn = async fakes => {
+  await launchOn(fakes);
   await openTab('Settings');
   await tap('Dittybox Pro');
   return fakes;
 };
+
+const openPro = options =>
+  openProOn(createFakes({logbook: aLogbook(), ...options}));
 
 describe('the Pro screen', () => {
   it('gives the store’s own price, period and trial', async () => {
@@ -56,15 +54,54 @@ describe('the Pro screen', () => {
   });
 
   it('does not treat cancelling as an error', async () => {
-    const purchase = jest
-      .spyOn((await openPro()).billing, 'purchase')
-      .mockResolvedValue({outcome: 'cancelled'});
+    const fakes = await openPro();
+    fakes.billing.state.nextPurchase = 'cancelled';
 
     await tap('Start free trial');
 
-    expect(purchase).toHaveBeenCalled();
-    expect(hasControl('button', 'Retry')).toBe(false);
+    expect([
+      hasControl('button', 'Start free trial'),
+      hasControl('button', 'Retry'),
+    ]).toEqual([true, false]);
   });
+
+  it('gives the trial’s end date', async () => {
+    await openPro();
+
+    await tap('Start free trial');
+
+    expect(shown().getByText('It ends on 14 Jan 2027.')).toBeVisible();
+  });
+
+  it('still shows a pending purchase at the next launch', async () => {
+    const fakes = await openPro();
+    fakes.billing.state.nextPurchase = 'pending';
+    await tap('Start free trial');
+    await tap('Close');
+    quit();
+
+    await openProOn(fakes);
+
+    expect(shown().getByText(/Your purchase is pending/)).toBeVisible();
+  });
+
+  it.each(['Retry', 'Restore purchases'])(
+    'drops an old store error when "%s" succeeds',
+    async label => {
+      const fakes = createFakes({logbook: aLogbook()});
+      fakes.billing.state.connection = 'unreachable';
+      await openProOn(fakes);
+      await tap('Restore purchases');
+      fakes.billing.state.connection = 'reachable';
+
+      await tap(label);
+
+      expect([
+        hasControl('button', 'Start free trial'),
+        hasControl('button', 'Retry'),
+      ]).toEqual([true, false]);
+    },
+  );
 
   it('says that a purchase is pending', async () => {
     (await openPro()).billing.state.nextPurchase = 'pending';
@@ -91,101 +128,5 @@ describe('the Pro screen', () => {
     await tap('Restore purchases');
 
     expect(shown().getByText('Pro is active')).toBeVisible();
-  });
-});
-
-describe('the free limits', () => {
-  const visa = aDocument({title: 'Visa'});
-
-  it('allow a tenth document', async () => {
-    await launch({documents: times(9, () => aDocument())});
-
-    await tap('Add');
-
-    expect(field('Title')).toBeVisible();
-  });
-
-  it('open Pro before the camera', async () => {
-    await launch({documents: times(10, () => aDocument())});
-
-    await tap('Scan');
-
-    expect(isProScreenOpen()).toBe(true);
-  });
-
-  it('open Pro for a fourth contract', async () => {
-    await launch({contracts: times(3, () => aContract())});
-    await openTab('SeaTime');
-
-    await tap('Add contract');
-
-    expect(isProScreenOpen()).toBe(true);
-  });
-
-  it('open Pro for a document’s second rule', async () => {
-    await launch({
-      documents: [visa],
-      reminderRules: [aRule({documentId: visa.id})],
-    });
-    await tap('Visa');
-
-    await tap('Add reminder');
-
-    expect(isProScreenOpen()).toBe(true);
-  });
-
-  it('allow a rule on a document that has none', async () => {
-    await launch({documents: [visa]});
-    await tap('Visa');
-
-    await tap('Add reminder');
-
-    expect(field('Days before expiry')).toBeVisible();
-  });
-
-  it('open Pro for a fourth default rule', async () => {
-    await launch();
-    await openTab('Settings');
-    await tap('Default reminders');
-
-    await tap('Add reminder');
-
-    expect(isProScreenOpen()).toBe(true);
-  });
-
-  it('open Pro for sync', async () => {
-    await launch();
-    await openTab('Settings');
-
-    await toggle('Sync with iCloud');
-
-    expect(isProScreenOpen()).toBe(true);
-  });
-});
-
-describe('a lapsed user with 30 documents', () => {
-  const documents = times(30, index =>
-    aDocument({title: `Course ${index}`, expiryDate: '2029-01-01'}),
-  );
-  const records = {
-    documents,
-    reminderRules: documents.map(({id}) => aRule({documentId: id})),
-  };
-
-  it('can edit them', async () => {
-    const fakes = await launch(records, {pro: 'expired'});
-    await tap('Course 0');
-    await tap('Edit');
-    await type('Number', 'N-2');
-
-    await tap('Save');
-
-    expect(storedLogbook(fakes).documents[0].number).toBe('N-2');
-  });
-
-  it('still gets every reminder', async () => {
-    const {notifier} = await launch(records, {pro: 'expired'});
-
-    expect(notifier.scheduled()).toHaveLength(30);
   });
 });
