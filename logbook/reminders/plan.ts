@@ -1,5 +1,5 @@
 import {subDays} from 'date-fns/subDays';
-import {type Day, dayOf, localTimeOn} from '../days';
+import {type Day, dayOf, localTimeOn, plusDays} from '../days';
 import {currentDocuments} from '../documents/current';
 import {groupBy} from '../groupBy';
 import type {Document} from '../records/document';
@@ -28,7 +28,7 @@ export interface ReminderPlan {
   reminders: Reminder[];
   /** When more wait than can be armed: the time of the first one left out. */
   noticeAt?: Date;
-  /** Due earlier today. Android's alarms run late, so these are not cancelled. */
+  /** Due since yesterday, and not to be cancelled: alarms run late, and the date line skips a day. */
   justDue: Reminder[];
 }
 
@@ -75,14 +75,14 @@ export const planReminders = (
       daysBefore,
     }));
   };
-  const startOfToday = localTimeOn(dayOf(now), 0);
-  const fromToday = currentDocuments(documents)
+  const startOfYesterday = localTimeOn(plusDays(dayOf(now), -1), 0);
+  const fromYesterday = currentDocuments(documents)
     .flatMap(remindersOf)
-    .filter(({fireAt}) => fireAt > startOfToday)
+    .filter(({fireAt}) => fireAt > startOfYesterday)
     .sort((a, b) => a.fireAt.getTime() - b.fireAt.getTime());
-  const upcoming = fromToday.filter(({fireAt}) => canArm(fireAt, now));
+  const upcoming = fromYesterday.filter(({fireAt}) => canArm(fireAt, now));
   return {
-    justDue: fromToday.filter(({fireAt}) => !canArm(fireAt, now)),
+    justDue: fromYesterday.filter(({fireAt}) => !canArm(fireAt, now)),
     reminders: upcoming.slice(0, MOST_ARMED),
     noticeAt: upcoming.at(MOST_ARMED)?.fireAt,
   };

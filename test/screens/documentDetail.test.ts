@@ -82,3 +82,23 @@ it('has an explanation in place of the calendar action when access is denied', a
   expect(hasControl('button', 'Add to calendar')).toBe(false);
   expect(shown().getByText(/Calendar access is off/)).toBeVisible();
 });
+
+it('shows that the calendar refused a new expiry date', async () => {
+  await tap('Add to calendar');
+  fakes.calendar.state.writes = 'fail';
+
+  await tap('Edit');
+  await type('Expiry date', '30.6.29');
+  await tap('Save');
+
+  expect(shown().getByText(/Your calendar could not be updated/)).toBeVisible();
+});
+
+it('shows on the list that the calendar kept a deleted document’s event', async () => {
+  await tap('Add to calendar');
+  fakes.calendar.state.writes = 'fail';
+
+  await tap('Delete');
+
+  expect(shown().getByText(/Your calendar could not be updated/)).toBeVisible();
+});

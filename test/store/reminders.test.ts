@@ -1,8 +1,9 @@
 import {plusDays} from '../../logbook/days';
-import {deleteDocument, editDocument} from '../../store/documents';
+import {changeDocument, deleteDocument} from '../../store/documents';
+import {enterForeground} from '../../store/lifecycle';
 import {changeProfile} from '../../store/profile';
 import {aDocument, aLogbook, aRule, times} from '../builders';
-import {DAY, openStore} from '../openStore';
+import {DAY, HOUR, openStore, openStoreOn} from '../openStore';
 
 const passport = aDocument({
   title: 'Passport',
@@ -31,9 +32,7 @@ it('names the title and the expiry, and not the number', async () => {
 it('moves every reminder when the expiry date is edited', async () => {
   const app = await openWith([passport], [30, 7]);
 
-  await app.run(
-    editDocument(passport, {...passport, expiryDate: '2028-01-31'}, [], []),
-  );
+  await app.run(changeDocument(passport, {expiryDate: '2028-01-31'}));
 
   expect(fireTimes(app)).toEqual([
     '2028-01-01T09:00:00.000Z',
@@ -52,9 +51,63 @@ it('cancels the reminders of a deleted document', async () => {
 it('does not cancel a reminder that is due but may not have been shown yet', async () => {
   const app = await openWith([{...passport, expiryDate: '2027-01-08'}], [0]);
 
-  await app.stayAway(DAY);
+  // Unlike a move, this passes the time without delivering, as a late alarm does.
+  app.clock.state.offset = DAY;
+  await app.run(enterForeground());
 
   expect(fireTimes(app)).toEqual(['2027-01-08T09:00:00.000Z']);
+});
+
+describe('a reminder for 09:00 on 8 January', () => {
+  let app;
+
+  beforeEach(async () => {
+    app = await openWith([{...passport, expiryDate: '2027-02-07'}], [30]);
+  });
+
+  it('comes once when the ship’s clock is set back across it', async () => {
+    await app.stayAway(21.5 * HOUR);
+
+    await app.stayAway(-HOUR);
+    await app.stayAway(2 * HOUR);
+
+    expect(app.notifier.delivered).toHaveLength(1);
+  });
+
+  it('comes once when the app is next launched a zone further west', async () => {
+    app.clock.move(21.5 * HOUR);
+
+    setTimeZone('Atlantic/Azores');
+    const relaunched = await openStoreOn(app);
+    await relaunched.stayAway(2 * HOUR);
+
+    expect(app.notifier.delivered).toHaveLength(1);
+  });
+
+  it('still comes when the date line takes that day away', async () => {
+    setTimeZone('Etc/GMT+12');
+    await app.stayAway();
+    await app.stayAway(22 * HOUR);
+
+    setTimeZone('Etc/GMT-12');
+    await app.stayAway(3 * HOUR);
+    await app.stayAway(9 * HOUR);
+
+    expect(app.notifier.delivered).toHaveLength(1);
+  });
+});
+
+it('delivers one notification for a document saved five days before its expiry', async () => {
+  const app = await openWith(
+    [{...passport, expiryDate: '2027-01-12'}],
+    [90, 30, 7],
+  );
+
+  await app.stayAway(5 * DAY);
+
+  expect(app.notifier.delivered).toMatchObject([
+    {body: 'Expires today, 12 Jan 2027.'},
+  ]);
 });
 
 it('moves to the new 09:00 after a change of zone', async () => {

@@ -1,11 +1,11 @@
-import type {FC} from 'react';
+import {type FC, useState} from 'react';
 import {InlineNotice} from '../../components/InlineNotice';
 import {ReminderRules} from '../../components/reminders/ReminderRules';
 import {useReminderNotice} from '../../components/reminders/useReminderNotice';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
 import {useServices} from '../../helpers/screen';
-import {useSelect, useStoreDispatch} from '../../helpers/store';
+import {useOnAction, useSelect, useStoreDispatch} from '../../helpers/store';
 import type {Message} from '../../i18n/locale';
 import {plusDays} from '../../logbook/days';
 import type {Document} from '../../logbook/records/document';
@@ -16,13 +16,16 @@ import {
 } from '../../logbook/reminders/plan';
 import {setReminderDays} from '../../store/documents';
 import {selectReminderDays} from '../../store/logbook';
+import {todayRead} from '../../store/session';
 import {messages} from './messages';
 
 export const Reminders: FC<{document: Document}> = ({
   document: {id, expiryDate},
 }) => {
   const {t, date} = useLocale();
-  const now = useServices().clock.now();
+  const {clock} = useServices();
+  const [now, setNow] = useState(clock.now);
+  useOnAction(todayRead, () => setNow(clock.now()));
   const dispatch = useStoreDispatch();
   const notice = useReminderNotice();
   const daysBefore = useSelect(state => selectReminderDays(state, id));
