@@ -3,6 +3,7 @@ import {AccessibilityInfo} from 'react-native';
 import {aDocument} from '../builders';
 import {storedLogbook} from '../fakes';
 import {
+  alertsOn,
   choose,
   control,
   field,
@@ -43,6 +44,21 @@ it('shows an edit on the detail screen', async () => {
   expect(shown().getByText('No expiry')).toBeVisible();
 });
 
+it('asks before an edit takes the expiry date away', async () => {
+  const fakes = await launch({
+    documents: [aDocument({title: 'Visa', expiryDate: '2027-03-12'})],
+  });
+  fakes.dialogs.state.answer = false;
+  await tap('Visa');
+  await tap('Edit');
+
+  await tap('Clear: Expiry date');
+  await tap('Save');
+
+  expect(alertsOn(fakes)).toEqual(['Remove the expiry date?']);
+  expect(storedLogbook(fakes).documents[0].expiryDate).toBe('2027-03-12');
+});
+
 describe('the form for a new document', () => {
   let fakes;
 
@@ -76,6 +92,18 @@ describe('the form for a new document', () => {
     expect(shown().getByRole('alert')).toHaveTextContent(
       'Use at most 120 characters.',
     );
+  });
+
+  it.each([
+    ['Issue date', '7.1.2030', /^Check the year/],
+    ['Expiry date', '31.2.29', /^Type the day, month and year/],
+  ])('refuses the %s %s', async (label, typed, error) => {
+    await type('Title', 'Visa');
+    await type(label, typed);
+
+    await tap('Save');
+
+    expect(shown().getByRole('alert')).toHaveTextContent(error);
   });
 
   it('announces an error to a screen reader', async () => {

@@ -25,6 +25,12 @@ const RENEWAL_DOUBTS = {
   notLater: messages.renewalIsNotLater,
 };
 
+const REMOVE_EXPIRY = {
+  title: messages.removeExpiryTitle,
+  message: messages.removeExpiry,
+  confirm: messages.renewAnyway,
+};
+
 export const DocumentForm: FC<ScreenParams['DocumentForm']> = ({
   documentId,
   renewedId,
@@ -80,6 +86,10 @@ export const DocumentForm: FC<ScreenParams['DocumentForm']> = ({
     const fields = documentFieldsOf(values);
     if (!document) {
       return add(fields, values.drafts);
+    }
+    const losesExpiry = document.expiryDate && !fields.expiryDate;
+    if (losesExpiry && !(await dispatch(askToConfirm(REMOVE_EXPIRY)))) {
+      return;
     }
     await dispatch(
       editDocument(

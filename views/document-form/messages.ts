@@ -27,5 +27,13 @@ export const messages = defineMessages({
     defaultMessage:
       'This renewal does not expire later than the old document. Check its expiry date.',
   },
+  removeExpiryTitle: {
+    id: 'documentForm.removeExpiryTitle',
+    defaultMessage: 'Remove the expiry date?',
+  },
+  removeExpiry: {
+    id: 'documentForm.removeExpiry',
+    defaultMessage: 'Without one, no reminder will come for this document.',
+  },
   renewAnyway: {id: 'documentForm.renewAnyway', defaultMessage: 'Save anyway'},
 });
