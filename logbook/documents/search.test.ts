@@ -43,6 +43,7 @@ it.each([
   ['GOC', 'GMDSS IV/2'],
   ['ENG1', 'Seafarer Medical Certificate I/9'],
   ['eng 1', 'Świadectwo zdrowia'],
+  ['SID', 'Seeleute-Ausweis'],
   ['yellow fever', 'International Certificate of Vaccination'],
   ['CRA', 'Certificate of Receipt of Application I/10'],
   ['MCV', 'Australian Maritime Crew Visa'],

@@ -39,14 +39,15 @@ const TRADE_NAMES = {
   advancedChemical: 'advanced chemical, atct, chemco, dce chemical',
   advancedGas: 'advanced liquefied gas, atlgt, gasco, dce gas',
   medical:
-    'medical certificate, medical fitness, eng1, eng 1, peme, świadectwo zdrowia, seediensttauglichkeitszeugnis, geneeskundige verklaring, certificat médical, certificado médico, медицинское свидетельство',
+    'medical certificate, medical fitness, eng1, eng 1, peme, świadectwo zdrowia, seediensttauglichkeitszeugnis, geneeskundige verklaring, certificat médical, aptitude médicale, certificado médico, медицинское свидетельство',
   vaccination:
     'vaccination, yellow fever, yellow book, yellow card, icv, szczepień, impfbescheinigung, vaccinatiebewijs, vacunación, вакцинации',
   drugTest:
     'drug and alcohol, d a test, drug, drugs, alcohol, alkohol, alkoholu, alkoholtest, alcool, алкоголь',
   seamansBook:
     'seaman s book, seamans book, discharge book, continuous discharge certificate, cdc, seafarer s record book, sirb, srb, książeczka żeglarska, seefahrtbuch, monsterboekje, livret professionnel maritime, libreta marítima, мореходная книжка',
-  identity: 'seafarer s identity document, sid',
+  identity:
+    'seafarer s identity document, sid, tożsamości marynarza, seeleute ausweis, identiteitsbewijs voor zeevarenden, identité des gens de mer, identidad de la gente de mar, личности моряка',
   crewVisa: 'maritime crew visa, mcv',
   agreement: 'employment agreement, sea agreement',
   offshoreSafety: 'bosiet, foet, basic offshore safety',

@@ -10,7 +10,7 @@ import {
 const SPELLINGS = {
   'Bulk carrier': ['Bulker', 'B/C', 'Capesize', 'Masowiec', 'Massengutschiff', 'Vraquier', 'Granelero', 'Балкер'],
   'Container ship': ['Container', 'Cont.', 'Feeder', 'Kontenerowiec', 'Containerschip', 'porte conteneurs', 'Контейнеровоз'],
-  'Oil tanker': ['VLCC', 'Crude oil tanker', 'Tanker (oil)', 'Ropowiec', 'Rohöltanker', 'Olietanker', 'Pétrolier', 'Petrolero', 'Нефтеналивное судно'],
+  'Oil tanker': ['VLCC', 'Crude oil tanker', 'Tanker (oil)', 'Ropowiec', 'Rohöltanker', 'Olietanker', 'Pétrolier', 'Petrolero', 'Танкер нефтяной'],
   'Chemical tanker': ['Chem. tanker', 'Chemikaliowiec', 'Chemietanker', 'Chimiquier', 'Quimiquero', 'Танкер-химовоз'],
   'Oil/chemical tanker': ['Oil/Chem', 'Oil & Chemical Tanker', 'Chemical/Products tanker', 'Öl- und Chemikalientanker', 'Pétrolier / chimiquier'],
   'LNG carrier': ['LNG', 'LNGC', 'LNG tanker', 'LNG bunker vessel', 'Méthanier', 'Газовоз СПГ'],
@@ -51,7 +51,9 @@ it.each([
   ['Tanker', true],
   ['LNG carrier', true],
   ['Bulk carrier', false],
+  ['Bulk chemical tanker', true],
   ['Oil rig', false],
+  ['LNG ferry', false],
 ])('says whether "%s" is a tanker at all', (text, isTanker) => {
   expect(isTankerFor([], text)).toBe(isTanker);
 });

@@ -26,20 +26,23 @@ const OIL_AND_CHEMICAL = type(
   'Oil/chemical tanker, Produktowiec-chemikaliowiec, Öl-/Chemikalientanker, Olie-/chemicaliëntanker, Pétrolier-chimiquier, Petrolero-quimiquero, Нефтехимовоз',
   'oil chem*, oil and chem*, chem* oil, chem* and oil, prod* chem*, chem* prod*, ol und chem*, olie en chem*', ['oil', 'chemical']);
 
+// prettier-ignore
+const ANY_TANKER = type('Tanker, Tankowiec, Tanker, Tanker, Navire-citerne, Buque tanque, Танкер', 'zbiornikowiec, tankschiff, tankschip', []);
+
 /** The most common first, but a general type after the particular ones. */
 // prettier-ignore
 const VESSEL_TYPES: VesselType[] = [
   type('Bulk carrier, Masowiec, Massengutfrachter, Bulkcarrier, Vraquier, Granelero, Балкер', 'bulk*, b c, ore carrier, capesize, supramax, kamsarmax, massengut*, навалочн*'),
   type('Container ship, Kontenerowiec, Containerschiff, Containerschip, Porte-conteneurs, Portacontenedores, Контейнеровоз', 'container*, cont, feeder, boxship'),
-  type('Oil tanker, Tankowiec do ropy, Öltanker, Olietanker, Pétrolier, Petrolero, Нефтяной танкер', 'crude, vlcc, ulcc, suezmax, aframax, shuttle tanker, tanker oil, bitumen, asphalt, ropowiec, rohol*, нефтеналивн*', ['oil']),
+  type('Oil tanker, Tankowiec do ropy, Öltanker, Olietanker, Pétrolier, Petrolero, Нефтяной танкер', 'crude, vlcc, ulcc, suezmax, aframax, shuttle tanker, tanker oil, bitumen, asphalt, ropowiec, rohol*, нефтеналивн*, нефтян*', ['oil']),
   type('Chemical tanker, Chemikaliowiec, Chemikalientanker, Chemicaliëntanker, Chimiquier, Quimiquero, Химовоз', 'chem*', ['chemical']),
   OIL_AND_CHEMICAL,
   type('General cargo, Drobnicowiec, Stückgutfrachter, Stukgoedschip, Cargo polyvalent, Carga general, Сухогруз', 'gen cargo, g c, dry cargo, multipurpose, multi purpose, mpp, mpv, coaster, stuckgut*, mehrzweck*, kumo'),
   type('LNG carrier, Gazowiec LNG, LNG-Tanker, LNG-tanker, Méthanier, Metanero, Газовоз СПГ', 'lng*, gnl, спг, fsru', ['gas']),
   type('LPG carrier, Gazowiec LPG, LPG-Tanker, LPG-tanker, Transporteur de GPL, Gasero de GLP, Газовоз СУГ', 'lpg*, vlgc, gpl, glp, ethylene, butanier', ['gas']),
-  type('Product tanker, Produktowiec, Produktentanker, Productentanker, Transporteur de produits raffinés, Buque de productos, Продуктовоз', 'prod* tanker, tanker prod*, product* carrier, bunker*, oil product*, mr tanker, lr1, lr2', ['oil']),
+  type('Product tanker, Produktowiec, Produktentanker, Productentanker, Transporteur de produits raffinés, Buque de productos, Продуктовоз', 'prod* tanker, tanker prod*, product* carrier, bunker*, oil product*, produktowy, mr tanker, lr1, lr2', ['oil']),
   type('Gas carrier, Gazowiec, Gastanker, Gastanker, Gazier, Gasero, Газовоз', 'gas tanker, tanker gas, liquefied gas, flussiggas*', ['gas']),
-  type('Tanker, Tankowiec, Tanker, Tanker, Navire-citerne, Buque tanque, Танкер', 'zbiornikowiec, tankschiff, tankschip', []),
+  ANY_TANKER,
   type('Car carrier, Samochodowiec, Autotransporter, Autoschip, Transporteur de voitures, Portavehículos, Автомобилевоз', 'pctc, pcc, vehicle* carrier, автовоз'),
   type('Ferry, Prom, Fähre, Veerboot, Ferry, Ferri, Паром', 'ro pax, ropax, fahrschiff, transbordador, transbordeur'),
   type('Ro-ro, Ro-ro, RoRo-Schiff, Roroschip, Roulier, Ro-ro, Ролкер', 'roro, rorowiec, conro, ро ро'),
@@ -74,9 +77,14 @@ export const recogniseVesselType = memoised(
     const words = ` ${plainWords(text)} `;
     const named = VESSEL_TYPES.filter(each => patternOf(each).test(words));
     const cargoes = named.flatMap(each => each.cargoes ?? []);
-    return cargoes.includes('oil') && cargoes.includes('chemical')
-      ? OIL_AND_CHEMICAL
-      : named.at(0);
+    if (cargoes.includes('oil') && cargoes.includes('chemical')) {
+      return OIL_AND_CHEMICAL;
+    }
+    // An "LNG ferry" only burns it, and a "bulk chemical tanker" is no bulk carrier.
+    const saysTanker = named.includes(ANY_TANKER);
+    return (
+      named.find(each => Boolean(each.cargoes) === saysTanker) ?? named.at(0)
+    );
   },
 );
 
