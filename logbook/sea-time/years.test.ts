@@ -12,3 +12,13 @@ it('leaves out a sign-on in 9999', () => {
     yearsOf([aContract({signOn: '9999-01-01'})], '01-01', '2027-01-07'),
   ).toEqual([]);
 });
+
+it('lists this year for an advance on next year’s contract', () => {
+  const contract = aContract({
+    signOn: '2027-01-10',
+    paidStatus: 'partial',
+    amountPaid: 500,
+  });
+
+  expect(yearsOf([contract], '01-01', '2026-12-20')).toEqual([2027, 2026]);
+});

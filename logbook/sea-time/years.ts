@@ -1,6 +1,7 @@
 import {type Day, plusDays} from '../days';
 import type {Contract} from '../records/contract';
 import type {YearStart} from '../records/preferences';
+import {earningsWithin} from './earnings';
 import type {Period} from './periods';
 import {servedPeriod} from './seaDays';
 
@@ -19,7 +20,7 @@ export const yearPeriod = (year: number, start: YearStart): Period => ({
 export const yearName = (year: number, start: YearStart): string =>
   start === '01-01' ? String(year) : `${year}/${String(year + 1).slice(2)}`;
 
-/** The years with a sign-on or a day at sea, the latest first. */
+/** The years with a sign-on, a day at sea or an advance, the latest first. */
 export const yearsOf = (
   contracts: Contract[],
   start: YearStart,
@@ -34,6 +35,9 @@ export const yearsOf = (
     );
     for (let year = yearOf(contract.signOn, start); year <= last; year++) {
       years.add(year);
+    }
+    if (contract.signOn > today && earningsWithin(contract, today)) {
+      years.add(thisYear);
     }
   }
   // A backup can bring any year at all.
