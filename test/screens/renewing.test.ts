@@ -147,3 +147,17 @@ it('never meets the paywall', async () => {
 
   expect(stored()).toHaveLength(11);
 });
+
+it('does not offer the old document when one of two devices’ renewals is deleted', async () => {
+  const renewals = ['Phone', 'Tablet'].map(title =>
+    aDocument({title, renewedId: medical.id}),
+  );
+  fakes = await launch({
+    documents: [{...medical, archived: true}, ...renewals],
+  });
+  await tap('Tablet');
+
+  await tap('Delete');
+
+  expect(alertsOn(fakes)).toEqual(['Delete this document?']);
+});

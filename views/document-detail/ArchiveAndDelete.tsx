@@ -4,12 +4,17 @@ import {DeleteButton} from '../../components/DeleteButton';
 import {ButtonRow} from '../../components/Row';
 import {Section} from '../../components/Section';
 import {useLocale} from '../../helpers/locale';
-import {useSelect, useStoreDispatch} from '../../helpers/store';
+import {useAppStore, useSelect, useStoreDispatch} from '../../helpers/store';
+import {hasCurrentRenewal} from '../../logbook/documents/renewals';
 import {fitsFreeTier, FREE_LIMITS} from '../../logbook/pro/limits';
 import type {Document} from '../../logbook/records/document';
 import {askToConfirm} from '../../store/dialogs/dialogs';
 import {deleteDocument, setArchived} from '../../store/documents';
-import {selectDocument, selectDocumentCount} from '../../store/logbook';
+import {
+  selectDocument,
+  selectDocumentCount,
+  selectDocuments,
+} from '../../store/logbook';
 import {selectIsPro} from '../../store/selectors';
 import {messages} from './messages';
 
@@ -33,6 +38,7 @@ export const ArchiveAndDelete: FC<{document: Document}> = ({
 }) => {
   const {t} = useLocale();
   const dispatch = useStoreDispatch();
+  const store = useAppStore();
   const renewed = useSelect(state => selectDocument(state, renewedId));
   const canBringBack = useSelect(
     state =>
@@ -51,6 +57,7 @@ export const ArchiveAndDelete: FC<{document: Document}> = ({
     if (
       !archived &&
       renewed?.archived &&
+      !hasCurrentRenewal(selectDocuments(store.getState()), renewed.id) &&
       (await dispatch(askToConfirm(BRING_OLD_BACK)))
     ) {
       dispatch(setArchived(renewed.id, false));
