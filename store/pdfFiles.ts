@@ -1,6 +1,6 @@
 import type {PDFDocument} from '@cantoo/pdf-lib';
-import {fromByteArray, toByteArray} from 'base64-js';
 import type {AttachmentFile} from '../logbook/attachments/edits';
+import {fromByteArray, toByteArray} from '../logbook/byteArrays';
 import type {Files} from '../services/files';
 
 const A4_POINTS = {short: 595, long: 842};

@@ -1,5 +1,5 @@
-import {toByteArray} from 'base64-js';
 import {getDocumentProxy} from 'unpdf';
+import {toByteArray} from '../../logbook/byteArrays';
 import type {Files} from '../../services/files';
 import {PdfPasswordError, type PdfRenderer} from '../../services/pdfRenderer';
 import {blankCanvas, jpegBase64Of} from './canvas';

@@ -1,4 +1,4 @@
-import {fromByteArray, toByteArray} from 'base64-js';
+import {fromByteArray, toByteArray} from '../../logbook/byteArrays';
 import type {FilePicker} from '../../services/filePicker';
 import type {Files} from '../../services/files';
 import {PAGE_MARGIN_POINTS} from '../../services/pdfMaker';
@@ -23,7 +23,7 @@ export const base64Of = async (file: File): Promise<string> =>
 
 const download = async (files: Files, path: string): Promise<void> => {
   const href = URL.createObjectURL(
-    new Blob([new Uint8Array(toByteArray(await files.readBase64(path)))]),
+    new Blob([toByteArray(await files.readBase64(path))]),
   );
   Object.assign(document.createElement('a'), {
     href,
