@@ -17,5 +17,11 @@ export const Figure: FC<{label: string; value: string}> = ({label, value}) => (
 );
 
 const styles = StyleSheet.create({
-  figure: {flexGrow: 1, minWidth: '30%', maxWidth: '100%', gap: 2},
+  figure: {
+    flexGrow: 1,
+    minWidth: '30%',
+    maxWidth: '100%',
+    gap: 2,
+    paddingVertical: 2,
+  },
 });

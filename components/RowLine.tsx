@@ -21,7 +21,13 @@ export const RowLine: FC<PropsWithChildren<{end?: ReactNode}>> = ({
   );
 
 const styles = StyleSheet.create({
-  line: {flexDirection: 'row', alignItems: 'center', gap: space.s},
-  text: {flex: 1, minWidth: '45%'},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+    rowGap: 2,
+  },
+  text: {flexGrow: 1, width: '45%'},
   stacked: {alignItems: 'flex-start', gap: space.xs},
 });

@@ -28,18 +28,6 @@ main {
   overflow: hidden;
   box-shadow: 0 0 0 6px #14212e;
 }
-main.phone {
-  width: 390px;
-  height: 844px;
-}
-main.small {
-  width: 320px;
-  height: 640px;
-}
-main.tablet {
-  width: 820px;
-  height: 1100px;
-}
 
 .layer {
   position: absolute;

@@ -35,6 +35,8 @@ export const DocumentFieldCards: FC<Props> = ({reading, issuers}) => {
           name="category"
           label={fieldNames.category}
           values={CATEGORIES}
+          // The page that was read takes half of the screen.
+          scrolls={Boolean(reading)}
           labelOf={each => t(categoryNames[each])}
         />
         <TextField

@@ -7,6 +7,8 @@ import {type FieldProps, useBoundField} from './useBoundField';
 interface Props<Value> extends FieldProps {
   values: readonly Value[];
   labelOf(value: Value): string;
+  /** Keeps the choices on one line. */
+  scrolls?: boolean;
 }
 
 /** Whether the user has made this choice. `touched` cannot tell: a refused save touches every field. */
@@ -16,6 +18,7 @@ export const useIsChosen = (name: string): boolean =>
 export const ChoiceField = <Value extends string>({
   values,
   labelOf,
+  scrolls,
   ...props
 }: Props<Value>): ReactElement => {
   const field = useBoundField(props);
@@ -30,6 +33,7 @@ export const ChoiceField = <Value extends string>({
         label={field.label}
         values={values}
         labelOf={labelOf}
+        scrolls={scrolls}
         selected={field.value}
         onPick={choose}
       />

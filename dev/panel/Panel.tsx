@@ -3,6 +3,7 @@ import type {Permission} from '../../services/system';
 import {hardware, standIns} from '../browser/standIns';
 import {CAREER_SIZES} from '../samples/career';
 import {
+  damageStoredRecord,
   loadCareer,
   relaunch,
   reset,
@@ -73,6 +74,7 @@ export const Panel: FC = () => {
         <button onClick={shareSampleFiles}>
           Share sample files to the app
         </button>
+        <button onClick={damageStoredRecord}>Damage a stored record</button>
         <button onClick={reset}>Reset</button>
       </div>
 

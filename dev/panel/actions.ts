@@ -53,6 +53,15 @@ export const loadCareer = async (size: CareerSize): Promise<void> => {
   relaunch();
 };
 
+export const damageStoredRecord = (): void => {
+  const {values} = keyValueStore.state;
+  values.logbook &&= values.logbook.replace(
+    /"daysBefore":\d+/,
+    '"daysBefore":777',
+  );
+  relaunch();
+};
+
 export const stayAway = (milliseconds: number = 0): void => {
   system.goToBackground();
   clock.move(milliseconds);

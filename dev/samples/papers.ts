@@ -47,10 +47,10 @@ const SENIOR_OFFICER_PAPERS: Paper[] = [
 
 // prettier-ignore
 export const CHIEF_OFFICER_PAPERS: Paper[] = [
-  ['stcw', 'Certificate of Competency, Chief Mate II/2', 'GDY-102-00731/YYYY', OFFICE, 60, 455],
+  ['stcw', 'Certificate of Competency, Chief Mate II/2', 'GDY-102-00731/YYYY', OFFICE, 60, 670],
   ...SENIOR_OFFICER_PAPERS,
-  ['stcw', 'Flag State Endorsement I/10', 'NOR-E-2264180', 'Norwegian Maritime Authority', 48, 455],
-  ['stcw', 'Flag State Endorsement I/10', 'MT-118274', 'Transport Malta', 58, 455],
+  ['stcw', 'Flag State Endorsement I/10', 'NOR-E-2264180', 'Norwegian Maritime Authority', 48, 670],
+  ['stcw', 'Flag State Endorsement I/10', 'MT-118274', 'Transport Malta', 58, 670],
   ['stcw', 'Basic Oil and Chemical Tanker Training V/1-1', 'GDY-TB-01938/YYYY', OFFICE, 60, 1065],
   ['stcw', 'Advanced Oil Tanker Training V/1-1', 'GDY-TO-00912/YYYY', OFFICE, 60, 1240],
   ['stcw', 'Advanced Chemical Tanker Training V/1-1', 'GDY-TC-00655/YYYY', OFFICE, 60, 610],

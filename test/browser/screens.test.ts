@@ -16,8 +16,26 @@ const inspect = (screen, controls) => {
   const texts = [
     ...screen.querySelectorAll('[dir=auto]:not(input, textarea)'),
   ].filter(text => !sideScrollers.some(each => each.contains(text)));
+  const isBroken = (node, {0: word, index}) => {
+    const range = new Range();
+    range.setStart(node, index);
+    range.setEnd(node, index + word.length);
+    return new Set([...range.getClientRects()].map(({top}) => top)).size > 1;
+  };
+  const scrolled = [...screen.querySelectorAll('div')].find(
+    each => getComputedStyle(each).overflowY === 'auto',
+  );
   return {
     screen: screen.dataset.screen,
+    scrollingShare: (scrolled ?? screen).clientHeight / edges.height,
+    brokenWords: texts
+      .flatMap(text => [...text.childNodes])
+      .filter(node => node.nodeType === Node.TEXT_NODE)
+      .flatMap(node =>
+        [...node.data.matchAll(/[^ \n/–-]+/g)]
+          .filter(match => isBroken(node, match))
+          .map(([word]) => word),
+      ),
     unlabelled: [...screen.querySelectorAll(controls)]
       .filter(
         control => !control.ariaLabel && !control.closest('[aria-hidden=true]'),
@@ -44,7 +62,14 @@ before(async () => {
 
 after(() => preview?.close());
 
-for (const name of ['light', 'small-german', 'large-text-small-russian']) {
+const LONGEST_SHORT_WORD = 11;
+
+for (const name of [
+  'light',
+  'small-german',
+  'large-text-small-russian',
+  'largest-text-small-german',
+]) {
   describe(`every screen, ${name}`, () => {
     const findings = [];
 
@@ -77,6 +102,24 @@ for (const name of ['light', 'small-german', 'large-text-small-russian']) {
       );
     });
 
+    it('breaks no figure and no short word across lines', () => {
+      assert.deepEqual(
+        findings
+          .flatMap(({brokenWords}) => brokenWords)
+          .filter(word => /\d/.test(word) || word.length <= LONGEST_SHORT_WORD),
+        [],
+      );
+    });
+
+    it('leaves at least a third of its height to what scrolls', () => {
+      assert.deepEqual(
+        findings
+          .filter(({scrollingShare}) => scrollingShare < 1 / 3)
+          .map(({screen}) => screen),
+        [],
+      );
+    });
+
     it('has no text that is clipped or off the screen', () => {
       assert.deepEqual(
         findings.flatMap(({clipped}) => clipped),
@@ -85,3 +128,19 @@ for (const name of ['light', 'small-german', 'large-text-small-russian']) {
     });
   });
 }
+
+it('shows seven whole rows of documents on a phone, below a notice', async () => {
+  const {phone, control, press, relaunching} = await preview.open();
+  await relaunching(press('Load sample career'));
+  await control('button', 'Back up').waitFor();
+
+  const seventh = await phone
+    .getByRole('button', {name: /days (left|ago)/})
+    .nth(6)
+    .boundingBox();
+
+  assert.ok(
+    seventh.y + seventh.height <
+      (await control('button', 'Scan').boundingBox()).y,
+  );
+});

@@ -17,7 +17,8 @@ const unroll = (phone, tallest) => {
     ...scrollers.map(each => each.scrollHeight - each.clientHeight),
   );
   scrollers.forEach(each => (each.scrollTop = 0));
-  phone.style.cssText = `max-height: none; height: ${Math.min(
+  phone.dataset.style = phone.style.cssText;
+  phone.style.cssText += `max-height: none; height: ${Math.min(
     tallest,
     phone.clientHeight + hidden,
   )}px`;
@@ -38,7 +39,9 @@ const main = async () => {
         await tab.phone.screenshot({
           path: `build/screenshots/${name}/whole/${screen}.png`,
         });
-        await tab.phone.evaluate(phone => (phone.style.cssText = ''));
+        await tab.phone.evaluate(
+          phone => (phone.style.cssText = phone.dataset.style),
+        );
       });
     }
   } finally {

@@ -37,7 +37,7 @@ export const importingDocuments = async ({
   ]);
   await control('button', t(importing.saveAll, {count: 9})).waitFor();
   await visit('import-documents');
-  await tapLabel('GMDSS IV/2');
+  await tapLabel('Certificate of Competency');
   await visit('import-item-form');
   await tap(common.cancel);
   await tap(common.close);
@@ -77,4 +77,5 @@ export const documentsTab = async ({
   await tap(detail.renew);
   await visit('document-renewal');
   await tap(common.cancel);
+  await back();
 };

@@ -2,6 +2,7 @@ import {languages} from '../../../i18n/languages';
 import {localeFor} from '../../../i18n/locale';
 import {documentsTab, importingDocuments} from './documents';
 import {freshInstall} from './freshInstall';
+import {recovery} from './recovery';
 import {reportTab} from './report';
 import {importingContracts, seaTimeTab} from './seaTime';
 import {settingsTab} from './settings';
@@ -36,11 +37,8 @@ export const tourEveryScreen = async (preview, language, visit) => {
     importingContracts,
     reportTab,
     settingsTab,
+    recovery,
   ]) {
     await part(guide);
   }
-
-  await preview.choose('Storage fails on', 'reads');
-  await preview.relaunching(preview.page.reload());
-  await visit('recovery');
 };

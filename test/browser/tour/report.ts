@@ -1,4 +1,5 @@
 import {common} from '../../../components/messages';
+import {messages as documents} from '../../../views/documents/messages';
 import {messages as report} from '../../../views/report/messages';
 import {messages as send} from '../../../views/send-documents/messages';
 
@@ -25,4 +26,12 @@ export const reportTab = async ({
   await phone.locator('.pdf img').first().waitFor();
   await visit('report-preview');
   await tap(common.close);
+
+  await choose('Storage fails on', 'writes');
+  await control('switch', t(report.joinHitches)).click();
+  await tab(documents.title);
+  await control('button', t(common.retry)).waitFor();
+  await visit('save-failure');
+  await choose('Storage fails on', 'nothing');
+  await tap(common.retry);
 };

@@ -1,10 +1,21 @@
 import {Dimensions} from 'react-native';
 import {fontSize} from '../../theme/sizes';
 
-/** Does what the system's text size does on a phone: tells the app, and scales the theme's sizes. */
-export const setTextScale = (scale: number): void => {
+export const SCREEN_SIZES = {
+  phone: {width: 390, height: 844},
+  small: {width: 320, height: 640},
+  tablet: {width: 820, height: 1100},
+};
+
+/** Tells the app the phone's size and text size, and scales the theme's sizes as the system would. */
+export const setDisplay = (
+  screen: keyof typeof SCREEN_SIZES,
+  scale: number,
+): void => {
   const report = (): unknown =>
-    Object.assign(Dimensions.get('window'), {fontScale: scale});
+    Object.assign(Dimensions.get('window'), SCREEN_SIZES[screen], {
+      fontScale: scale,
+    });
   report();
   Dimensions.addEventListener('change', report);
 
