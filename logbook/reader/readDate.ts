@@ -5,15 +5,22 @@ import {MONTH_NAMES, ROMAN_MONTHS} from './vocabulary/months';
 
 const SHORTEST_MONTH_NAME = 3;
 
+// "12", "mar" and "?" in "12 mar?".
 const WORD_OR_STRAY_MARK = /\d+|[a-zа-я]+|[^ .,/\\'"«»°º–—‑−-]/g;
 // 12th of March, 1er mars, 12 de marzo de 2015, 2015 r., 2015 г.
 const FILLER = /^(?:st|nd|rd|th|er|of|del?|r|roku|г|года?)$/;
 
+// "20150312"
 const BARE_YEAR_FIRST = /^((?:19|20)\d\d)(0[1-9]|1[0-2])(\d\d)$/;
+// "120315" or "12032015"
 const BARE_DAY_FIRST = /^(\d\d)(\d\d)(\d\d|\d{4})$/;
+// "2015"
 const NUMBER = /^\d+$/;
+// "3" or "03"
 const SHORT_NUMBER = /^\d\d?$/;
+// "2015"
 const FULL_YEAR = /^[1-9]\d{3}$/;
+// "15"
 const SHORT_YEAR = /^\d\d$/;
 
 /** Any beginning of a name stands for its month. One that two months share, as "jui", has 0. */

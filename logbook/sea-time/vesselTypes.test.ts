@@ -61,3 +61,7 @@ it.each([
 it('leaves an unknown type as it was typed', () => {
   expect(vesselTypeName('Icebreaker ', 'de')).toBe('Icebreaker');
 });
+
+it('counts an LPG/chemical tanker for both cargoes', () => {
+  expect(isTankerFor(['gas', 'chemical'], 'LPG/Chemical tanker')).toBe(true);
+});

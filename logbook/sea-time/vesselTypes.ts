@@ -22,11 +22,6 @@ const type = (
 ): VesselType => ({names, words, cargoes});
 
 // prettier-ignore
-const OIL_AND_CHEMICAL = type(
-  'Oil/chemical tanker, Produktowiec-chemikaliowiec, Öl-/Chemikalientanker, Olie-/chemicaliëntanker, Pétrolier-chimiquier, Petrolero-quimiquero, Нефтехимовоз',
-  'oil chem*, oil and chem*, chem* oil, chem* and oil, prod* chem*, chem* prod*, ol und chem*, olie en chem*', ['oil', 'chemical']);
-
-// prettier-ignore
 const ANY_TANKER = type('Tanker, Tankowiec, Tanker, Tanker, Navire-citerne, Buque tanque, Танкер', 'zbiornikowiec, tankschiff, tankschip', []);
 
 /** The most common first, but a general type after the particular ones. */
@@ -36,12 +31,13 @@ const VESSEL_TYPES: VesselType[] = [
   type('Container ship, Kontenerowiec, Containerschiff, Containerschip, Porte-conteneurs, Portacontenedores, Контейнеровоз', 'container*, cont, feeder, boxship'),
   type('Oil tanker, Tankowiec do ropy, Öltanker, Olietanker, Pétrolier, Petrolero, Нефтяной танкер', 'crude, vlcc, ulcc, suezmax, aframax, shuttle tanker, tanker oil, bitumen, asphalt, ropowiec, rohol*, нефтеналивн*, нефтян*', ['oil']),
   type('Chemical tanker, Chemikaliowiec, Chemikalientanker, Chemicaliëntanker, Chimiquier, Quimiquero, Химовоз', 'chem*', ['chemical']),
-  OIL_AND_CHEMICAL,
+  type('Oil/chemical tanker, Produktowiec-chemikaliowiec, Öl-/Chemikalientanker, Olie-/chemicaliëntanker, Pétrolier-chimiquier, Petrolero-quimiquero, Нефтехимовоз', 'oil chem*, oil and chem*, chem* oil, chem* and oil, prod* chem*, chem* prod*, ol und chem*, olie en chem*', ['oil', 'chemical']),
   type('General cargo, Drobnicowiec, Stückgutfrachter, Stukgoedschip, Cargo polyvalent, Carga general, Сухогруз', 'gen cargo, g c, dry cargo, multipurpose, multi purpose, mpp, mpv, coaster, stuckgut*, mehrzweck*, kumo'),
   type('LNG carrier, Gazowiec LNG, LNG-Tanker, LNG-tanker, Méthanier, Metanero, Газовоз СПГ', 'lng*, gnl, спг, fsru', ['gas']),
   type('LPG carrier, Gazowiec LPG, LPG-Tanker, LPG-tanker, Transporteur de GPL, Gasero de GLP, Газовоз СУГ', 'lpg*, vlgc, gpl, glp, ethylene, butanier', ['gas']),
   type('Product tanker, Produktowiec, Produktentanker, Productentanker, Transporteur de produits raffinés, Buque de productos, Продуктовоз', 'prod* tanker, tanker prod*, product* carrier, bunker*, oil product*, produktowy, mr tanker, lr1, lr2', ['oil']),
   type('Gas carrier, Gazowiec, Gastanker, Gastanker, Gazier, Gasero, Газовоз', 'gas tanker, tanker gas, liquefied gas, flussiggas*', ['gas']),
+  type('Gas/chemical tanker, Gazowiec-chemikaliowiec, Gas-/Chemikalientanker, Gas-/chemicaliëntanker, Gazier-chimiquier, Gasero-quimiquero, Газовоз-химовоз', 'gas chem*, chem* gas', ['gas', 'chemical']),
   ANY_TANKER,
   type('Car carrier, Samochodowiec, Autotransporter, Autoschip, Transporteur de voitures, Portavehículos, Автомобилевоз', 'pctc, pcc, vehicle* carrier, автовоз'),
   type('Ferry, Prom, Fähre, Veerboot, Ferry, Ferri, Паром', 'ro pax, ropax, fahrschiff, transbordador, transbordeur'),
@@ -77,8 +73,12 @@ export const recogniseVesselType = memoised(
     const words = ` ${plainWords(text)} `;
     const named = VESSEL_TYPES.filter(each => patternOf(each).test(words));
     const cargoes = named.flatMap(each => each.cargoes ?? []);
-    if (cargoes.includes('oil') && cargoes.includes('chemical')) {
-      return OIL_AND_CHEMICAL;
+    const combined = VESSEL_TYPES.find(
+      ({cargoes: own = []}) =>
+        own.length > 1 && own.every(cargo => cargoes.includes(cargo)),
+    );
+    if (combined) {
+      return combined;
     }
     // An "LNG ferry" only burns it, and a "bulk chemical tanker" is no bulk carrier.
     const saysTanker = named.includes(ANY_TANKER);
