@@ -1,8 +1,9 @@
 import {keys} from 'idb-keyval';
 import type {Bytes} from '../../logbook/bytes';
-import {dayOf} from '../../logbook/days';
+import {type Day, dayOf, plusMonths} from '../../logbook/days';
 import {currentDocuments} from '../../logbook/documents/current';
 import {soonestFirst} from '../../logbook/documents/groups';
+import {documentStatus} from '../../logbook/documents/status';
 import type {Document} from '../../logbook/records/document';
 import {emptyLogbook} from '../../logbook/records/logbook';
 import {mergeLogbooks} from '../../logbook/records/merge';
@@ -68,16 +69,22 @@ export const stayAway = (milliseconds: number = 0): void => {
   system.comeToForeground();
 };
 
+const newEditionIfDue = (document: Document, today: Day): Document =>
+  ['expired', 'expiring'].includes(documentStatus(document.expiryDate, today))
+    ? {...document, issueDate: today, expiryDate: plusMonths(today, 24)}
+    : document;
+
 /** As if PDFs and photos had been shared to Dittybox from a mail. */
 export const shareSampleFiles = async (): Promise<void> => {
+  const today = dayOf(clock.now());
   const documents = currentDocuments(
-    sampleCareer(CAREER_SIZES.chiefOfficer, dayOf(clock.now())).documents,
+    sampleCareer(CAREER_SIZES.chiefOfficer, today).documents,
   );
   const batch: IncomingFile[] = [];
   for (const [index, document] of documents
     .slice(0, SHARED_SAMPLES)
     .entries()) {
-    const canvas = drawCertificate(document);
+    const canvas = drawCertificate(newEditionIfDue(document, today));
     const isPdf = index % 2 === 1;
     const file = await storeIncoming(
       files,
