@@ -15,8 +15,8 @@ export class SyncError extends Error {
 
 /** What the store has of this device's own pushes. */
 export type OwnRecords =
-  | {status: 'unchanged' | 'missing' | 'damaged'}
-  | {status: 'read'; records: SyncRecord[]};
+  | {status: 'unchanged' | 'missing'}
+  | {status: 'read' | 'damaged'; records: SyncRecord[]};
 
 export interface Pulled {
   /** Checked and upgraded, and possibly more than is new. */

@@ -5,14 +5,16 @@ import {restoreBackup} from '../store/backup/restoreBackup';
 import {aLogbook} from './builders';
 import {openStore} from './openStore';
 
-const ignoreProgress = () => {};
+export const ignoreProgress = () => {};
 
-/** The bytes that the app exports for these records. */
-export const backupOf = async records => {
-  const app = await openStore({logbook: aLogbook(records)});
+export const exportFrom = async app => {
   await app.run(exportBackup(ignoreProgress));
   return app.filePicker.state.file;
 };
+
+/** The bytes that the app exports for these records. */
+export const backupOf = async records =>
+  exportFrom(await openStore({logbook: aLogbook(records)}));
 
 export const jsonOf = bytes => JSON.parse(textOf(bytes));
 

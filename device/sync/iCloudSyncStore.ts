@@ -97,9 +97,7 @@ export const createICloudSyncStore = (iCloud: ICloud): SyncStore => {
     if (file.error === 'newerVersion') {
       throw new SyncError(file.error);
     }
-    return file.error
-      ? {status: 'damaged'}
-      : {status: 'read', records: file.records};
+    return {status: file.error ?? 'read', records: file.records};
   };
 
   const pull = async (since: string | undefined): Promise<Pulled> => {
@@ -109,7 +107,7 @@ export const createICloudSyncStore = (iCloud: ICloud): SyncStore => {
     const seen = since?.split('\n') ?? [];
     const own = await pullOwn(ownName, seen);
     const markerLines: string[] = [];
-    let records = own.status === 'read' ? own.records : [];
+    let records = 'records' in own ? own.records : [];
     let error = uploadErrorOf(files);
 
     for (const file of files.filter(({name}) => isRecordFile(name))) {

@@ -18,14 +18,17 @@ const readableProfile = (
   };
   const {issues = []} = v.safeParse(profileSchema, fields);
   const damaged = new Set(issues.map(({path}) => path?.[0].key));
-  const readable = Object.entries(fields).filter(
-    ([name]) => !damaged.has(name),
-  );
+  const withoutDamaged = (byField: object): object =>
+    Object.fromEntries(
+      Object.entries(byField).filter(([name]) => !damaged.has(name)),
+    );
+  const profile = v.parse(profileSchema, {
+    ...blankProfile(),
+    ...withoutDamaged(fields),
+  });
   return {
-    profile: v.parse(profileSchema, {
-      ...blankProfile(),
-      ...Object.fromEntries(readable),
-    }),
+    // With the damaged value's time, its default could beat the other device's good copy.
+    profile: {...profile, changedAt: withoutDamaged(profile.changedAt)},
     leftOut: damaged.size,
   };
 };

@@ -7,56 +7,65 @@ import {inAppFolder, storedFilePaths, withWorkFolder} from '../folders';
 import {logbookReplaced, selectAttachments, selectLogbook} from '../logbook';
 import {filesArrived} from '../session';
 import type {Thunk} from '../types';
+import type {SyncStatusError} from './slice';
 
-/** By way of the cache, so that a half-copied file never passes for the attachment. */
+/**
+ * By way of the cache, so that a half-copied file never passes for the
+ * attachment. Resolves with the reason if the file has not come.
+ */
 const pullFile =
   (
     syncStore: SyncStore,
     attachment: Attachment,
     folder: string,
-  ): Thunk<Promise<boolean>> =>
+  ): Thunk<Promise<SyncStatusError | undefined>> =>
   async (dispatch, _getState, {files, logger}) => {
     const download = `${folder}/${fileNameOf(attachment)}`;
     const path = inAppFolder(files, attachment.filePath);
     try {
       if (!(await syncStore.pullFile(fileNameOf(attachment), download))) {
-        return false;
+        return 'unreachable';
       }
       await files.move(download, path);
       dispatch(filesArrived([path]));
-      return true;
+      return undefined;
     } catch (error) {
-      // One file that fails is only late, and must not hold up the others.
-      if (!(error instanceof SyncError)) {
-        logger.error('sync', error);
+      if (error instanceof SyncError) {
+        // A download needs room only here.
+        return error.reason === 'full' ? 'deviceFull' : error.reason;
       }
-      return false;
+      logger.error('sync', error);
+      return 'unexpected';
     }
   };
 
-/** Resolves with the names of the files that are still missing here. */
+interface PulledFiles {
+  /** Why a file that iCloud has did not come. */
+  error?: SyncStatusError;
+  /** Some attachment's file is neither here nor in iCloud. */
+  lacksFiles: boolean;
+}
+
+/** One file that fails does not hold up the others. */
 export const pullFiles =
-  (syncStore: SyncStore, inCloud: Set<string>): Thunk<Promise<string[]>> =>
+  (syncStore: SyncStore, inCloud: Set<string>): Thunk<Promise<PulledFiles>> =>
   async (dispatch, getState, {files}) => {
     const here = await storedFilePaths(files);
     const wanted = selectAttachments(getState()).filter(
       ({filePath}) => !here.has(filePath),
     );
-    if (wanted.length === 0) {
-      return [];
+    const listed = wanted.filter(each => inCloud.has(fileNameOf(each)));
+    const lacksFiles = listed.length < wanted.length;
+    if (listed.length === 0) {
+      return {lacksFiles};
     }
     return withWorkFolder(files, async folder => {
-      const missing: string[] = [];
-      for (const attachment of wanted) {
-        const name = fileNameOf(attachment);
-        if (
-          !inCloud.has(name) ||
-          !(await dispatch(pullFile(syncStore, attachment, folder)))
-        ) {
-          missing.push(name);
-        }
+      let error: SyncStatusError | undefined;
+      for (const attachment of listed) {
+        error =
+          (await dispatch(pullFile(syncStore, attachment, folder))) ?? error;
       }
-      return missing;
+      return {error, lacksFiles};
     });
   };
 

@@ -13,6 +13,7 @@ import {
   type SyncRecord,
   toSyncRecords,
 } from '../../logbook/sync/records';
+import {revivals} from '../../logbook/sync/revivals';
 import type {OwnRecords, SyncStore} from '../../services/syncStore';
 import {cloudCopyLost, selectDevice, syncProgressed} from '../device';
 import {mergeChecked} from '../edits';
@@ -98,7 +99,9 @@ export const runSync =
     if (records.length > 0) {
       await enqueue(async () => {
         dispatch(dropUnsyncedDeletions(inCloud, pushed));
-        dispatch(mergeChecked(fromSyncRecords(records)));
+        const arrived = fromSyncRecords(records);
+        dispatch(mergeChecked(revivals(selectLogbook(getState()), arrived)));
+        dispatch(mergeChecked(arrived));
       });
       dispatch(recordsArrived(clock.now().toISOString()));
     }
@@ -106,29 +109,31 @@ export const runSync =
     if (!(await persistence.save())) {
       return {error: 'deviceFull'};
     }
-    const missing = await dispatch(pullFiles(syncStore, inCloud));
+    const pulledFiles = await dispatch(pullFiles(syncStore, inCloud));
 
     dispatch(dropUnsyncedDeletions(inCloud, pushed));
     const logbook = selectLogbook(getState());
     const waiting = waitingRecords(logbook, pushed);
+    const pushWaiting = async (): Promise<void> => {
+      await pushRecords(syncStore, waiting);
+      if (!wasReset() && (waiting.length > 0 || marker !== progress.marker)) {
+        dispatch(
+          syncProgressed({
+            marker,
+            pushed: versionsOf(toSyncRecords(logbook)),
+            hasPushed: progress.hasPushed || waiting.length > 0,
+          }),
+        );
+      }
+    };
     // Files go first, but one that fails must not hold the records back.
     const hasPushedFiles = await dispatch(
       pushFiles(syncStore, inCloud),
-    ).finally(() => pushRecords(syncStore, waiting));
-    if (!wasReset() && (waiting.length > 0 || marker !== progress.marker)) {
-      dispatch(
-        syncProgressed({
-          marker,
-          pushed: versionsOf(toSyncRecords(logbook)),
-          hasPushed: progress.hasPushed || waiting.length > 0,
-        }),
-      );
-    }
+    ).finally(pushWaiting);
 
-    const isDownloading = missing.some(name => inCloud.has(name));
     return {
-      error: isDownloading ? 'unreachable' : error,
+      error: pulledFiles.error ?? error,
       hasWritten: hasPushedFiles || waiting.length > 0,
-      lacksFiles: missing.length > 0,
+      lacksFiles: pulledFiles.lacksFiles,
     };
   };

@@ -56,7 +56,10 @@ const syncAndConfirm =
   };
 
 export const syncReconciler: Reconciler = {
-  watches: state => [selectIsSyncing(state), selectLogbook(state)],
+  watches: state => [
+    selectIsSyncing(state),
+    ...Object.values(selectLogbook(state)),
+  ],
   matches: isAnyOf(retryDue, syncRestarted),
   run: async (dispatch, getState, {clock, syncStore}) => {
     const result =

@@ -21,11 +21,14 @@ export const visit = async (...devices) => {
   }
 };
 
-export const offline = async (cloud, work) => {
-  cloud.state.connection = 'offline';
+export const whileCloudIs = async (connection, cloud, work) => {
+  const before = cloud.state.connection;
+  cloud.state.connection = connection;
   await work();
-  cloud.state.connection = 'online';
+  cloud.state.connection = before;
 };
+
+export const offline = (cloud, work) => whileCloudIs('offline', cloud, work);
 
 const NO_ATTACHMENTS = {drafts: [], removedAttachmentIds: []};
 
@@ -45,11 +48,14 @@ export const addPage = (device, document, text) => {
   );
 };
 
-/** The container as a third party sees it, to read or spoil what is there. */
-export const containerOf = cloud => cloud.moduleFor('onlooker', createFiles());
+/** Puts this text in place of a device's record file. */
+export const writeRecordsOf = (device, cloud, text) =>
+  cloud
+    .moduleFor(device, createFiles())
+    .writeText(`records-${device}.json`, text);
 
 export const contentsOfCloud = async cloud => {
-  const container = containerOf(cloud);
+  const container = cloud.moduleFor('onlooker', createFiles());
   const files = await container.list();
   return (
     await Promise.all(
@@ -79,7 +85,7 @@ export const imagesOn = device =>
 export const openSyncedPair = async cloud => {
   const phone = await openDevice(cloud, 'phone', {
     documents: [passport],
-    scans: [page],
+    attachments: [page],
     reminderRules: [aRule({documentId: passport.id})],
   });
   const tablet = await openDevice(cloud, 'tablet');
