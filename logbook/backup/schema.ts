@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import {inOrder} from '../days';
 import {attachmentSchema} from '../records/attachment';
 import {contractSchema} from '../records/contract';
 import {documentSchema} from '../records/document';
@@ -8,22 +7,8 @@ import type {RecordKind} from '../records/logbook';
 import {profileSchema} from '../records/profile';
 import {reminderRuleSchema} from '../records/reminderRule';
 
-const documentEntry = v.pipe(
-  documentSchema,
-  v.forward(
-    v.check(({issueDate, expiryDate}) => inOrder(issueDate, expiryDate)),
-    ['expiryDate'],
-  ),
-);
-
-const contractEntry = v.pipe(
-  contractSchema,
-  v.forward(
-    v.check(({signOn, signOff}) => inOrder(signOn, signOff)),
-    ['signOff'],
-  ),
-);
-
+// An entry may be looser than its record but never stricter, or the app could
+// write a backup that it refuses.
 const ruleEntry = v.object({
   ...v.omit(reminderRuleSchema, ['id']).entries,
   updatedAt: v.optional(instant),
@@ -45,9 +30,9 @@ const attachmentEntry = v.pipe(
 );
 
 const entries = {
-  documents: v.array(documentEntry),
+  documents: v.array(documentSchema),
   reminderRules: v.array(ruleEntry),
-  contracts: v.array(contractEntry),
+  contracts: v.array(contractSchema),
   attachments: v.array(attachmentEntry),
 } satisfies Record<RecordKind, v.GenericSchema>;
 

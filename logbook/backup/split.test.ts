@@ -2,31 +2,35 @@ import {createSplitter} from './split';
 
 const MEGABYTE = 1_000_000;
 
-it('replaces each image by its number', () => {
-  const splitter = createSplitter();
+let splitter;
 
-  const images = splitter.take('[{"base64":"QQ=="},{"base64" : "Qg=="}]');
+beforeEach(() => {
+  let count = 0;
+  splitter = createSplitter(() => `file ${++count}`);
+});
 
-  expect([images, splitter.remainder()]).toEqual([
-    ['QQ==', 'Qg=='],
-    '[{"base64":"0"},{"base64" : "1"}]',
+it('puts a name in place of each file', () => {
+  const files = splitter.take('[{"base64":"QQ=="},{"base64" : "Qg=="}]');
+
+  expect([files, splitter.remainder()]).toEqual([
+    [
+      {name: 'file 1', base64: 'QQ=='},
+      {name: 'file 2', base64: 'Qg=='},
+    ],
+    '[{"stagedName":"file 1"},{"stagedName":"file 2"}]',
   ]);
 });
 
 it('leaves alone a note that quotes the key', () => {
-  expect(
-    createSplitter().take(JSON.stringify({notes: '"base64":"QQ=="'})),
-  ).toEqual([]);
+  expect(splitter.take(JSON.stringify({notes: '"base64":"QQ=="'}))).toEqual([]);
 });
 
-it('refuses more than 32 MB besides the images', () => {
-  expect(() => createSplitter().take(' '.repeat(33 * MEGABYTE))).toThrow(
-    'tooMuchText',
-  );
+it('refuses more than 12 MB besides the files', () => {
+  expect(() => splitter.take(' '.repeat(13 * MEGABYTE))).toThrow('tooMuchData');
 });
 
-it('refuses an image of more than 30 MB before it has ended', () => {
+it('refuses a file of more than 30 MB before it has ended', () => {
   expect(() =>
-    createSplitter().take(`{"base64":"${'A'.repeat(41 * MEGABYTE)}`),
-  ).toThrow('scanTooLarge');
+    splitter.take(`{"base64":"${'A'.repeat(41 * MEGABYTE)}`),
+  ).toThrow('fileTooLarge');
 });

@@ -8,6 +8,9 @@ const MAX_REMAINDER_LENGTH = 12 * MEGABYTE;
 const MAX_VALUES = 400_000;
 const MAX_FILES = 7_500;
 
+/** A backup takes no more recognised text than this, to stay within those limits. */
+export const MAX_RECOGNISED_CHARACTERS = 2_000_000;
+
 const MAX_BASE64_LENGTH = (MAX_FILE_MEGABYTES * MEGABYTE * 4) / 3;
 
 // `"base64": "`. Quotes inside a JSON string are escaped, so no note can look like

@@ -1,5 +1,6 @@
 import countryCodes from 'i18n-iso-countries/codes.json';
 import * as v from 'valibot';
+import {inOrder} from '../days';
 import {day, stamp, text} from './fields';
 
 export const PAID_STATUSES = ['unpaid', 'partial', 'paid'] as const;
@@ -27,7 +28,7 @@ const twoLetterCode = (country: string): string =>
     ? countryCodes.find(codes => codes.includes(country))?.[0] ?? country
     : country;
 
-export const contractSchema = v.object({
+const contractFields = v.object({
   ...stamp,
   vesselName: text,
   imo: v.optional(v.pipe(code, v.regex(/^\d{7}$/))),
@@ -56,5 +57,13 @@ export const contractSchema = v.object({
   enginePowerKw: v.optional(amount),
   notes: text,
 });
+
+export const contractSchema = v.pipe(
+  contractFields,
+  v.forward(
+    v.check(({signOn, signOff}) => inOrder(signOn, signOff)),
+    ['signOff'],
+  ),
+);
 
 export type Contract = v.InferOutput<typeof contractSchema>;

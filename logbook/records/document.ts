@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {inOrder} from '../days';
 import {day, id, instant, stamp, text, textUpTo} from './fields';
 
 export const CATEGORIES = [
@@ -15,7 +16,7 @@ export const MAX_TITLE_LENGTH = 120;
 export const MAX_NUMBER_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 2000;
 
-export const documentSchema = v.object({
+const documentFields = v.object({
   ...stamp,
   category: v.picklist(CATEGORIES),
   title: v.pipe(textUpTo(MAX_TITLE_LENGTH), v.nonEmpty()),
@@ -33,5 +34,13 @@ export const documentSchema = v.object({
   renewedId: v.optional(id),
   createdAt: instant,
 });
+
+export const documentSchema = v.pipe(
+  documentFields,
+  v.forward(
+    v.check(({issueDate, expiryDate}) => inOrder(issueDate, expiryDate)),
+    ['expiryDate'],
+  ),
+);
 
 export type Document = v.InferOutput<typeof documentSchema>;

@@ -1,3 +1,4 @@
+import {MAX_RECOGNISED_CHARACTERS} from '../../logbook/backup/split';
 import {
   BACKUP_CLOSING,
   backupAttachment,
@@ -28,6 +29,7 @@ const writeBackup =
     const attachments = selectAttachments(state);
     const usesCalendar = selectDevice(state).calendarLinks.length > 0;
     let written = 0;
+    let charactersLeft = MAX_RECOGNISED_CHARACTERS;
 
     await files.writeBase64(
       path,
@@ -41,9 +43,11 @@ const writeBackup =
       // An import would refuse the whole backup for one file of no known type.
       if (mimeOfBytes(atob(base64.slice(0, 2 * SIGNATURE_BYTES)))) {
         const textPath = textPathOf(filePath);
-        const ocrText = here.has(textPath)
+        const recognised = here.has(textPath)
           ? await files.readText(inAppFolder(files, textPath))
           : '';
+        const ocrText = recognised.slice(0, charactersLeft);
+        charactersLeft -= ocrText.length;
         const separator = written > 0 ? ',' : '';
         await files.appendBase64(
           path,

@@ -10,7 +10,7 @@ import {oneAtATime} from '../../logbook/queue';
 import {LOGBOOK_VERSION} from '../../logbook/records/upgrade';
 import type {Services} from '../../services/services';
 import {saveFinished} from '../session';
-import {moveOldCopies, setAside} from './setAside';
+import {setAside} from './setAside';
 import {
   decodeStoredState,
   type Loaded,
@@ -92,11 +92,6 @@ export const createPersistence = (
       const loaded = await read(key);
       if ('reason' in loaded) {
         return loaded;
-      }
-      if (loaded.wasUpgraded) {
-        await moveOldCopies(services).catch(error =>
-          logger.error('load', error),
-        );
       }
       checkedStates.set(key, loaded.state);
     }

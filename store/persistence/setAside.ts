@@ -33,7 +33,7 @@ export const setAside = async (
 };
 
 /** Version 1 kept its copies under keys of their own, and for good. */
-export const moveOldCopies = async (services: Services): Promise<void> => {
+const moveOldCopies = async (services: Services): Promise<void> => {
   for (const key of STORED_KEYS) {
     const text = await services.keyValueStore.read(`${key}.unusable`);
     if (text !== null) {
@@ -45,7 +45,8 @@ export const moveOldCopies = async (services: Services): Promise<void> => {
 
 export const setAsideReconciler: Reconciler = {
   watches: state => [selectToday(state)],
-  run: async (_dispatch, getState, {files}) => {
+  run: async (_dispatch, getState, services) => {
+    const {files} = services;
     const oldestKept = plusDays(selectToday(getState()), 1 - PURGE_AFTER_DAYS);
     const names = (await files.exists(rootOf(files)))
       ? await files.list(rootOf(files))
@@ -53,5 +54,6 @@ export const setAsideReconciler: Reconciler = {
     for (const name of names.filter(each => each.split('_')[0] < oldestKept)) {
       await files.remove(`${rootOf(files)}/${name}`);
     }
+    await moveOldCopies(services);
   },
 };

@@ -24,7 +24,7 @@ export interface LoadError {
   readable?: ReadablePart;
 }
 
-export type Loaded = {state: PersistedState; wasUpgraded?: boolean} | LoadError;
+export type Loaded = {state: PersistedState} | LoadError;
 
 const storedSchema = v.pipe(
   v.string(),
@@ -78,10 +78,7 @@ const decodeLogbook = (json: UncheckedLogbook, version: number): Loaded => {
     return {state: withVersion(logbook.output)};
   }
   // Merging settles two records that the upgrade has shown to be one.
-  return {
-    state: withVersion(mergeLogbooks(emptyLogbook(), logbook.output)),
-    wasUpgraded: true,
-  };
+  return {state: withVersion(mergeLogbooks(emptyLogbook(), logbook.output))};
 };
 
 export const decodeStoredState = (

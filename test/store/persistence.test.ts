@@ -1,10 +1,10 @@
 import {createStore} from '../../app/createStore';
-import {LogbookFullError} from '../../logbook/records/size';
+import {LogbookFullError, MAX_LOGBOOK_BYTES} from '../../logbook/records/size';
 import {addContract} from '../../store/contracts';
+import {deleteDocument} from '../../store/documents';
 import {applyEdits} from '../../store/edits';
 import {loadStoredState, retrySave} from '../../store/lifecycle';
 import {selectContracts, selectDocuments} from '../../store/logbook';
-import {resetDeviceSettings} from '../../store/recovery';
 import {selectSession} from '../../store/session';
 import {backupOf, importFile} from '../backups';
 import {aContract, aDocument, aLogbook, anAttachment, times} from '../builders';
@@ -51,7 +51,7 @@ describe.each([
     'is from a newer version',
     'newerVersion',
     () =>
-      rewrite('logbook', text => text.replace('"version":1', '"version":2')),
+      rewrite('logbook', text => text.replace(/"version":\d+/, '"version":99')),
   ],
 ])('a store that %s', (_fault, reason, spoil) => {
   beforeEach(() => {
@@ -68,7 +68,7 @@ describe.each([
     const before = {...storage.values};
     const app = await openStoreOn(fakes);
 
-    await app.run(addContract(aContract()));
+    await app.run(addContract(aContract(), []));
     await app.stayAway();
 
     expect([storage.values, filePaths(fakes)]).toEqual([
@@ -94,7 +94,7 @@ it('waits for a read that takes a minute', async () => {
 it('has what was saved at the next launch', async () => {
   await (
     await openStoreOn(fakes)
-  ).run(addContract(aContract({vesselName: 'Amber Tern'})));
+  ).run(addContract(aContract({vesselName: 'Amber Tern'}), []));
 
   expect((await openStoreOn(fakes)).select(selectContracts)).toMatchObject([
     {vesselName: 'Amber Tern'},
@@ -107,7 +107,7 @@ describe('a failed write', () => {
   beforeEach(async () => {
     app = await openStoreOn(fakes);
     storage.failing = 'writes';
-    await app.run(addContract(aContract()));
+    await app.run(addContract(aContract(), []));
   });
 
   it('leaves the stored data whole', () => {
@@ -136,33 +136,77 @@ it('refuses a save that would pass 1.8 MB, counted in bytes', async () => {
   expect(app.select(selectDocuments)).toEqual([passport]);
 });
 
-it('keeps a copy of a damaged logbook when a backup replaces it', async () => {
-  const damaged = rewrite('logbook', text => text.slice(0, -9));
+describe('a full logbook', () => {
+  const aLongDocument = () => aDocument({notes: 'x'.repeat(2000)});
+  let app;
 
-  await importFile(await openStoreOn(fakes), await backupOf({}), 'replace');
+  beforeEach(async () => {
+    const room = MAX_LOGBOOK_BYTES - storage.values.logbook.length;
+    const each = JSON.stringify(aLongDocument()).length + 1;
+    app = await openStoreOn(fakes);
+    await app.run(
+      applyEdits({documents: times(Math.floor(room / each), aLongDocument)}),
+    );
+  });
 
-  expect(storage.values['logbook.unusable']).toBe(damaged);
+  const addAnother = () =>
+    app.run(
+      applyEdits({
+        documents: [{...aLongDocument(), title: 'The one that is added last'}],
+      }),
+    );
+
+  it('takes no more', async () => {
+    await expect(addAnother()).rejects.toThrow(LogbookFullError);
+  });
+
+  it('has room as soon as something is deleted', async () => {
+    await app.run(deleteDocument(app.select(selectDocuments)[1].id));
+
+    await addAnother();
+
+    expect(storedLogbook(fakes).documents.at(-1).title).toBe(
+      'The one that is added last',
+    );
+  });
 });
 
-describe('resetting damaged device settings', () => {
-  beforeEach(() => {
-    rewrite('device', () => '{');
-  });
-
-  it('opens the logbook as it was', async () => {
+it.each([
+  ['documents', aDocument({issueDate: '2026-02-01', expiryDate: '2026-01-01'})],
+  ['contracts', aContract({signOn: '2026-02-01', signOff: '2026-01-01'})],
+])(
+  'stores no %s whose dates would make its backup invalid',
+  async (kind, record) => {
     const app = await openStoreOn(fakes);
 
-    await app.run(resetDeviceSettings());
+    await expect(app.run(applyEdits({[kind]: [record]}))).rejects.toThrow(
+      'Invalid input',
+    );
+  },
+);
 
-    expect(app.select(selectDocuments)).toEqual([passport]);
-  });
+it.each([
+  ['cannot be read', () => (storage.failing = 'reads')],
+  [
+    'is from a newer version',
+    () => rewrite('logbook', () => '{"_persist":{"version":99}}'),
+  ],
+  [
+    'cannot be set aside',
+    () => {
+      rewrite('logbook', () => '{');
+      fakes.files.copy = () => Promise.reject(new Error('No room'));
+    },
+  ],
+])('restores no backup over a logbook that %s', async (_fault, spoil) => {
+  spoil();
+  const before = storage.values.logbook;
+  const app = await openStoreOn(fakes);
 
-  it('is no way around the lock', async () => {
-    fakes.authenticator.state.answer = 'failed';
-    const app = await openStoreOn(fakes);
+  await expect(
+    importFile(app, await backupOf({}), 'replace'),
+  ).rejects.toThrow();
 
-    await app.run(resetDeviceSettings());
-
-    expect(app.select(selectDocuments)).toEqual([]);
-  });
+  expect(storage.values.logbook).toBe(before);
+  expect(filePaths(fakes)).toContain(`/app/${scan.filePath}`);
 });

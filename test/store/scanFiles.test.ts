@@ -25,7 +25,9 @@ it('deletes a document’s files with it', async () => {
 });
 
 it('deletes the shared copy of a page too', async () => {
-  await app.run(shareAttachment(filePaths(app)[0], 'Passport'));
+  await app.run(
+    shareAttachment({path: filePaths(app)[0], mime: 'image/jpeg'}, 'Passport'),
+  );
 
   await app.run(deleteDocument(passport.id));
 
