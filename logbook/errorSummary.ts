@@ -1,4 +1,4 @@
-const STACK_FRAME = /^\s+at .+:\d+\)?$/;
+const STACK_FRAME = /^ {4}at .+:\d+:\d+\)?$/;
 
 /** A native rejection is not always an `Error`, but it has a `code`. */
 export const codeOf = (error: unknown): unknown =>
