@@ -1,20 +1,41 @@
-import {aDocument, anAttachment} from '../builders';
-import {control, launch, tap} from '../launch';
+import {aDocument} from '../builders';
+import {control, launch, sees, tap} from '../launch';
 
-it('shows a way back from a screen that throws', async () => {
-  const visa = aDocument({title: 'Visa'});
-  const {files} = await launch({
-    documents: [visa],
-    attachments: [anAttachment({documentId: visa.id})],
+describe('a screen that throws', () => {
+  let fakes;
+  let brokenClock;
+
+  beforeEach(async () => {
+    fakes = await launch({documents: [aDocument({title: 'Visa'})]});
+    // React logs every error that a boundary catches.
+    jest.spyOn(console, 'error').mockImplementation();
+    brokenClock = jest.spyOn(fakes.clock, 'now').mockImplementation(() => {
+      throw new RangeError('Broken');
+    });
+    await tap('Visa');
   });
-  // React logs every error that a boundary catches.
-  jest.spyOn(console, 'error').mockImplementation();
-  files.uriOf = () => {
-    throw new Error('Broken');
-  };
-  await tap('Visa');
 
-  await tap('Go back');
+  it('says so', () => {
+    expect(sees('This screen could not be shown')).toBe(true);
+  });
 
-  expect(control('button', 'Scan')).toBeVisible();
+  it('is logged', () => {
+    expect(fakes.logger.lines).toEqual([
+      expect.stringMatching(/^\[render\] RangeError/),
+    ]);
+  });
+
+  it('shows a way back', async () => {
+    await tap('Go back');
+
+    expect(control('button', 'Scan')).toBeVisible();
+  });
+
+  it('is shown at a Retry that works', async () => {
+    brokenClock.mockRestore();
+
+    await tap('Retry');
+
+    expect(control('heading', 'Visa')).toBeVisible();
+  });
 });

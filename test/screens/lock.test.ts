@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {aDocument, aLogbook, anAttachment, aRule} from '../builders';
 import {createFakes, held, storedLogbook} from '../fakes';
 import {
@@ -146,7 +146,7 @@ describe('once unlocked', () => {
 
   it('closes an open date picker', async () => {
     await tap('Add');
-    await tap('Expiry date');
+    await tap('Choose a date: Expiry date');
 
     await stayAway(fakes, 61 * SECOND);
 
@@ -163,6 +163,18 @@ describe('once unlocked', () => {
     await stayAway(fakes, 61 * SECOND);
 
     await happen(() => release(true));
+
+    expect(storedLogbook(fakes).documents).toEqual([passport]);
+  });
+
+  it('ignores the buttons of a top bar, which the lock cannot cover', async () => {
+    await tap('Polish passport');
+    await tap('Edit');
+    await type('Title', 'Half typed');
+    const save = control('button', 'Save');
+    await stayAway(fakes, 61 * SECOND);
+
+    await happen(() => fireEvent.press(save));
 
     expect(storedLogbook(fakes).documents).toEqual([passport]);
   });

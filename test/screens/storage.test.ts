@@ -38,8 +38,27 @@ it('restores a backup over a corrupt store', async () => {
   expect(control('button', 'From the backup')).toBeVisible();
 });
 
-it('lets only the owner restore over a store that could not be read', async () => {
-  const fakes = await launchSpoiled(storage => (storage.failing = 'reads'));
+it('says so when Retry has failed', async () => {
+  await launchSpoiled(storage => (storage.failing = 'reads'));
+
+  await tap('Retry');
+
+  expect(
+    shown().getByText('That did not help. It still cannot be opened.'),
+  ).toBeVisible();
+});
+
+it.each(['Restore from a backup', 'Start afresh', 'Reset these settings'])(
+  'does not offer "%s" while reads merely fail',
+  async label => {
+    await launchSpoiled(storage => (storage.failing = 'reads'));
+
+    expect(hasControl('button', label)).toBe(false);
+  },
+);
+
+it('lets only the owner restore over a corrupt store', async () => {
+  const fakes = await launchSpoiled(storage => (storage.values.logbook = '{'));
   fakes.authenticator.state.answer = 'failed';
 
   await tap('Restore from a backup');
@@ -48,8 +67,11 @@ it('lets only the owner restore over a store that could not be read', async () =
 });
 
 it('opens a store that has come right instead of restoring over it', async () => {
-  const fakes = await launchSpoiled(storage => (storage.failing = 'reads'));
-  fakes.keyValueStore.state.failing = 'nothing';
+  const {keyValueStore} = await launchSpoiled(
+    storage => (storage.values.logbook += '?'),
+  );
+  const {values} = keyValueStore.state;
+  values.logbook = values.logbook.slice(0, -1);
 
   await tap('Restore from a backup');
 
@@ -59,7 +81,7 @@ it('opens a store that has come right instead of restoring over it', async () =>
 describe('a store that a newer version wrote', () => {
   beforeEach(() =>
     launchSpoiled(
-      storage => (storage.values.logbook = '{"_persist":{"version":2}}'),
+      storage => (storage.values.logbook = '{"_persist":{"version":99}}'),
     ),
   );
 
