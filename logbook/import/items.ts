@@ -1,5 +1,6 @@
 import type {DraftAttachment} from '../attachments/edits';
 import type {Page} from '../attachments/pages';
+import {inOrder} from '../days';
 import type {DocumentFields} from '../documents/edits';
 import {titleFromFileName} from '../reader/fileTitle';
 import {MAX_TITLE_LENGTH} from '../records/document';
@@ -81,7 +82,10 @@ export const itemOf = (
     key: pageKeyOf(file.hash, index),
     pages,
     reading,
-    fields,
+    // The two dates may come from different pages. Reminders need the expiry.
+    fields: inOrder(fields.issueDate, fields.expiryDate)
+      ? fields
+      : {...fields, issueDate: undefined},
     hasTitle: Boolean(title ?? corrections?.title),
     corrections,
   };
