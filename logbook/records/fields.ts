@@ -10,9 +10,9 @@ export type Instant = string;
 export const MAX_LINE_LENGTH = 200;
 
 const ISO_INSTANT =
-  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
+  /^\d{4}-\d\d-\d\d[T ]([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d+)?)?(Z|[+-]\d\d:?\d\d)$/;
 
-const OWN_INSTANT = /\.\d{3}Z$/;
+const OWN_INSTANT = /T.{8}\.\d{3}Z$/;
 
 // An edit is stamped after what it edits, and the year 10000 cannot be written.
 const LAST_YEAR = '9999';

@@ -65,17 +65,15 @@ it('gives a rule and a scan without a time their document’s', async () => {
   });
 });
 
-it.each(['+02:00', '+0200'])(
-  'reads a time with the offset %s',
-  async offset => {
-    const staged = await checkFile(
-      app,
-      bytesOf({...file, exportedAt: `2026-12-24T18:00:00${offset}`}),
-    );
+it.each([
+  '2026-12-24T18:00:00+02:00',
+  '2026-12-24T18:00:00+0200',
+  '2026-12-24 16:00:00.000Z',
+])('reads the time %s', async exportedAt => {
+  const staged = await checkFile(app, bytesOf({...file, exportedAt}));
 
-    expect(staged.exportedAt).toBe('2026-12-24T16:00:00.000Z');
-  },
-);
+  expect(staged.exportedAt).toBe('2026-12-24T16:00:00.000Z');
+});
 
 it('takes over nothing that belongs to the other device', async () => {
   const before = app.select(selectDevice);
