@@ -40,7 +40,12 @@ export const AppText: FC<Props> = ({
 };
 
 const styles = StyleSheet.create({
-  text: {flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums']},
+  text: {
+    flexShrink: 1,
+    minWidth: 0,
+    maxWidth: '100%',
+    fontVariant: ['tabular-nums'],
+  },
   bold: {fontWeight: '600'},
   centred: {textAlign: 'center'},
 });

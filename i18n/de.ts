@@ -256,6 +256,9 @@ export const de: Record<string, string> = {
     'Das neue Dokument hat kein Ablaufdatum. Das alte kommt ins Archiv, und Sie werden an keines der beiden erinnert.',
   'documentForm.renewalIsNotLater':
     'Das neue Dokument gilt nicht länger als das alte. Prüfen Sie sein Ablaufdatum.',
+  'documentForm.removeExpiryTitle': 'Ablaufdatum entfernen?',
+  'documentForm.removeExpiry':
+    'Ohne Ablaufdatum kommt für dieses Dokument keine Erinnerung.',
   'documentForm.renewAnyway': 'Trotzdem speichern',
 
   'documents.title': 'Dokumente',

@@ -255,6 +255,9 @@ export const es: Record<string, string> = {
     'Esta renovación no tiene fecha de caducidad. El documento anterior se archivará y no habrá avisos de ninguno de los dos.',
   'documentForm.renewalIsNotLater':
     'Esta renovación no caduca más tarde que el documento anterior. Revisa su fecha de caducidad.',
+  'documentForm.removeExpiryTitle': '¿Quitar la fecha de caducidad?',
+  'documentForm.removeExpiry':
+    'Sin ella, no habrá recordatorios de este documento.',
   'documentForm.renewAnyway': 'Guardar igualmente',
 
   'documents.title': 'Documentos',

@@ -257,6 +257,9 @@ export const fr: Record<string, string> = {
     'Ce renouvellement n’a pas de date d’expiration. L’ancien document sera archivé, et aucun des deux n’aura de rappel.',
   'documentForm.renewalIsNotLater':
     'Ce renouvellement n’expire pas plus tard que l’ancien document. Vérifiez sa date d’expiration.',
+  'documentForm.removeExpiryTitle': 'Supprimer la date d’expiration\u00a0?',
+  'documentForm.removeExpiry':
+    'Sans cette date, aucun rappel ne sera envoyé pour ce document.',
   'documentForm.renewAnyway': 'Enregistrer quand même',
 
   'documents.title': 'Documents',

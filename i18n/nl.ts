@@ -256,6 +256,9 @@ export const nl: Record<string, string> = {
     'Het nieuwe document heeft geen vervaldatum. Het oude gaat naar het archief, en voor geen van beide komt een herinnering.',
   'documentForm.renewalIsNotLater':
     'Het nieuwe document is niet langer geldig dan het oude. Controleer de vervaldatum.',
+  'documentForm.removeExpiryTitle': 'Vervaldatum verwijderen?',
+  'documentForm.removeExpiry':
+    'Zonder vervaldatum komt er geen herinnering voor dit document.',
   'documentForm.renewAnyway': 'Toch opslaan',
 
   'documents.title': 'Documenten',

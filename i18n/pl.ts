@@ -258,6 +258,9 @@ export const pl: Record<string, string> = {
     'Nowy dokument nie ma daty ważności. Stary trafi do archiwum i o żadnym z nich nie dostaniesz przypomnienia.',
   'documentForm.renewalIsNotLater':
     'Nowy dokument nie jest ważny dłużej niż stary. Sprawdź jego datę ważności.',
+  'documentForm.removeExpiryTitle': 'Usunąć datę ważności?',
+  'documentForm.removeExpiry':
+    'Bez niej nie będzie przypomnień o tym dokumencie.',
   'documentForm.renewAnyway': 'Zapisz mimo to',
 
   'documents.title': 'Dokumenty',

@@ -256,6 +256,9 @@ export const ru: Record<string, string> = {
     'У нового документа не указан срок действия. Старый уйдёт в архив, и напоминаний не будет ни об одном из них.',
   'documentForm.renewalIsNotLater':
     'Новый документ истекает не позже старого. Проверьте его срок действия.',
+  'documentForm.removeExpiryTitle': 'Удалить срок действия?',
+  'documentForm.removeExpiry':
+    'Без него напоминаний об этом документе не будет.',
   'documentForm.renewAnyway': 'Всё равно сохранить',
 
   'documents.title': 'Документы',

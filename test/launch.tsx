@@ -6,7 +6,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import {useImperativeHandle} from 'react';
-import {View} from 'react-native';
+import {Dimensions, View} from 'react-native';
 import {startApp} from '../app/startApp';
 import {createNavigator} from '../device/navigation/navigator';
 import {startingWith} from '../scripts/startingWith';
@@ -18,6 +18,9 @@ import {
   VISIBLE_SCREEN_TEST_ID,
 } from './navigationMock';
 import {settle} from './openStore';
+
+// The preset's own window has twice the usual text size.
+Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});
 
 /** Does something outside React, and waits for all that follows from it. */
 export const happen = async (event = () => {}) => {

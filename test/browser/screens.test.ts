@@ -16,13 +16,7 @@ const inspect = (screen, controls) => {
   const texts = [
     ...screen.querySelectorAll('[dir=auto]:not(input, textarea)'),
   ].filter(text => !sideScrollers.some(each => each.contains(text)));
-  const isBroken = (node, {0: word, index}) => {
-    const range = new Range();
-    range.setStart(node, index);
-    range.setEnd(node, index + word.length);
-    return new Set([...range.getClientRects()].map(({top}) => top)).size > 1;
-  };
-  const scrolled = [...screen.querySelectorAll('div')].find(
+  const scrolled = [...screen.querySelectorAll('div')].findLast(
     each => getComputedStyle(each).overflowY === 'auto',
   );
   return {
@@ -33,7 +27,14 @@ const inspect = (screen, controls) => {
       .filter(node => node.nodeType === Node.TEXT_NODE)
       .flatMap(node =>
         [...node.data.matchAll(/[^ \n/–-]+/g)]
-          .filter(match => isBroken(node, match))
+          .filter(({0: word, index}) => {
+            const range = new Range();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            return (
+              new Set([...range.getClientRects()].map(({top}) => top)).size > 1
+            );
+          })
           .map(([word]) => word),
       ),
     unlabelled: [...screen.querySelectorAll(controls)]
@@ -50,7 +51,7 @@ const inspect = (screen, controls) => {
           text.scrollWidth > text.clientWidth + 1
         );
       })
-      .map(text => text.textContent),
+      .map(text => `${screen.dataset.screen}: ${text.textContent}`),
   };
 };
 
@@ -130,9 +131,11 @@ for (const name of [
 }
 
 it('shows seven whole rows of documents on a phone, below a notice', async () => {
-  const {phone, control, press, relaunching} = await preview.open();
+  const {phone, control, choose, press, relaunching} = await preview.open();
+  await choose('Pro', 'active');
+  await choose('Notifications', 'denied');
   await relaunching(press('Load sample career'));
-  await control('button', 'Back up').waitFor();
+  await phone.getByText('Notifications are off').waitFor();
 
   const seventh = await phone
     .getByRole('button', {name: /days (left|ago)/})

@@ -120,8 +120,7 @@ export const Timeline: FC<Props> = ({
                 <AppText
                   size="caption"
                   bold
-                  color={isChosen ? 'action' : 'muted'}
-                  numberOfLines={1}>
+                  color={isChosen ? 'action' : 'muted'}>
                   {name}
                 </AppText>
               </View>
@@ -140,7 +139,7 @@ export const Timeline: FC<Props> = ({
             return (
               <View key={id} style={[styles.lane, labelled(at, at)]}>
                 <View style={[styles.mark, {backgroundColor: color}]} />
-                <AppText size="caption" numberOfLines={1} style={{color}}>
+                <AppText size="caption" style={{color}}>
                   {title}
                 </AppText>
               </View>

@@ -50,7 +50,7 @@ export const messages = defineMessages({
   afresh: {id: 'recovery.afresh', defaultMessage: 'Start afresh'},
   afreshTitle: {
     id: 'recovery.afreshTitle',
-    defaultMessage: 'Start with an empty logbook?',
+    defaultMessage: 'Start with no records?',
   },
   afreshMessage: {
     id: 'recovery.afreshMessage',

@@ -105,7 +105,7 @@ export const backupErrors = defineMessages({
   },
   tooMuchData: {
     id: 'restore.tooMuchData',
-    defaultMessage: 'The file holds far more records than a logbook can.',
+    defaultMessage: 'The file holds far more records than Dittybox can.',
   },
   fileTooLarge: {
     id: 'restore.fileTooLarge',
