@@ -1,13 +1,5 @@
-import {fold, isSameName} from './text';
+import {fold} from './text';
 
 it('folds away case, accents and stray spaces', () => {
   expect(fold('  Żółciński   SØRVÅG ')).toBe('zolcinski sorvag');
-});
-
-it('knows a name in passport order and capitals', () => {
-  expect(isSameName('ZOLCINSKI, PAWEL', 'Paweł Żółciński')).toBe(true);
-});
-
-it('tells a relative from the holder', () => {
-  expect(isSameName('ZOLCINSKI, PIOTR', 'Paweł Żółciński')).toBe(false);
 });

@@ -43,13 +43,6 @@ export const matcherFor = (query: string): ((folded: string) => boolean) => {
   return folded => words.every(word => folded.includes(word));
 };
 
-const wordsOf = (name: string): string =>
-  fold(name.replace(/[,-]/g, ' ')).split(' ').sort().join(' ');
-
-/** A passport's "ZOLCINSKI, PAWEL" is Paweł Żółciński. */
-export const isSameName = (a: string, b: string): boolean =>
-  wordsOf(a) === wordsOf(b);
-
 /** Each different text once, the most frequent first. */
 export const mostUsedFirst = (texts: string[]): string[] =>
   [...groupBy(texts.filter(Boolean), text => text)]

@@ -8,9 +8,9 @@ import {
   storeIncoming,
 } from '../dev/stand-ins/incomingFiles';
 import {createKeyValueStore} from '../dev/stand-ins/keyValueStore';
-import {createLogger} from '../dev/stand-ins/logger';
 import {createNotifier} from '../dev/stand-ins/notifier';
 import {createSystem} from '../dev/stand-ins/system';
+import {errorSummary} from '../logbook/errorSummary';
 import {live} from '../logbook/records/stamps';
 import {deviceSlice} from '../store/device';
 import {withVersion} from '../store/persistence/storedState';
@@ -32,6 +32,16 @@ const createDialogs = () => {
     ask: async question => {
       state.shown.push(question);
       return state.answer;
+    },
+  };
+};
+
+const createLogger = () => {
+  const lines = [];
+  return {
+    lines,
+    error: (source, error) => {
+      lines.push(`[${source}] ${errorSummary(error)}`);
     },
   };
 };

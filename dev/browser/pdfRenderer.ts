@@ -18,14 +18,14 @@ interface BrowserPdfRenderer extends PdfRenderer {
 export const createPdfRenderer = (files: Files): BrowserPdfRenderer => {
   const withPdf = async <Result>(
     path: string,
-    use: (pdf: OpenPdf) => Promise<Result>,
+    work: (pdf: OpenPdf) => Promise<Result>,
   ): Promise<Result> => {
     const pdf = await getDocumentProxy(
       toByteArray(await files.readBase64(path)),
     ).catch(error => {
       throw error.name === 'PasswordException' ? new PdfPasswordError() : error;
     });
-    return use(pdf).finally(() => pdf.destroy());
+    return work(pdf).finally(() => pdf.destroy());
   };
 
   const drawPage: BrowserPdfRenderer['drawPage'] = (path, index, maxPixels) =>

@@ -43,7 +43,7 @@ export const shortfallsFor = (
     .sort((a, b) => compareText(a.expiryDate, b.expiryDate));
 };
 
-export const ESSENTIALS = ['passport', 'medical'] as const;
+const ESSENTIALS = ['passport', 'medical'] as const;
 export type Essential = (typeof ESSENTIALS)[number];
 
 /** Nobody joins without these two. Both always expire, so one with no date proves nothing. */

@@ -33,7 +33,7 @@ const inOwnForm = (iso: string): string => {
 };
 
 /** A uuid is the same in either letter case. */
-export const idUpTo = (maxLength: number): v.GenericSchema<string> =>
+const idUpTo = (maxLength: number): v.GenericSchema<string> =>
   v.pipe(
     v.string(),
     v.nonEmpty(),

@@ -37,7 +37,7 @@ export const LICENCES = [
 ] as const;
 export type Licence = (typeof LICENCES)[number];
 
-export const SEND_SIZES = ['email', 'slowLink'] as const;
+const SEND_SIZES = ['email', 'slowLink'] as const;
 export type SendSize = (typeof SEND_SIZES)[number];
 
 const DEFAULT_REMINDER_DAYS = [90, 30, 7];

@@ -7,7 +7,7 @@ import type {Profile} from '../records/profile';
 type SendChoices = Pick<Profile, 'sendCategories' | 'sendTicks'>;
 
 /** An agency wants what is valid and the user's own. */
-export const isUsuallySent = (
+const isUsuallySent = (
   {archived, belongsTo, expiryDate}: Document,
   today: Day,
 ): boolean =>

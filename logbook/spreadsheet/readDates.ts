@@ -25,7 +25,7 @@ const LONGEST_OPEN_MONTHS = 18;
 
 const yearOf = (day: Day): number => parseInt(day, 10);
 
-const faultOf = (
+const problemOf = (
   day: Day | undefined,
   today: Day,
   signOn?: Day,
@@ -88,10 +88,10 @@ export const readServiceDates = (
   const signOn = cells.period
     ? context.daysIn(cells.period)[0]
     : cells.signOn && onlyDayIn(cells.signOn, context);
-  const startFault =
-    cells.period || cells.signOn ? faultOf(signOn, context.today) : 'missing';
-  if (!signOn || startFault) {
-    report(inOneCell ? 'period' : 'signOn', startFault ?? 'notADate');
+  const startProblem =
+    cells.period || cells.signOn ? problemOf(signOn, context.today) : 'missing';
+  if (!signOn || startProblem) {
+    report(inOneCell ? 'period' : 'signOn', startProblem ?? 'notADate');
     return undefined;
   }
   const ending = endingOf(entry, context);
@@ -107,9 +107,9 @@ export const readServiceDates = (
     report(endField, 'missing');
     return undefined;
   }
-  const endFault = faultOf(ending.day, context.today, signOn);
-  if (endFault) {
-    report(endField, endFault);
+  const endProblem = problemOf(ending.day, context.today, signOn);
+  if (endProblem) {
+    report(endField, endProblem);
     return undefined;
   }
   return {signOn, signOff: ending.day};
@@ -125,9 +125,9 @@ export const readPlannedEnd = (
     return undefined;
   }
   const day = onlyDayIn(cells.plannedEnd, context);
-  const fault = faultOf(day, context.today, signOn);
-  if (fault) {
-    report('plannedEnd', fault);
+  const problem = problemOf(day, context.today, signOn);
+  if (problem) {
+    report('plannedEnd', problem);
     return undefined;
   }
   return day;

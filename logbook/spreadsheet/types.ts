@@ -4,8 +4,7 @@ import type {ContractFields} from '../sea-time/contracts';
 export const MAX_SHEET_MEGABYTES = 2;
 export const MAX_SHEET_ROWS = 1000;
 
-/** What a column can hold: a field of the contract, or one of the last two. */
-export const COLUMN_FIELDS = [
+export const PARTICULARS = [
   'vesselName',
   'imo',
   'flag',
@@ -19,12 +18,21 @@ export const COLUMN_FIELDS = [
   'deadweight',
   'engineType',
   'enginePowerKw',
+] as const;
+
+export const WAGES = [
   'currency',
   'monthlyWage',
   'dayRate',
   'totalPay',
   'paidStatus',
   'amountPaid',
+] as const;
+
+/** What a column can hold: a field of the contract, or one of the last two. */
+export const COLUMN_FIELDS = [
+  ...PARTICULARS,
+  ...WAGES,
   'notes',
   // Sign-on and sign-off in one cell.
   'period',

@@ -11,6 +11,7 @@ import {DAY_ZERO} from '../../logbook/spreadsheet/cellDates';
 import {ON_BOARD, PAID_STATUS_WORDS} from '../../logbook/spreadsheet/cellWords';
 import {columnName} from '../../logbook/spreadsheet/columnNames';
 import {readFlag} from '../../logbook/spreadsheet/readFlag';
+import {PARTICULARS, WAGES} from '../../logbook/spreadsheet/types';
 
 interface SheetOptions {
   withWages: boolean;
@@ -18,31 +19,6 @@ interface SheetOptions {
 }
 
 type Field = keyof ContractFields;
-
-const PARTICULARS: Field[] = [
-  'vesselName',
-  'imo',
-  'flag',
-  'vesselType',
-  'rank',
-  'signOn',
-  'signOff',
-  'plannedEnd',
-  'company',
-  'grossTonnage',
-  'deadweight',
-  'engineType',
-  'enginePowerKw',
-];
-
-const WAGES: Field[] = [
-  'currency',
-  'monthlyWage',
-  'dayRate',
-  'totalPay',
-  'paidStatus',
-  'amountPaid',
-];
 
 const SHEET_NAME = {
   names:

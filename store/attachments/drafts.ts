@@ -8,11 +8,11 @@ import {recogniseLines} from './recognise';
 
 type DraftThunk = Thunk<Promise<DraftAttachment | undefined>>;
 
-/** Lets the user crop the image, and hands the result to `use` before it is cleaned up. */
+/** Lets the user crop the image, and hands the result to `work` before it is cleaned up. */
 export const withCropped =
   <Result>(
     source: string,
-    use: (cropped: ImageFile) => Promise<Result>,
+    work: (cropped: ImageFile) => Promise<Result>,
   ): Thunk<Promise<Result | undefined>> =>
   async (_dispatch, getState, {images}) => {
     const {t} = selectLocale(getState());
@@ -22,7 +22,7 @@ export const withCropped =
         confirm: t(messages.cropConfirm),
         cancel: t(messages.cropCancel),
       });
-      return cropped && (await use(cropped));
+      return cropped && (await work(cropped));
     } finally {
       await images.cleanUp();
     }
