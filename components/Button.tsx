@@ -1,10 +1,10 @@
-import type {FC} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {useIsLargeText} from '../helpers/textSize';
 import {useColors} from '../helpers/theme';
 import {radius, space} from '../theme/sizes';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
+import {memoWithPress} from './memoWithPress';
 import {Tappable} from './Tappable';
 
 const VARIANTS = {
@@ -24,39 +24,35 @@ interface Props {
   onPress(): unknown;
 }
 
-export const Button: FC<Props> = ({
-  label,
-  variant = 'primary',
-  icon,
-  grow,
-  onPress,
-}) => {
-  const colors = useColors();
-  const isLargeText = useIsLargeText();
-  const {color, background} = VARIANTS[variant];
-  return (
-    <Tappable
-      label={label}
-      onPress={onPress}
-      style={[
-        styles.button,
-        grow && styles.grow,
-        background && {backgroundColor: colors[background]},
-      ]}>
-      {busy => (
-        <>
-          {icon && busy && <ActivityIndicator color={colors[color]} />}
-          {icon && !busy && !isLargeText && (
-            <Icon name={icon} color={colors[color]} />
-          )}
-          <AppText color={color} bold centred>
-            {label}
-          </AppText>
-        </>
-      )}
-    </Tappable>
-  );
-};
+export const Button = memoWithPress<Props>(
+  ({label, variant = 'primary', icon, grow, onPress}) => {
+    const colors = useColors();
+    const isLargeText = useIsLargeText();
+    const {color, background} = VARIANTS[variant];
+    return (
+      <Tappable
+        label={label}
+        onPress={onPress}
+        style={[
+          styles.button,
+          grow && styles.grow,
+          background && {backgroundColor: colors[background]},
+        ]}>
+        {busy => (
+          <>
+            {icon && busy && <ActivityIndicator color={colors[color]} />}
+            {icon && !busy && !isLargeText && (
+              <Icon name={icon} color={colors[color]} />
+            )}
+            <AppText color={color} bold centred>
+              {label}
+            </AppText>
+          </>
+        )}
+      </Tappable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   button: {

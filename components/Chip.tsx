@@ -1,8 +1,8 @@
-import type {FC} from 'react';
-import {type LayoutChangeEvent, View} from 'react-native';
+import {View} from 'react-native';
 import {themedSheet} from '../helpers/theme';
 import {space, TOUCH_TARGET} from '../theme/sizes';
 import {AppText} from './AppText';
+import {memoWithPress} from './memoWithPress';
 import {Tappable} from './Tappable';
 
 interface Props {
@@ -10,13 +10,18 @@ interface Props {
   role?: 'button' | 'radio' | 'checkbox';
   checked?: boolean;
   onPress(): unknown;
-  onLayout?(event: LayoutChangeEvent): void;
+  onPlaced?(label: string, left: number): void;
 }
 
-export const Chip: FC<Props> = props => {
+export const Chip = memoWithPress<Props>(({onPlaced, ...props}) => {
   const styles = useSheet();
   return (
-    <Tappable {...props} style={styles.target}>
+    <Tappable
+      {...props}
+      onLayout={
+        onPlaced && (event => onPlaced(props.label, event.nativeEvent.layout.x))
+      }
+      style={styles.target}>
       <View style={[styles.chip, props.checked && styles.checked]}>
         <AppText
           size="detail"
@@ -28,7 +33,7 @@ export const Chip: FC<Props> = props => {
       </View>
     </Tappable>
   );
-};
+});
 
 const useSheet = themedSheet(colors => ({
   target: {

@@ -4,18 +4,16 @@ import {
   type ReactElement,
   type RefObject,
   useCallback,
+  useDeferredValue,
   useEffect,
   useRef,
   useState,
 } from 'react';
-import {
-  type LayoutChangeEvent,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {space, TOUCH_TARGET} from '../theme/sizes';
 import {Chip} from './Chip';
+
+const CHIPS_AT_FIRST_PAINT = 6;
 
 interface ChipsProps {
   label: string;
@@ -69,35 +67,43 @@ export const ChipChoice = <Value,>({
   ...chips
 }: ChoiceProps<Value>): ReactElement => {
   const scroller = useRef<ScrollView>(null);
-  const [lefts] = useState(() => new Map<Value, number>());
+  const [lefts] = useState(() => new Map<string, number>());
+  const selectedLabel = values.includes(selected) ? labelOf(selected) : '';
+
+  const count = useDeferredValue(
+    Infinity,
+    chips.scrolls ? CHIPS_AT_FIRST_PAINT : undefined,
+  );
 
   const scrollToSelected = useCallback(() => {
-    // A little of the chip before it stays in sight, to show that there is more.
-    scroller.current?.scrollTo({
-      x: Math.max(0, (lefts.get(selected) ?? 0) - TOUCH_TARGET),
-    });
-  }, [lefts, selected]);
+    const left = lefts.get(selectedLabel);
+    if (left !== undefined) {
+      // A little of the chip before it stays in sight, to show that there is more.
+      scroller.current?.scrollTo({x: Math.max(0, left - TOUCH_TARGET)});
+    }
+  }, [lefts, selectedLabel]);
   useEffect(scrollToSelected, [scrollToSelected]);
 
-  const noteLayout = (value: Value, event: LayoutChangeEvent): void => {
-    lefts.set(value, event.nativeEvent.layout.x);
-    if (value === selected) {
-      scrollToSelected();
-    }
-  };
+  const noteLeft = useCallback(
+    (label: string, left: number) => {
+      lefts.set(label, left);
+      if (label === selectedLabel) {
+        scrollToSelected();
+      }
+    },
+    [lefts, selectedLabel, scrollToSelected],
+  );
 
   return (
     <Chips role="radiogroup" scroller={scroller} {...chips}>
-      {values.map(value => (
+      {values.slice(0, count).map(value => (
         <Chip
           key={String(value)}
           role="radio"
           label={labelOf(value)}
           checked={value === selected}
           onPress={() => onPick(value)}
-          onLayout={
-            chips.scrolls ? event => noteLayout(value, event) : undefined
-          }
+          onPlaced={chips.scrolls ? noteLeft : undefined}
         />
       ))}
     </Chips>

@@ -1,7 +1,7 @@
-import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {TOUCH_TARGET} from '../theme/sizes';
 import {Icon, type IconName} from './Icon';
+import {memoWithPress} from './memoWithPress';
 import {Tappable} from './Tappable';
 
 interface Props {
@@ -10,11 +10,11 @@ interface Props {
   onPress(): unknown;
 }
 
-export const IconButton: FC<Props> = ({icon, label, onPress}) => (
+export const IconButton = memoWithPress<Props>(({icon, label, onPress}) => (
   <Tappable label={label} onPress={onPress} style={styles.button}>
     <Icon name={icon} />
   </Tappable>
-);
+));
 
 const styles = StyleSheet.create({
   button: {width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center'},

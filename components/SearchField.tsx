@@ -17,9 +17,10 @@ import {messages} from './messages';
 interface Props {
   query: string;
   onChange(query: string): void;
+  onFocus?(): void;
 }
 
-export const SearchField: FC<Props> = ({query, onChange}) => {
+export const SearchField: FC<Props> = ({query, onChange, onFocus}) => {
   const {t} = useLocale();
   const colors = useColors();
   const styles = useSheet();
@@ -34,6 +35,7 @@ export const SearchField: FC<Props> = ({query, onChange}) => {
         placeholderTextColor={colors.muted}
         value={query}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

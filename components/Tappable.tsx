@@ -1,4 +1,4 @@
-import type {FC, ReactNode} from 'react';
+import {type FC, type ReactNode, useState} from 'react';
 import {
   type GestureResponderEvent,
   type LayoutChangeEvent,
@@ -38,7 +38,8 @@ export const Tappable: FC<Props> = ({
   style,
   children,
 }) => {
-  const {runTap, busy} = useAction();
+  const [busy, setBusy] = useState(false);
+  const {runTap} = useAction(setBusy);
   return (
     <Pressable
       role={role}

@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useRef} from 'react';
 import {showError} from '../store/dialogs/dialogs';
 import type {TapPlace} from './doubleTap';
 import {useScreenContext} from './screen';
@@ -8,15 +8,13 @@ interface Action {
   run(action: () => unknown): Promise<void>;
   /** The same for every control's own tap, unless it is the second of a double tap. */
   runTap(place: TapPlace, action: () => unknown): void;
-  busy: boolean;
 }
 
 /** Runs what a tap asks for: once at a time, and never failing in silence. */
-export const useAction = (): Action => {
+export const useAction = (setBusy?: (busy: boolean) => void): Action => {
   const dispatch = useStoreDispatch();
   const {isDoubleTap} = useScreenContext();
   const running = useRef(false);
-  const [busy, setBusy] = useState(false);
 
   const run: Action['run'] = async action => {
     if (running.current) {
@@ -26,14 +24,14 @@ export const useAction = (): Action => {
     try {
       const result = action();
       if (result instanceof Promise) {
-        setBusy(true);
+        setBusy?.(true);
         await result;
       }
     } catch (error) {
       await dispatch(showError(error));
     } finally {
       running.current = false;
-      setBusy(false);
+      setBusy?.(false);
     }
   };
 
@@ -43,5 +41,5 @@ export const useAction = (): Action => {
     }
   };
 
-  return {run, runTap, busy};
+  return {run, runTap};
 };

@@ -43,16 +43,17 @@ const WHOLE_DATE: Intl.DateTimeFormatOptions = {
 const createLocale = (language: Language): Locale => {
   const {tag, messages} = languages[language];
   const intl = createIntl(
-    {locale: tag, defaultLocale: languages.en.tag, messages, timeZone: 'UTC'},
+    {locale: tag, defaultLocale: languages.en.tag, messages},
     createIntlCache(),
   );
+  const plainText = memoised((message: Message) => intl.formatMessage(message));
   const t: Locale['t'] = (message, values) =>
-    intl.formatMessage(message, values);
+    values ? intl.formatMessage(message, values) : plainText(message);
   // Lists show many whole dates, and this is much quicker than formatDate.
   const wholeDate = new Intl.DateTimeFormat(tag, WHOLE_DATE);
   const date: Locale['date'] = (day, parts) =>
     parts
-      ? intl.formatDate(utcNoonOn(day), parts)
+      ? intl.formatDate(utcNoonOn(day), {...parts, timeZone: 'UTC'})
       : wholeDate.format(utcNoonOn(day));
   return {
     language,

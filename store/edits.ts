@@ -13,9 +13,9 @@ export const mergeChecked =
   (changes: Partial<Logbook>): Thunk<void> =>
   (dispatch, getState) => {
     const logbook = selectLogbook(getState());
-    const merged = mergeLogbooks(logbook, changes);
+    const merged = withinSizeLimit(mergeLogbooks(logbook, changes), logbook);
     if (merged !== logbook) {
-      dispatch(logbookReplaced(withinSizeLimit(merged, logbook)));
+      dispatch(logbookReplaced(merged));
     }
   };
 

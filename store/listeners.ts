@@ -40,7 +40,11 @@ export const createListeners = (
         (appOpened.match(action) ||
           matches?.(action) ||
           !shallowEqual(watches?.(state), watches?.(before))),
-      effect: oneAtATime(async () => getDispatch()(run)),
+      effect: oneAtATime(async () => {
+        // The screen shows the change first.
+        await new Promise<void>(resolve => setTimeout(resolve, 0));
+        await getDispatch()(run);
+      }),
     });
   }
   return listeners.middleware;

@@ -6,6 +6,7 @@ import {titleIn} from '../../i18n/titles';
 import {usualTitles} from '../../logbook/documents/usualTitles';
 import type {Reading} from '../../logbook/import/reading';
 import {CATEGORIES} from '../../logbook/records/document';
+import {AfterFirstPaint} from '../AfterFirstPaint';
 import {Card} from '../Card';
 import {ChoiceField} from '../forms/ChoiceField';
 import {TextField} from '../forms/TextField';
@@ -53,11 +54,13 @@ export const DocumentFieldCards: FC<Props> = ({reading, issuers}) => {
           hint={t(messages.noExpiryHint)}
         />
       </Card>
-      <Card>
-        <TextField name="holderName" label={fieldNames.holderName} />
-        <IssuerField issuers={issuers} />
-        <TextField name="notes" label={fieldNames.notes} kind="notes" />
-      </Card>
+      <AfterFirstPaint>
+        <Card>
+          <TextField name="holderName" label={fieldNames.holderName} />
+          <IssuerField issuers={issuers} />
+          <TextField name="notes" label={fieldNames.notes} kind="notes" />
+        </Card>
+      </AfterFirstPaint>
     </>
   );
 };

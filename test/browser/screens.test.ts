@@ -147,3 +147,18 @@ it('shows seven whole rows of documents on a phone, below a notice', async () =>
       (await control('button', 'Scan').boundingBox()).y,
   );
 });
+
+it('scrolls the selected chip into view', async () => {
+  const {page, control, tap, press, relaunching} = await preview.open();
+  await relaunching(press('Load sample career'));
+  await control('tab', 'Sea Time').click();
+  const chip = control('radio', String(new Date().getFullYear() - 9));
+  await chip.click();
+
+  await tap('Earnings for tax');
+  await page.waitForTimeout(1500);
+
+  const {x, width} = await chip.boundingBox();
+  const share = await control('button', 'Share statement (CSV)').boundingBox();
+  assert.ok(x + width <= share.x + share.width);
+});

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {AfterFirstPaint} from '../../components/AfterFirstPaint';
 import {Card} from '../../components/Card';
 import {ChipChoice} from '../../components/Chips';
 import {SignOffNotice} from '../../components/contracts/SignOffNotice';
@@ -11,15 +12,13 @@ import {useSelect, useStoreDispatch} from '../../helpers/store';
 import {useTopBar} from '../../helpers/useTopBar';
 import {terms} from '../../i18n/messages';
 import {COUNTING_METHODS} from '../../logbook/records/preferences';
-import {seaTimeBy, seaTimeOf} from '../../logbook/sea-time/breakdown';
-import {rankName} from '../../logbook/sea-time/ranks';
-import {vesselTypeName} from '../../logbook/sea-time/vesselTypes';
+import {seaTimeOf} from '../../logbook/sea-time/breakdown';
 import {selectContracts} from '../../store/logbook';
 import {changeProfile} from '../../store/profile';
 import {selectCountingMethod} from '../../store/seaTime';
 import {selectToday} from '../../store/session';
-import {Bars} from './Bars';
 import {ExperienceFigures} from './ExperienceFigures';
+import {Groupings} from './Groupings';
 import {messages} from './messages';
 import {NotCounted} from './NotCounted';
 import {Revalidation} from './Revalidation';
@@ -30,7 +29,7 @@ const METHODS = {
 };
 
 export const Breakdown: FC = () => {
-  const {t, duration, country, language} = useLocale();
+  const {t, duration} = useLocale();
   const dispatch = useStoreDispatch();
   const contracts = useSelect(selectContracts);
   const today = useSelect(selectToday);
@@ -58,27 +57,11 @@ export const Breakdown: FC = () => {
         />
       </Section>
       <ExperienceFigures />
-      <Revalidation />
-      <NotCounted />
-      <Bars
-        title={t(terms.byRank)}
-        groups={seaTimeBy('rank', contracts, method, today)}
-        nameOf={rank => rankName(rank, language)}
-      />
-      <Bars
-        title={t(terms.byVesselType)}
-        groups={seaTimeBy('vesselType', contracts, method, today)}
-        nameOf={type => vesselTypeName(type, language)}
-      />
-      <Bars
-        title={t(messages.byCompany)}
-        groups={seaTimeBy('company', contracts, method, today)}
-      />
-      <Bars
-        title={t(messages.byFlag)}
-        groups={seaTimeBy('flag', contracts, method, today)}
-        nameOf={country}
-      />
+      <AfterFirstPaint>
+        <Revalidation />
+        <NotCounted />
+        <Groupings />
+      </AfterFirstPaint>
     </ScrollScreen>
   );
 };

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {AfterFirstPaint} from '../../components/AfterFirstPaint';
 import {Card} from '../../components/Card';
 import {DeleteButton} from '../../components/DeleteButton';
 import {Form} from '../../components/forms/Form';
@@ -81,26 +82,28 @@ const OneContractForm: FC<Props> = ({contractId, repeatedId}) => {
       <FormScreen title={contract ? messages.editTitle : messages.addTitle}>
         <VesselSection others={others} />
         <ServiceSection others={others} />
-        <PaySection others={others} isNew={!contract} />
-        <ShipDetails others={others} />
-        <Card>
-          <TextField name="notes" label={messages.notes} kind="notes" />
-        </Card>
-        <EvidenceSection contractId={contractId} />
-        {contract && (
-          <Section>
-            <ValidatingButton
-              icon="retweet"
-              label={t(messages.repeat)}
-              onPress={repeat}
-            />
-            <DeleteButton
-              title={messages.deleteTitle}
-              message={messages.deleteMessage}
-              onDelete={() => dispatch(deleteContract(contract))}
-            />
-          </Section>
-        )}
+        <AfterFirstPaint>
+          <PaySection others={others} isNew={!contract} />
+          <ShipDetails others={others} />
+          <Card>
+            <TextField name="notes" label={messages.notes} kind="notes" />
+          </Card>
+          <EvidenceSection contractId={contractId} />
+          {contract && (
+            <Section>
+              <ValidatingButton
+                icon="retweet"
+                label={t(messages.repeat)}
+                onPress={repeat}
+              />
+              <DeleteButton
+                title={messages.deleteTitle}
+                message={messages.deleteMessage}
+                onDelete={() => dispatch(deleteContract(contract))}
+              />
+            </Section>
+          )}
+        </AfterFirstPaint>
       </FormScreen>
     </Form>
   );

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {AfterFirstPaint} from '../../components/AfterFirstPaint';
 import {HolderQuestion} from '../../components/documents/HolderQuestion';
 import {EmptyState} from '../../components/EmptyState';
 import {ScrollScreen} from '../../components/Screen';
@@ -52,12 +53,14 @@ export const DocumentDetail: FC<ScreenParams['DocumentDetail']> = ({
       <HolderQuestion documents={[document]} />
       <Details document={document} />
       <Attachments document={document} />
-      {!document.archived && <Reminders document={document} />}
-      {!document.archived && document.expiryDate !== undefined && (
-        <CalendarAction documentId={documentId} />
-      )}
-      {!document.archived && <CvSwitches document={document} />}
-      <ArchiveAndDelete document={document} />
+      <AfterFirstPaint>
+        {!document.archived && <Reminders document={document} />}
+        {!document.archived && document.expiryDate !== undefined && (
+          <CalendarAction documentId={documentId} />
+        )}
+        {!document.archived && <CvSwitches document={document} />}
+        <ArchiveAndDelete document={document} />
+      </AfterFirstPaint>
     </ScrollScreen>
   );
 };

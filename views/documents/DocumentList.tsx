@@ -23,7 +23,7 @@ const renderItem = ({item}: {item: Document}): ReactElement => (
 
 export const DocumentList: FC = () => {
   const {t} = useLocale();
-  const {filter, setFilter, groups, toggleArchive} = useGroups();
+  const {setFilter, groups, toggleArchive} = useGroups();
 
   const renderHeading = ({
     section: {key, count, data},
@@ -63,7 +63,7 @@ export const DocumentList: FC = () => {
             <NavyTheme>
               <JoiningCard />
             </NavyTheme>
-            <Filters filter={filter} onChange={setFilter} />
+            <Filters onChange={setFilter} />
           </View>
         }
         ListEmptyComponent={NoMatches}

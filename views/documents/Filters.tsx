@@ -1,4 +1,4 @@
-import {type FC, useState} from 'react';
+import {type FC, startTransition, useState} from 'react';
 import {View} from 'react-native';
 import {ChipChoice} from '../../components/Chips';
 import {fieldNames} from '../../components/documents/messages';
@@ -6,28 +6,47 @@ import {Icon} from '../../components/Icon';
 import {SearchField} from '../../components/SearchField';
 import {Tappable} from '../../components/Tappable';
 import {useLocale} from '../../helpers/locale';
+import {useAppStore, useOnAction} from '../../helpers/store';
 import {themedSheet, useColors} from '../../helpers/theme';
 import {categoryNames} from '../../i18n/messages';
 import {CATEGORIES} from '../../logbook/records/document';
+import {live} from '../../logbook/records/stamps';
+import {recordsSaved} from '../../store/events';
+import {selectDocuments} from '../../store/logbook';
 import {radius, space, TOUCH_TARGET} from '../../theme/sizes';
+import {type Filter, filtered, NO_FILTER, searchIn} from './filter';
 import {messages} from './messages';
-import type {Filter} from './useGroups';
 
-interface Props {
-  filter: Filter;
-  onChange(filter: Filter): void;
-}
-
-export const Filters: FC<Props> = ({filter, onChange}) => {
-  const {t} = useLocale();
+/** It holds the filter itself, so that a key shows before the list has caught up. */
+export const Filters: FC<{onChange(filter: Filter): void}> = ({onChange}) => {
+  const locale = useLocale();
+  const {t} = locale;
+  const store = useAppStore();
+  const [filter, setFilter] = useState(NO_FILTER);
   const colors = useColors();
   const styles = useSheet();
   const [showsCategories, setShowsCategories] = useState(false);
 
+  const change = (next: Filter): void => {
+    setFilter(next);
+    startTransition(() => onChange(next));
+  };
+
+  useOnAction(recordsSaved, ({payload}) => {
+    const saved = live(payload.documents ?? []);
+    if (filtered(saved, filter, locale).length < saved.length) {
+      change(NO_FILTER);
+    }
+  });
+
+  // The first search folds every document's text. This one does so while the keyboard opens.
+  const prepareSearch = (): unknown =>
+    searchIn(locale)(selectDocuments(store.getState()), 'a');
+
   // Folding the chips away clears the category, so that no filter is ever hidden.
   const toggleCategories = (): void => {
     setShowsCategories(!showsCategories);
-    onChange({query: filter.query});
+    change({query: filter.query});
   };
 
   return (
@@ -36,7 +55,8 @@ export const Filters: FC<Props> = ({filter, onChange}) => {
         <View style={styles.search}>
           <SearchField
             query={filter.query}
-            onChange={query => onChange({...filter, query})}
+            onChange={query => change({...filter, query})}
+            onFocus={prepareSearch}
           />
         </View>
         <Tappable
@@ -59,7 +79,7 @@ export const Filters: FC<Props> = ({filter, onChange}) => {
             t(category ? categoryNames[category] : messages.allCategories)
           }
           selected={filter.category}
-          onPick={category => onChange({...filter, category})}
+          onPick={category => change({...filter, category})}
         />
       )}
     </View>

@@ -1,20 +1,14 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useLocale} from '../../helpers/locale';
-import {useOnAction, useSelect} from '../../helpers/store';
-import type {Locale} from '../../i18n/locale';
-import {categoryNames} from '../../i18n/messages';
-import {titleIn} from '../../i18n/titles';
+import {useSelect} from '../../helpers/store';
 import {currentDocuments} from '../../logbook/documents/current';
 import {groupByStatus, soonestFirst} from '../../logbook/documents/groups';
-import {createDocumentSearch} from '../../logbook/documents/search';
 import type {DocumentStatus} from '../../logbook/documents/status';
-import {memoised} from '../../logbook/memoised';
-import type {Category, Document} from '../../logbook/records/document';
-import {live} from '../../logbook/records/stamps';
-import {recordsSaved} from '../../store/events';
+import type {Document} from '../../logbook/records/document';
 import {selectDocuments} from '../../store/logbook';
 import {selectToday} from '../../store/session';
+import {type Filter, filtered, NO_FILTER} from './filter';
 
 export interface Group {
   key: DocumentStatus | 'archived';
@@ -23,41 +17,11 @@ export interface Group {
   data: Document[];
 }
 
-export interface Filter {
-  query: string;
-  category?: Category;
-}
-
 interface Groups {
-  filter: Filter;
   setFilter(filter: Filter): void;
   groups: Group[];
   toggleArchive(): void;
 }
-
-const NO_FILTER: Filter = {query: ''};
-
-const searchIn = memoised((locale: Locale) => {
-  const categoryWords = memoised(
-    (category: Category) => `${category} ${locale.t(categoryNames[category])}`,
-  );
-  return createDocumentSearch(
-    ({category, title}) =>
-      `${categoryWords(category)} ${titleIn(locale, title)}`,
-  );
-});
-
-const filtered = (
-  documents: Document[],
-  {query, category}: Filter,
-  locale: Locale,
-): Document[] =>
-  searchIn(locale)(
-    category
-      ? documents.filter(document => document.category === category)
-      : documents,
-    query,
-  );
 
 const selectAllGroups = createSelector(
   [selectDocuments, selectToday],
@@ -74,8 +38,8 @@ export const useGroups = (): Groups => {
   const locale = useLocale();
   const allGroups = useSelect(selectAllGroups);
   const [filter, setFilter] = useState(NO_FILTER);
-  const shownFilter = useDeferredValue(filter);
-  const isSearching = shownFilter.query.trim() !== '';
+
+  const isSearching = filter.query.trim() !== '';
   const [archiveOpen, setArchiveOpen] = useState({
     browsing: false,
     searching: true,
@@ -83,18 +47,11 @@ export const useGroups = (): Groups => {
   const mode = isSearching ? 'searching' : 'browsing';
   const isArchiveOpen = archiveOpen[mode];
 
-  useOnAction(recordsSaved, ({payload}) => {
-    const saved = live(payload.documents ?? []);
-    if (filtered(saved, filter, locale).length < saved.length) {
-      setFilter(NO_FILTER);
-    }
-  });
-
   const groups = useMemo(
     () =>
       allGroups
         .map(({status, documents}) => {
-          const found = filtered(documents, shownFilter, locale);
+          const found = filtered(documents, filter, locale);
           return {
             key: status,
             count: found.length,
@@ -102,11 +59,10 @@ export const useGroups = (): Groups => {
           };
         })
         .filter(group => group.count > 0),
-    [allGroups, shownFilter, locale, isArchiveOpen],
+    [allGroups, filter, locale, isArchiveOpen],
   );
 
   return {
-    filter,
     setFilter: next => {
       setFilter(next);
       setArchiveOpen({...archiveOpen, searching: true});

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {AfterFirstPaint} from '../../components/AfterFirstPaint';
 import {Button} from '../../components/Button';
 import {RowCard} from '../../components/Card';
 import {SignOffNotice} from '../../components/contracts/SignOffNotice';
@@ -78,28 +79,30 @@ export const Report: FC = () => {
           />
         </RowCard>
       </Section>
-      <Section title={t(messages.sections)} note={t(messages.sectionsNote)}>
-        <RowCard>
-          {REPORT_SECTIONS.map(section => (
+      <AfterFirstPaint>
+        <Section title={t(messages.sections)} note={t(messages.sectionsNote)}>
+          <RowCard>
+            {REPORT_SECTIONS.map(section => (
+              <SwitchRow
+                key={section}
+                title={t(sectionNames[section])}
+                value={reportSections.includes(section)}
+                onChange={isOn => toggle(section, isOn)}
+              />
+            ))}
+          </RowCard>
+          <RowCard>
             <SwitchRow
-              key={section}
-              title={t(sectionNames[section])}
-              value={reportSections.includes(section)}
-              onChange={isOn => toggle(section, isOn)}
+              title={t(messages.joinHitches)}
+              detail={t(messages.joinHitchesDetail)}
+              value={reportJoinsHitches}
+              onChange={isOn =>
+                dispatch(changeProfile({reportJoinsHitches: isOn}))
+              }
             />
-          ))}
-        </RowCard>
-        <RowCard>
-          <SwitchRow
-            title={t(messages.joinHitches)}
-            detail={t(messages.joinHitchesDetail)}
-            value={reportJoinsHitches}
-            onChange={isOn =>
-              dispatch(changeProfile({reportJoinsHitches: isOn}))
-            }
-          />
-        </RowCard>
-      </Section>
+          </RowCard>
+        </Section>
+      </AfterFirstPaint>
     </ScrollScreen>
   );
 };
