@@ -2,7 +2,6 @@ import {addDays} from 'date-fns/addDays';
 import {addMonths} from 'date-fns/addMonths';
 import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {formatISO} from 'date-fns/formatISO';
-import {parseISO} from 'date-fns/parseISO';
 import {memoised} from './memoised';
 
 /**
@@ -15,9 +14,15 @@ export type Day = string;
 export const dayOf = (moment: Date): Day =>
   formatISO(moment, {representation: 'date'});
 
+// As `parseISO` gives it, in a fraction of the time.
+const startOf = (day: Day): Date => {
+  const parts = day.split('-');
+  return new Date(Number(parts[0]), Number(parts[1]) - 1, Number(parts[2]));
+};
+
 /** The moment when this device's clock shows the hour on that day. */
 export const localTimeOn = (day: Day, hour: number): Date => {
-  const moment = parseISO(day);
+  const moment = startOf(day);
   moment.setHours(hour);
   return moment;
 };
@@ -32,18 +37,18 @@ export const isDay = (text: string): boolean =>
 
 // Totals ask about the same few hundred days over and over, and parsing is slow.
 const dayNumberOf = memoised((day: Day) =>
-  differenceInCalendarDays(parseISO(day), new Date(2000, 0)),
+  differenceInCalendarDays(startOf(day), new Date(2000, 0)),
 );
 
 export const daysBetween = (from: Day, to: Day): number =>
   dayNumberOf(to) - dayNumberOf(from);
 
 export const plusDays = (day: Day, days: number): Day =>
-  dayOf(addDays(parseISO(day), days));
+  dayOf(addDays(startOf(day), days));
 
 /** Ends on the last day of a month that is too short. */
 export const plusMonths = (day: Day, months: number): Day =>
-  dayOf(addMonths(parseISO(day), months));
+  dayOf(addMonths(startOf(day), months));
 
 /**
  * The last day of so many whole months that begin on `from`: the eve of the same

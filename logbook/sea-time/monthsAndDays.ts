@@ -1,6 +1,11 @@
 import {differenceInCalendarMonths} from 'date-fns/differenceInCalendarMonths';
-import {parseISO} from 'date-fns/parseISO';
-import {type Day, daysBetween, lastDayOfMonths, plusDays} from '../days';
+import {
+  type Day,
+  daysBetween,
+  lastDayOfMonths,
+  localTimeOn,
+  plusDays,
+} from '../days';
 import {memoised} from '../memoised';
 import type {CountingMethod} from '../records/preferences';
 import {type Period, totalDays} from './periods';
@@ -19,8 +24,8 @@ export const inMonthsAndDays = (days: number): MonthsAndDays => ({
 
 const wholeMonths = (from: Day, to: Day): number => {
   const months = differenceInCalendarMonths(
-    parseISO(plusDays(to, 1)),
-    parseISO(from),
+    localTimeOn(plusDays(to, 1), 12),
+    localTimeOn(from, 12),
   );
   return lastDayOfMonths(from, months) <= to ? months : months - 1;
 };

@@ -1,4 +1,5 @@
 import type {FC} from 'react';
+import {AfterFirstPaint} from '../../components/AfterFirstPaint';
 import {RowCard} from '../../components/Card';
 import {common} from '../../components/messages';
 import {ButtonRow} from '../../components/Row';
@@ -51,16 +52,18 @@ export const Settings: FC = () => {
         <CalendarSetting />
         {syncStore && <SyncSetting />}
       </Section>
-      <BackupSection />
-      <Section note={t(messages.version, {version})}>
-        <RowCard>
-          <ButtonRow
-            icon="safety"
-            title={t(common.privacyPolicy)}
-            onPress={() => navigation.push({screen: 'Privacy'})}
-          />
-        </RowCard>
-      </Section>
+      <AfterFirstPaint>
+        <BackupSection />
+        <Section note={t(messages.version, {version})}>
+          <RowCard>
+            <ButtonRow
+              icon="safety"
+              title={t(common.privacyPolicy)}
+              onPress={() => navigation.push({screen: 'Privacy'})}
+            />
+          </RowCard>
+        </Section>
+      </AfterFirstPaint>
     </ScrollScreen>
   );
 };
