@@ -7,6 +7,7 @@ import {calendarReconciler} from './calendar/events';
 import {purgeReconciler} from './edits';
 import {appOpened} from './events';
 import {appSwitcherReconciler} from './lock/appSwitcher';
+import {selectIsInBackground} from './lock/selectors';
 import {setAsideReconciler} from './persistence/setAside';
 import {entitlementReconciler} from './pro';
 import {remindersReconciler} from './reminders/reminders';
@@ -34,17 +35,21 @@ export const createListeners = (
     onError: error => logger.error('listener', error),
   });
   for (const {watches, matches, run} of reconcilers) {
+    const reconcile = oneAtATime(async () => getDispatch()(run));
     listeners.startListening({
       predicate: (action, state, before) =>
         state.session.loaded &&
         (appOpened.match(action) ||
           matches?.(action) ||
           !shallowEqual(watches?.(state), watches?.(before))),
-      effect: oneAtATime(async () => {
-        // The screen shows the change first.
-        await new Promise<void>(resolve => setTimeout(resolve, 0));
-        await getDispatch()(run);
-      }),
+      effect: async (_action, {cancelActiveListeners, condition, getState}) => {
+        // The screen shows the change first. In the background, Android runs no timers.
+        cancelActiveListeners();
+        if (!selectIsInBackground(getState())) {
+          await condition((_next, state) => selectIsInBackground(state), 0);
+        }
+        await reconcile();
+      },
     });
   }
   return listeners.middleware;
