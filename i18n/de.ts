@@ -395,6 +395,7 @@ export const de: Record<string, string> = {
   'importDocuments.ready': 'Bereit ({count, number})',
   'importDocuments.attach': 'An „{title}“ anhängen',
   'importDocuments.renew': 'Als Erneuerung von „{title}“ speichern',
+  'importDocuments.archive': 'Ins Archiv legen, da es eine neuere Fassung gibt',
   'importDocuments.split':
     'In {count, plural, one {# Dokument} other {# Dokumente}} aufteilen',
   'importDocuments.saveAll': 'Alle speichern ({count, number})',
@@ -643,6 +644,8 @@ export const de: Record<string, string> = {
 
   'refusedFile.notCopied':
     'Nicht abrufbar. Laden Sie die Datei erst auf dieses Gerät.',
+  'refusedFile.notRead':
+    'Ließ sich nicht lesen. Prüfen Sie, ob auf dem Gerät Speicher frei ist.',
   'refusedFile.otherType': 'Weder PDF noch Bild',
   'refusedFile.damaged': 'Beschädigt, lässt sich nicht öffnen',
   'refusedFile.password':

@@ -393,6 +393,7 @@ export const es: Record<string, string> = {
   'importDocuments.ready': 'Listos ({count, number})',
   'importDocuments.attach': 'Adjuntar a «{title}»',
   'importDocuments.renew': 'Guardar como renovación de «{title}»',
+  'importDocuments.archive': 'Archivar, porque hay uno más reciente',
   'importDocuments.split':
     'Dividir en {count, plural, one {# documento} other {# documentos}}',
   'importDocuments.saveAll': 'Guardar todo ({count, number})',
@@ -640,6 +641,8 @@ export const es: Record<string, string> = {
 
   'refusedFile.notCopied':
     'No se ha podido obtener. Descárgalo antes en este dispositivo.',
+  'refusedFile.notRead':
+    'No se pudo leer. Comprueba que haya espacio libre en el dispositivo.',
   'refusedFile.otherType': 'No es un PDF ni una imagen',
   'refusedFile.damaged': 'Está dañado y no se puede abrir',
   'refusedFile.password':

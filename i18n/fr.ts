@@ -397,6 +397,7 @@ export const fr: Record<string, string> = {
   'importDocuments.attach': 'Joindre à «\u00a0{title}\u00a0»',
   'importDocuments.renew':
     'Enregistrer comme renouvellement de «\u00a0{title}\u00a0»',
+  'importDocuments.archive': 'Archiver, car il en existe un plus récent',
   'importDocuments.split':
     'Scinder en {count, plural, one {# document} other {# documents}}',
   'importDocuments.saveAll': 'Tout enregistrer ({count, number})',
@@ -643,6 +644,8 @@ export const fr: Record<string, string> = {
 
   'refusedFile.notCopied':
     'Impossible à récupérer. Téléchargez-le d’abord sur cet appareil.',
+  'refusedFile.notRead':
+    'Lecture impossible. Vérifiez qu’il reste de l’espace sur l’appareil.',
   'refusedFile.otherType': 'Ni un PDF ni une image',
   'refusedFile.damaged': 'Endommagé, impossible à ouvrir',
   'refusedFile.password':

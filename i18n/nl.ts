@@ -395,6 +395,7 @@ export const nl: Record<string, string> = {
   'importDocuments.ready': 'Klaar ({count, number})',
   'importDocuments.attach': 'Toevoegen aan ‘{title}’',
   'importDocuments.renew': 'Opslaan als vernieuwing van ‘{title}’',
+  'importDocuments.archive': 'In het archief zetten, want er is een nieuwere',
   'importDocuments.split':
     'Splitsen in {count, plural, one {# document} other {# documenten}}',
   'importDocuments.saveAll': 'Alles opslaan ({count, number})',
@@ -637,6 +638,8 @@ export const nl: Record<string, string> = {
 
   'refusedFile.notCopied':
     'Kon niet worden opgehaald. Download het eerst naar dit toestel.',
+  'refusedFile.notRead':
+    'Kon niet worden gelezen. Controleer of er ruimte vrij is op het apparaat.',
   'refusedFile.otherType': 'Geen pdf en geen afbeelding',
   'refusedFile.damaged': 'Beschadigd en niet te openen',
   'refusedFile.password':

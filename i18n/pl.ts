@@ -396,6 +396,7 @@ export const pl: Record<string, string> = {
   'importDocuments.ready': 'Gotowe ({count, number})',
   'importDocuments.attach': 'Dołącz do dokumentu „{title}”',
   'importDocuments.renew': 'Zapisz jako odnowienie dokumentu „{title}”',
+  'importDocuments.archive': 'Przenieś do archiwum, bo jest nowszy',
   'importDocuments.split':
     'Podziel na {count, plural, one {# dokument} few {# dokumenty} many {# dokumentów} other {# dokumentu}}',
   'importDocuments.saveAll': 'Zapisz wszystkie ({count, number})',
@@ -637,6 +638,8 @@ export const pl: Record<string, string> = {
 
   'refusedFile.notCopied':
     'Plik jest niedostępny. Najpierw pobierz go na to urządzenie.',
+  'refusedFile.notRead':
+    'Nie udało się odczytać. Sprawdź, czy na urządzeniu jest wolne miejsce.',
   'refusedFile.otherType': 'To nie PDF ani obraz',
   'refusedFile.damaged': 'Uszkodzony, nie da się go otworzyć',
   'refusedFile.password': 'Wymaga hasła. Zapisz kopię bez hasła i dodaj ją.',

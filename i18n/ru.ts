@@ -392,6 +392,7 @@ export const ru: Record<string, string> = {
   'importDocuments.ready': 'Готово ({count, number})',
   'importDocuments.attach': 'Прикрепить к документу «{title}»',
   'importDocuments.renew': 'Сохранить взамен документа «{title}»',
+  'importDocuments.archive': 'Поместить в архив: есть более новый',
   'importDocuments.split':
     'Разделить на {count, plural, one {# документ} few {# документа} many {# документов} other {# документа}}',
   'importDocuments.saveAll': 'Сохранить все ({count, number})',
@@ -633,6 +634,8 @@ export const ru: Record<string, string> = {
 
   'refusedFile.notCopied':
     'Не удалось получить. Сначала скачайте файл на устройство.',
+  'refusedFile.notRead':
+    'Не удалось прочитать. Проверьте, есть ли место на устройстве.',
   'refusedFile.otherType': 'Не PDF и не изображение',
   'refusedFile.damaged': 'Повреждён и не открывается',
   'refusedFile.password':

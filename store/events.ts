@@ -14,6 +14,8 @@ export const billingChanged = createAction('billingChanged');
 /** The user saved these on this device. */
 export const recordsSaved = createAction<Partial<Logbook>>('recordsSaved');
 
+export const storingFilesFailed = createAction('storingFilesFailed');
+
 export const backupRestored = createAction<{
   outcome: RestoreOutcome;
   usesCalendar: boolean;

@@ -2,9 +2,12 @@ import type {PDFDocument} from '@cantoo/pdf-lib';
 import type {AttachmentFile} from '../logbook/attachments/edits';
 import {fromByteArray, toByteArray} from '../logbook/byteArrays';
 import type {Files} from '../services/files';
+import type {Services} from '../services/services';
+import {withWorkFolder} from './folders';
 
 const A4_POINTS = {short: 595, long: 842};
 
+const RENDERED_PAGE_PIXELS = 1700;
 // A multiple of three, so that each piece is whole base64.
 const WRITE_BYTES = 768 * 1024;
 
@@ -24,7 +27,7 @@ const readPdf = async (files: Files, path: string): Promise<PDFDocument> => {
   });
 };
 
-const writePdf = async (
+export const writePdf = async (
   files: Files,
   toPath: string,
   fill: (pdf: PDFDocument) => Promise<void>,
@@ -46,15 +49,8 @@ const writePdf = async (
   }
 };
 
-const addPagesOf = async (
-  pdf: PDFDocument,
-  source: PDFDocument,
-  indexes: number[],
-): Promise<void> =>
-  (await pdf.copyPages(source, indexes)).forEach(page => pdf.addPage(page));
-
 /** On A4, turned the way that the image is. */
-const addImagePage = async (
+export const addImagePage = async (
   pdf: PDFDocument,
   jpeg: Uint8Array,
 ): Promise<void> => {
@@ -72,20 +68,51 @@ const addImagePage = async (
   });
 };
 
+/** Adds these pages of one PDF, or else all, to another. */
+type PageSource = (pdf: PDFDocument, indexes?: number[]) => Promise<void>;
+
+const pagesAsImages =
+  ({files, pdfRenderer}: Services, path: string): PageSource =>
+  (pdf, indexes) =>
+    withWorkFolder(files, async folder => {
+      const count = await pdfRenderer.pageCount(path);
+      for (const index of indexes ?? Array(count).keys()) {
+        const image = `${folder}/${index}.jpg`;
+        await pdfRenderer.renderPage(path, index, RENDERED_PAGE_PIXELS, image);
+        await addImagePage(pdf, await readBytes(files, image));
+      }
+    });
+
+/** The phone shows some malformed PDFs that the library cannot read. Their pages go as images. */
+const openPageSource = async (
+  services: Services,
+  path: string,
+): Promise<PageSource> => {
+  try {
+    const source = await readPdf(services.files, path);
+    const all = source.getPageIndices();
+    return async (pdf, indexes = all) =>
+      (await pdf.copyPages(source, indexes)).forEach(page => pdf.addPage(page));
+  } catch (error) {
+    services.logger.error('reading a PDF', error);
+    return pagesAsImages(services, path);
+  }
+};
+
 /** Each part is a PDF or an upright JPEG. */
 export const combineIntoPdf = (
-  files: Files,
+  services: Services,
   parts: AttachmentFile[],
   toPath: string,
   onPartAdded: () => void,
 ): Promise<void> =>
-  writePdf(files, toPath, async pdf => {
+  writePdf(services.files, toPath, async pdf => {
     for (const {path, mime} of parts) {
       if (mime === 'application/pdf') {
-        const source = await readPdf(files, path);
-        await addPagesOf(pdf, source, source.getPageIndices());
+        const addPages = await openPageSource(services, path);
+        await addPages(pdf);
       } else {
-        await addImagePage(pdf, await readBytes(files, path));
+        await addImagePage(pdf, await readBytes(services.files, path));
       }
       onPartAdded();
     }
@@ -98,12 +125,14 @@ export type PageExtractor = (
 ) => Promise<void>;
 
 /** It keeps the last source open, since one long PDF is split many times in a row. */
-export const createPageExtractor = (files: Files): PageExtractor => {
-  let open: {path: string; source: PDFDocument} | undefined;
+export const createPageExtractor = (services: Services): PageExtractor => {
+  let open: {path: string; addPages: PageSource} | undefined;
   return async (path, indexes, toPath) => {
-    const source =
-      open?.path === path ? open.source : await readPdf(files, path);
-    open = {path, source};
-    await writePdf(files, toPath, pdf => addPagesOf(pdf, source, indexes));
+    const addPages =
+      open?.path === path
+        ? open.addPages
+        : await openPageSource(services, path);
+    open = {path, addPages};
+    await writePdf(services.files, toPath, pdf => addPages(pdf, indexes));
   };
 };

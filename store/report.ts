@@ -1,8 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {documentsInCv} from '../logbook/documents/current';
+import {safeFileName} from '../logbook/fileName';
 import type {Career} from '../report/cv/career';
 import {reportHtml, reportName} from '../report/cv/report';
-import {makeSharePath, withWorkFolder} from './folders';
+import {makeWorkFolder, withWorkFolder} from './folders';
 import {selectContracts, selectDocuments, selectProfile} from './logbook';
 import {selectIsPro} from './selectors';
 import {selectToday} from './session';
@@ -25,11 +26,16 @@ export const printReport =
   async (_dispatch, _getState, {files, pdfMaker}) =>
     files.move(await pdfMaker.print(reportHtml(career)), toPath);
 
-/** Resolves with the path of the CV, under the name that an agency should see. */
+/** Resolves with the path of the CV, under the name that an agency should see. The caller removes the folder. */
 export const printReportToShare =
-  (career: Career): Thunk<Promise<string>> =>
+  (
+    career: Career,
+    onFolder: (folder: string) => void,
+  ): Thunk<Promise<string>> =>
   async (dispatch, _getState, {files}) => {
-    const path = await makeSharePath(files, reportName(career.profile), 'pdf');
+    const folder = await makeWorkFolder(files);
+    onFolder(folder);
+    const path = `${folder}/${safeFileName(reportName(career.profile), 'pdf')}`;
     await dispatch(printReport(career, path));
     return path;
   };

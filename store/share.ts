@@ -1,5 +1,6 @@
 import {messages} from './dialogs/messages';
 import {UserError} from './errors';
+import {makeShareFolder} from './folders';
 import {selectIsCovered} from './lock/selectors';
 import type {RootState} from './rootReducer';
 import type {Thunk} from './types';
@@ -16,4 +17,17 @@ export const shareFiles =
   async (_dispatch, getState, {sharer}) => {
     assertNotCovered(getState());
     await sharer.share(paths, mime);
+  };
+
+/** Shares PDFs of a work folder, which may then be removed before the receiver has read them. */
+export const sharePdfs =
+  (paths: string[]): Thunk =>
+  async (dispatch, _getState, {files}) => {
+    const folder = await makeShareFolder(files);
+    const copyOf = (path: string): string =>
+      folder + path.slice(path.lastIndexOf('/'));
+    for (const path of paths) {
+      await files.copy(path, copyOf(path));
+    }
+    await dispatch(shareFiles(paths.map(copyOf), 'application/pdf'));
   };

@@ -31,6 +31,10 @@ export const refusals = defineMessages({
     id: 'refusedFile.notCopied',
     defaultMessage: 'Could not be fetched. Download it to this device first.',
   },
+  notRead: {
+    id: 'refusedFile.notRead',
+    defaultMessage: 'Could not be read. Check that the device has free space.',
+  },
   otherType: {
     id: 'refusedFile.otherType',
     defaultMessage: 'Neither a PDF nor a picture',

@@ -1,9 +1,8 @@
 import {v4 as uuid} from 'uuid';
-import type {AttachmentFile} from '../../logbook/attachments/edits';
+import {toByteArray} from '../../logbook/byteArrays';
 import type {Files} from '../../services/files';
 import {PAGE_MARGIN_POINTS, type PdfMaker} from '../../services/pdfMaker';
-import {withWorkFolder} from '../../store/folders';
-import {combineIntoPdf} from '../../store/pdfFiles';
+import {addImagePage, writePdf} from '../../store/pdfFiles';
 import {blankCanvas, jpegBase64Of, loadImage} from './canvas';
 
 const A4_PIXELS = {width: 794, height: 1123};
@@ -45,19 +44,10 @@ export const writeCanvasPdf = (
   canvases: HTMLCanvasElement[],
   toPath: string,
 ): Promise<void> =>
-  withWorkFolder(files, async folder => {
-    const parts = canvases.map(
-      (_, index): AttachmentFile => ({
-        path: `${folder}/${index}`,
-        mime: 'image/jpeg',
-      }),
-    );
-    await Promise.all(
-      parts.map(({path}, index) =>
-        files.writeBase64(path, jpegBase64Of(canvases[index])),
-      ),
-    );
-    await combineIntoPdf(files, parts, toPath, () => {});
+  writePdf(files, toPath, async pdf => {
+    for (const canvas of canvases) {
+      await addImagePage(pdf, toByteArray(jpegBase64Of(canvas)));
+    }
   });
 
 /** A page cannot print to a file by itself, so this PDF's pages are images of the HTML's. */

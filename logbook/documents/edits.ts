@@ -16,20 +16,23 @@ export type DocumentFields = Pick<
   | 'notes'
 >;
 
+interface NewDocument {
+  id: string;
+  fields: DocumentFields;
+  renewed?: Document;
+  archived?: boolean;
+}
+
 /** A new document with the default reminders. A renewal has the old one's instead, and archives it. */
 export const newDocumentRecords = (
   logbook: Logbook,
-  {
-    id,
-    fields,
-    renewed,
-  }: {id: string; fields: DocumentFields; renewed?: Document},
+  {id, fields, renewed, archived = false}: NewDocument,
   now: Date,
 ): Pick<Logbook, 'documents' | 'reminderRules'> => {
   const document: Document = {
     ...fields,
     id,
-    archived: false,
+    archived,
     belongsTo: renewed?.belongsTo,
     hiddenFromCv: renewed?.hiddenFromCv,
     renewedId: renewed?.id,

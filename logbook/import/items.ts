@@ -32,8 +32,8 @@ export interface ImportItem {
   isChecked?: boolean;
   /** What the user changed, which outlasts a split or a join. */
   corrections?: Partial<DocumentFields>;
-  /** The user's answer to a match with an existing document. */
-  acceptsMatch?: boolean;
+  /** Whether the user accepts each match that was offered for it. */
+  answers?: Record<string, boolean>;
 }
 
 /** What an item needs besides its pages. */
@@ -99,6 +99,7 @@ const isSameDocument = (
   {suggestions: b}: Reading,
 ): boolean =>
   !differ(a.title, b.title) &&
+  !differ(a.issueDate, b.issueDate) &&
   !differ(a.expiryDate, b.expiryDate) &&
   !differ(numberKeyOf(a.number), numberKeyOf(b.number));
 

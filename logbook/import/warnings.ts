@@ -9,21 +9,24 @@ const WARNINGS = [
 ] as const;
 export type ImportWarning = (typeof WARNINGS)[number];
 
-/** Why an item needs a look. One that the user has looked at needs no other. */
+/** Why an item needs a look. Values that the user has looked at need no other. */
 export const warningsFor = (
   item: ImportItem,
   match: Match | undefined,
 ): ImportWarning[] => {
   const {reading, fields, isChecked, hasTitle} = item;
-  // A file that is attached to a document brings no values of its own.
-  const isNew = acceptedMatch(item, match)?.action !== 'attach';
+  const accepted = acceptedMatch(item, match);
+  const attachedTo =
+    accepted?.action === 'attach' ? accepted.document : undefined;
+  const isNew = !isChecked && !attachedTo;
+  const givesDates = !isChecked && !attachedTo?.expiryDate;
   const applies: Record<ImportWarning, boolean> = {
     severalDocuments: likelyStarts(item).length > 0,
     noTitle: isNew && !hasTitle,
     noExpiry: isNew && !fields.expiryDate,
     ambiguousDate:
-      isNew &&
+      givesDates &&
       Boolean(reading.ambiguous.issueDate ?? reading.ambiguous.expiryDate),
   };
-  return isChecked ? [] : WARNINGS.filter(warning => applies[warning]);
+  return WARNINGS.filter(warning => applies[warning]);
 };

@@ -1,6 +1,7 @@
 import type {AttachmentFile} from '../../logbook/attachments/edits';
 import type {Attachment} from '../../logbook/records/attachment';
 import type {Files} from '../../services/files';
+import {storingFilesFailed} from '../events';
 import {clearSharedFiles, inAppFolder, storedFilePaths} from '../folders';
 import {selectAttachments} from '../logbook';
 import {selectIsOnboarded} from '../selectors';
@@ -53,5 +54,6 @@ export const attachmentFilesReconciler: Reconciler = {
     state.logbook.contracts,
     state.session.saveFailed,
   ],
+  matches: storingFilesFailed.match,
   run: removeUnusedFiles,
 };

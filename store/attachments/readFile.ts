@@ -15,6 +15,7 @@ import {
 import {MEGABYTE} from '../../logbook/records/size';
 import type {IncomingFile} from '../../services/incomingFiles';
 import {PdfPasswordError} from '../../services/pdfRenderer';
+import {CancelledError} from '../errors';
 import {makeWorkFolder} from '../folders';
 import {selectProfile} from '../logbook';
 import {selectToday} from '../session';
@@ -27,6 +28,7 @@ export interface RefusedFile {
   name: string;
   reason:
     | 'notCopied'
+    | 'notRead'
     | 'otherType'
     | 'damaged'
     | 'password'
@@ -35,15 +37,19 @@ export interface RefusedFile {
 }
 
 class RefusedFileError extends Error {
-  constructor(readonly reason: RefusedFile['reason']) {
+  constructor(
+    readonly reason: RefusedFile['reason'],
+    /** What the phone said, for the log. */
+    readonly original?: unknown,
+  ) {
     super(`The file was refused: ${reason}`);
   }
 }
 
 const refuseAsDamaged = (error: unknown): never => {
-  throw new RefusedFileError(
-    error instanceof PdfPasswordError ? 'password' : 'damaged',
-  );
+  throw error instanceof PdfPasswordError
+    ? new RefusedFileError('password')
+    : new RefusedFileError('damaged', error);
 };
 
 /** A file from the photo library is scaled down, and any other kept byte for byte. */
@@ -83,8 +89,8 @@ const moveIntoFolder =
     const jpeg = {path: `${folder}/converted.jpg`, mime: 'image/jpeg' as const};
     await dispatch(
       renderPage({file: {...jpeg, path}, index: 0}, 'full', jpeg.path),
-    ).catch(() => {
-      throw new RefusedFileError(isPhoto ? 'damaged' : 'otherType');
+    ).catch(error => {
+      throw new RefusedFileError(isPhoto ? 'damaged' : 'otherType', error);
     });
     return {...jpeg, hash};
   };
@@ -145,7 +151,7 @@ export const draftsFromFiles =
     picked: PickedFile[],
     {onFolder, onProgress}: ReadListener,
   ): Thunk<Promise<{drafts: ImportedFile[]; refused: RefusedFile[]}>> =>
-  async (dispatch, _getState, {files}) => {
+  async (dispatch, _getState, {files, logger}) => {
     const drafts: ImportedFile[] = [];
     const refused: RefusedFile[] = [];
     try {
@@ -157,10 +163,17 @@ export const draftsFromFiles =
           onFolder(draft.folder);
           drafts.push(draft);
         } catch (error) {
-          if (!(error instanceof RefusedFileError)) {
+          if (error instanceof CancelledError) {
             throw error;
           }
-          refused.push({name: file.name, reason: error.reason});
+          const {reason, original} =
+            error instanceof RefusedFileError
+              ? error
+              : new RefusedFileError('notRead', error);
+          if (original) {
+            logger.error('import', original);
+          }
+          refused.push({name: file.name, reason});
         }
       }
       return {drafts, refused};

@@ -11,6 +11,7 @@ import type {Logbook} from '../../logbook/records/logbook';
 import type {OwnerIds} from '../../logbook/records/owners';
 import type {Files} from '../../services/files';
 import {applyEdits} from '../edits';
+import {storingFilesFailed} from '../events';
 import {inAppFolder, makeAttachmentsFolder} from '../folders';
 import {selectAttachmentsOf} from '../logbook';
 import type {Thunk} from '../types';
@@ -32,7 +33,16 @@ const storeDraft = async (
   return {id, filePath, mime, width, height, pageCount, source};
 };
 
-/** Runs in the store's queue, together with the edit that refers to the files. */
+/** For work that stores files and then the edit that refers to them. If it fails, they go again. */
+export const storingFiles =
+  (work: () => Promise<void>): Thunk =>
+  (dispatch, _getState, {enqueue}) =>
+    enqueue(work).catch(error => {
+      dispatch(storingFilesFailed());
+      throw error;
+    });
+
+/** Runs inside `storingFiles`. */
 export const storeDrafts = (
   files: Files,
   drafts: DraftAttachment[],
@@ -46,13 +56,15 @@ export const saveWithAttachments =
     {drafts, removedAttachmentIds}: AttachmentChanges,
     ownerEdits: () => Partial<Logbook>,
   ): Thunk =>
-  (dispatch, getState, {clock, files, enqueue}) =>
-    enqueue(async () => {
-      const added = await storeDrafts(files, drafts);
-      const present = selectAttachmentsOf(getState(), owner);
-      const attachments = [
-        ...removedAttachments(present, removedAttachmentIds, clock.now()),
-        ...appendedAttachments(owner, present, added, clock.now()),
-      ];
-      dispatch(applyEdits({...ownerEdits(), attachments}));
-    });
+  (dispatch, getState, {clock, files}) =>
+    dispatch(
+      storingFiles(async () => {
+        const added = await storeDrafts(files, drafts);
+        const present = selectAttachmentsOf(getState(), owner);
+        const attachments = [
+          ...removedAttachments(present, removedAttachmentIds, clock.now()),
+          ...appendedAttachments(owner, present, added, clock.now()),
+        ];
+        dispatch(applyEdits({...ownerEdits(), attachments}));
+      }),
+    );

@@ -23,6 +23,20 @@ export interface Batch {
   knownFiles: number;
 }
 
+/** The keys of the pages imported before. A file that is missing here, as on a new phone, may come again. */
+export const importedPageKeys =
+  (): Thunk<Promise<Set<string>>> =>
+  async (_dispatch, getState, {files}) => {
+    const here = await storedFilePaths(files);
+    return new Set(
+      selectAttachments(getState()).flatMap(({filePath, source}) =>
+        source && here.has(filePath)
+          ? source.pages.map(index => pageKeyOf(source.hash, index))
+          : [],
+      ),
+    );
+  };
+
 /** `listed` are the items that the import screen already has. */
 export const readBatch =
   (
@@ -30,16 +44,10 @@ export const readBatch =
     listed: ImportItem[],
     listener: ReadListener,
   ): Thunk<Promise<Batch>> =>
-  async (dispatch, getState, {files}) => {
+  async dispatch => {
     const {drafts, refused} = await dispatch(draftsFromFiles(picked, listener));
-    const here = await storedFilePaths(files);
     const known = new Set([
-      // A file that is missing here, as on a new phone, may be imported again.
-      ...selectAttachments(getState()).flatMap(({filePath, source}) =>
-        source && here.has(filePath)
-          ? source.pages.map(index => pageKeyOf(source.hash, index))
-          : [],
-      ),
+      ...(await dispatch(importedPageKeys())),
       ...listed.flatMap(({pages}) =>
         pages.map(({file, index}) => pageKeyOf(file.hash, index)),
       ),

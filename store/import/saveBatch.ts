@@ -6,18 +6,27 @@ import {
 } from '../../logbook/attachments/edits';
 import {newDocumentRecords} from '../../logbook/documents/edits';
 import {groupBy} from '../../logbook/groupBy';
-import type {ImportedPage, ImportItem} from '../../logbook/import/items';
-import type {Match} from '../../logbook/import/matches';
+import {
+  type ImportedPage,
+  type ImportItem,
+  pageKeyOf,
+} from '../../logbook/import/items';
+import {type Match, withAttachedValues} from '../../logbook/import/matches';
+import {contentOf} from '../../logbook/records/content';
 import {
   type AnyRecord,
+  type Logbook,
   mapRecords,
   type Records,
 } from '../../logbook/records/logbook';
-import {storeDrafts} from '../attachments/save';
+import {mergeLogbooks} from '../../logbook/records/merge';
+import {edited, live} from '../../logbook/records/stamps';
+import {storeDrafts, storingFiles} from '../attachments/save';
 import {applyEdits} from '../edits';
-import {selectAttachmentsOf, selectDocument, selectLogbook} from '../logbook';
+import {selectAttachmentsOf, selectLogbook} from '../logbook';
 import {createPageExtractor, type PageExtractor} from '../pdfFiles';
 import type {OnProgress, Thunk} from '../types';
+import {importedPageKeys} from './readBatch';
 
 export interface ItemToSave {
   item: ImportItem;
@@ -45,51 +54,93 @@ const draftOf = async (
   };
 };
 
+interface StoredItem extends ItemToSave {
+  added: NewAttachment[];
+}
+
+const recordsFor = (
+  {item: {fields}, match, added}: StoredItem,
+  logbook: Logbook,
+  now: Date,
+): Partial<Records> => {
+  // As it is by now: sync may have changed, renewed or deleted it.
+  const existing =
+    match && live(logbook.documents).find(({id}) => id === match.document.id);
+  if (existing && match.action === 'attach') {
+    const filled = {...existing, ...withAttachedValues(existing, fields)};
+    return {
+      documents:
+        contentOf(filled) === contentOf(existing)
+          ? []
+          : [edited(existing, filled, now)],
+      attachments: appendedAttachments(
+        {documentId: existing.id},
+        selectAttachmentsOf({logbook}, {documentId: existing.id}),
+        added,
+        now,
+      ),
+    };
+  }
+  const id = uuid();
+  const renewed =
+    match?.action === 'renew' && !existing?.archived ? existing : undefined;
+  const notes = fields.notes || (renewed?.notes ?? '');
+  return {
+    ...newDocumentRecords(
+      logbook,
+      {
+        id,
+        fields: {...fields, notes},
+        renewed,
+        archived: match?.action === 'archive',
+      },
+      now,
+    ),
+    attachments: appendedAttachments({documentId: id}, [], added, now),
+  };
+};
+
+/** Each item builds on those before it, since two can concern one document. */
+const editsFor = (
+  stored: StoredItem[],
+  logbook: Logbook,
+  now: Date,
+): Records => {
+  let soFar = logbook;
+  const edits = stored.map(each => {
+    const records = recordsFor(each, soFar, now);
+    soFar = each.match ? mergeLogbooks(soFar, records) : soFar;
+    return records;
+  });
+  return mapRecords(kind => edits.flatMap<AnyRecord>(edit => edit[kind] ?? []));
+};
+
 /** Saves all in one write. */
 export const saveBatch =
   (toSave: ItemToSave[], onProgress: OnProgress): Thunk =>
-  (dispatch, getState, {clock, enqueue, files}) =>
-    enqueue(async () => {
-      const extractor = createPageExtractor(files);
-      const stored: NewAttachment[][] = [];
-      for (const {item} of toSave) {
-        const drafts: DraftAttachment[] = [];
-        for (const pages of groupBy(item.pages, ({file}) => file).values()) {
-          drafts.push(await draftOf(pages, extractor));
-        }
-        stored.push(await storeDrafts(files, drafts));
-        onProgress(stored.length / toSave.length);
-      }
-
-      const state = getState();
-      const now = clock.now();
-      const edits = toSave.map(
-        ({item: {fields}, match}, place): Partial<Records> => {
-          // As it is by now: sync may have changed or deleted it.
-          const existing = match && selectDocument(state, match.document.id);
-          const attachedTo = match?.action === 'attach' ? existing : undefined;
-          const owner = {documentId: attachedTo?.id ?? uuid()};
-          return {
-            ...(!attachedTo &&
-              newDocumentRecords(
-                selectLogbook(state),
-                {id: owner.documentId, fields, renewed: existing},
-                now,
-              )),
-            attachments: appendedAttachments(
-              owner,
-              selectAttachmentsOf(state, owner),
-              stored[place],
-              now,
-            ),
-          };
-        },
-      );
-      dispatch(
-        applyEdits(
-          mapRecords(kind =>
-            edits.flatMap<AnyRecord>(edit => edit[kind] ?? []),
+  (dispatch, getState, services) =>
+    dispatch(
+      storingFiles(async () => {
+        const {clock, files} = services;
+        // Another import may have saved the same files while this list was open.
+        const known = await dispatch(importedPageKeys());
+        const unsaved = toSave.filter(({item}) =>
+          item.pages.some(
+            ({file, index}) => !known.has(pageKeyOf(file.hash, index)),
           ),
-        ),
-      );
-    });
+        );
+        const extractor = createPageExtractor(services);
+        const stored: StoredItem[] = [];
+        for (const {item, match} of unsaved) {
+          const drafts: DraftAttachment[] = [];
+          for (const pages of groupBy(item.pages, ({file}) => file).values()) {
+            drafts.push(await draftOf(pages, extractor));
+          }
+          stored.push({item, match, added: await storeDrafts(files, drafts)});
+          onProgress(stored.length / unsaved.length);
+        }
+        dispatch(
+          applyEdits(editsFor(stored, selectLogbook(getState()), clock.now())),
+        );
+      }),
+    );

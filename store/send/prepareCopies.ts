@@ -4,7 +4,7 @@ import {createFileNamer} from '../../logbook/fileName';
 import type {SendSize} from '../../logbook/records/preferences';
 import {MEGABYTE} from '../../logbook/records/size';
 import type {Files} from '../../services/files';
-import {makeShareFolder, withWorkFolder} from '../folders';
+import {makeWorkFolder, withWorkFolder} from '../folders';
 import {selectProfile} from '../logbook';
 import {combineIntoPdf} from '../pdfFiles';
 import type {OnProgress, Thunk} from '../types';
@@ -32,7 +32,7 @@ interface SizedCopy {
 }
 
 export interface PreparedCopies {
-  /** The caller removes it, unless the files are shared. */
+  /** The caller removes it. */
   folder: string;
   files: {name: string; path: string; bytes: number}[];
   /** What each source takes, the largest first. */
@@ -69,7 +69,7 @@ const withScaledImages =
     onStep: () => void,
   ): Thunk<Promise<CopySource[]>> =>
   async (_dispatch, _getState, services) => {
-    const {files, logger} = services;
+    const {files, logger, pdfRenderer} = services;
     const all = sources.flatMap(source => source.files);
     const room =
       SEND_MEGABYTES[size] * MEGABYTE -
@@ -85,11 +85,11 @@ const withScaledImages =
       if (!(await files.exists(file.path))) {
         return [];
       }
-      if (isPdf(file)) {
-        return [file];
-      }
       const path = `${folder}/${uuid()}.jpg`;
       try {
+        if (isPdf(file)) {
+          return (await pdfRenderer.pageCount(file.path)) > 0 ? [file] : [];
+        }
         await scale(file.path, path);
         return [{path, mime: 'image/jpeg'}];
       } catch (error) {
@@ -117,8 +117,9 @@ export const prepareCopies =
     {size, combinedTitle}: CopyOptions,
     onProgress: OnProgress,
   ): Thunk<Promise<PreparedCopies>> =>
-  (dispatch, getState, {files}) =>
-    withWorkFolder(files, async workFolder => {
+  (dispatch, getState, services) =>
+    withWorkFolder(services.files, async workFolder => {
+      const {files} = services;
       // Each file is scaled, and then added.
       const steps = 2 * sources.flatMap(source => source.files).length;
       let done = 0;
@@ -148,13 +149,18 @@ export const prepareCopies =
           await files.copy(parts[0].path, `${workFolder}/${name}`);
           onStep();
         } else {
-          await combineIntoPdf(files, parts, `${workFolder}/${name}`, onStep);
+          await combineIntoPdf(
+            services,
+            parts,
+            `${workFolder}/${name}`,
+            onStep,
+          );
         }
         names.push(name);
       }
 
       const prepared: PreparedCopies = {
-        folder: await makeShareFolder(files),
+        folder: await makeWorkFolder(files),
         files: [],
         sizes: [],
         incomplete: scaled

@@ -8,7 +8,7 @@ import {UserError} from '../errors';
 import {withWorkFolder} from '../folders';
 import {selectAttachmentsOf, selectProfile} from '../logbook';
 import {printReport, selectCareer} from '../report';
-import {shareFiles} from '../share';
+import {sharePdfs} from '../share';
 import type {OnProgress, Thunk} from '../types';
 import {messages} from './messages';
 import {
@@ -74,12 +74,16 @@ export const prepareToSend =
 /** One document as one PDF, on every tier. */
 export const shareDocument =
   (document: Document): Thunk =>
-  async dispatch => {
-    const {files, incomplete} = await dispatch(
+  async (dispatch, _getState, {files}) => {
+    const copies = await dispatch(
       prepareCopies([dispatch(sourceOf(document))], {size: 'email'}, () => {}),
     );
-    if (incomplete.length > 0) {
-      throw new UserError(messages.incomplete);
+    try {
+      if (copies.incomplete.length > 0) {
+        throw new UserError(messages.incomplete);
+      }
+      await dispatch(sharePdfs([copies.files[0].path]));
+    } finally {
+      await files.remove(copies.folder);
     }
-    await dispatch(shareFiles([files[0].path], 'application/pdf'));
   };

@@ -139,3 +139,18 @@ it('leaves no file behind when the list is discarded', async () => {
 
   expect(filePaths(fakes)).toEqual([]);
 });
+
+it('goes on when the device fails to read one file', async () => {
+  jest.spyOn(fakes.files, 'hashOf').mockRejectedValueOnce(new Error('EIO'));
+
+  await importFolder(fakes, {
+    'a.jpg': aJpeg(FIRE_FIGHTING),
+    'b.jpg': aJpeg(MEDICAL),
+  });
+
+  expect([/^Could not be read/, 'a.jpg', 'Ready (1)'].map(sees)).toEqual([
+    true,
+    true,
+    true,
+  ]);
+});

@@ -1,5 +1,5 @@
 import {aLogbook} from '../builders';
-import {createFakes, incoming} from '../fakes';
+import {createFakes, incoming, storedLogbook} from '../fakes';
 import {aJpeg} from '../files';
 import {happen, launch, launchOn, sees, tap, type} from '../launch';
 import {MEDICAL} from '../pages';
@@ -35,6 +35,17 @@ it('keeps a file until onboarding is done', async () => {
   await tap('Get started');
 
   expect(sees('Ready (1)')).toBe(true);
+});
+
+it('saves once what is shared twice', async () => {
+  const fakes = await launch();
+  await happen(() => share(fakes));
+  await happen(() => share(fakes));
+
+  await tap('Save all (1)');
+  await tap('Save all (1)');
+
+  expect(storedLogbook(fakes).attachments).toHaveLength(1);
 });
 
 describe('while the app is locked', () => {

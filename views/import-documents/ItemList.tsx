@@ -7,11 +7,16 @@ import {useLocale} from '../../helpers/locale';
 import {useSelect, useStoreDispatch} from '../../helpers/store';
 import {useWithinLimit} from '../../helpers/usePro';
 import type {Message} from '../../i18n/locale';
-import {acceptedMatch, matchesFor} from '../../logbook/import/matches';
+import {
+  acceptedMatch,
+  answerTo,
+  matchesFor,
+} from '../../logbook/import/matches';
 import {type ImportWarning, warningsFor} from '../../logbook/import/warnings';
 import {askToConfirm} from '../../store/dialogs/dialogs';
 import type {ItemToSave} from '../../store/import/saveBatch';
 import {selectDocumentCount, selectDocuments} from '../../store/logbook';
+import {selectToday} from '../../store/session';
 import {space} from '../../theme/sizes';
 import {ItemRow, type ListedItem} from './ItemRow';
 import {messages} from './messages';
@@ -34,22 +39,23 @@ const QUESTIONS: {about: ImportWarning[]; message: Message}[] = [
 
 const needsALook = ({item, match, warnings}: ListedItem): boolean =>
   warnings.length > 0 ||
-  (match?.isSure === false && item.acceptsMatch === undefined);
+  (match?.isSure === false && answerTo(item, match) === undefined);
 
 export const ItemList: FC<Props> = ({batch, onSave}) => {
   const {t} = useLocale();
   const dispatch = useStoreDispatch();
   const documents = useSelect(selectDocuments);
+  const today = useSelect(selectToday);
   const {items, context} = batch;
 
   const listed = useMemo((): ListedItem[] => {
-    const matches = matchesFor(items, documents, context);
+    const matches = matchesFor(items, documents, context, today);
     return items.map(item => ({
       item,
       match: matches.get(item.key),
       warnings: warningsFor(item, matches.get(item.key)),
     }));
-  }, [items, documents, context]);
+  }, [items, documents, context, today]);
   const toSave = listed.map(({item, match}) => ({
     item,
     match: acceptedMatch(item, match),

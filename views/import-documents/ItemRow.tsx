@@ -18,12 +18,22 @@ import {
   likelyStarts,
   splitItem,
 } from '../../logbook/import/items';
-import {acceptedMatch, type Match} from '../../logbook/import/matches';
+import {
+  acceptedMatch,
+  type Match,
+  withAnswer,
+} from '../../logbook/import/matches';
 import type {ImportWarning} from '../../logbook/import/warnings';
 import {selectToday} from '../../store/session';
 import {space} from '../../theme/sizes';
 import {messages, warningNames} from './messages';
 import type {BatchState} from './useBatch';
+
+const MATCHES = {
+  attach: {icon: 'paper-clip', message: messages.attach},
+  renew: {icon: 'sync', message: messages.renew},
+  archive: {icon: 'inbox', message: messages.archive},
+} as const;
 
 export interface ListedItem {
   item: ImportItem;
@@ -84,17 +94,18 @@ export const ItemRow: FC<ListedItem & {batch: BatchState}> = ({
       )}
       {match && (
         <CheckRow
-          icon={match.action === 'renew' ? 'sync' : 'paper-clip'}
-          title={t(
-            match.action === 'renew' ? messages.renew : messages.attach,
-            {title: match.document.title},
-          )}
+          icon={MATCHES[match.action].icon}
+          title={t(MATCHES[match.action].message, {
+            title: match.document.title,
+          })}
           detail={dotted(
             match.document.number,
             match.document.expiryDate && date(match.document.expiryDate),
           )}
           checked={acceptedMatch(item, match) !== undefined}
-          onChange={acceptsMatch => replace([item], [{...item, acceptsMatch}])}
+          onChange={accepts =>
+            replace([item], [withAnswer(item, match, accepts)])
+          }
         />
       )}
     </View>

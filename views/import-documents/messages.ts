@@ -60,6 +60,10 @@ export const messages = defineMessages({
     id: 'importDocuments.renew',
     defaultMessage: 'Save as the renewal of your {title}',
   },
+  archive: {
+    id: 'importDocuments.archive',
+    defaultMessage: 'Put in the archive, since there is a later one',
+  },
   split: {
     id: 'importDocuments.split',
     defaultMessage:

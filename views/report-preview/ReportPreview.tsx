@@ -11,18 +11,23 @@ import {useLoaded} from '../../helpers/useLoaded';
 import {useNavigation} from '../../helpers/useNavigation';
 import {useProGate} from '../../helpers/usePro';
 import {useTopBar} from '../../helpers/useTopBar';
+import {useWorkFolders} from '../../helpers/useWorkFolders';
 import {terms} from '../../i18n/messages';
 import type {Career} from '../../report/cv/career';
 import {printReportToShare, selectCareer} from '../../store/report';
-import {shareFiles} from '../../store/share';
+import {sharePdfs} from '../../store/share';
 import {messages} from './messages';
 import {PrintedPages} from './PrintedPages';
 
 const Printing: FC<{career: Career}> = ({career}) => {
   const {t} = useLocale();
   const dispatch = useStoreDispatch();
+  const {hold} = useWorkFolders();
   const report = useLoaded(
-    useCallback(() => dispatch(printReportToShare(career)), [dispatch, career]),
+    useCallback(
+      () => dispatch(printReportToShare(career, hold)),
+      [dispatch, career, hold],
+    ),
   );
 
   const store = useAppStore();
@@ -38,9 +43,9 @@ const Printing: FC<{career: Career}> = ({career}) => {
           path && !career.isPreview
             ? path
             : await dispatch(
-                printReportToShare(selectCareer(store.getState())),
+                printReportToShare(selectCareer(store.getState()), hold),
               );
-        await dispatch(shareFiles([clean], 'application/pdf'));
+        await dispatch(sharePdfs([clean]));
       }),
     );
 

@@ -11,7 +11,7 @@ import type {Contract} from '../../logbook/records/contract';
 import type {Document} from '../../logbook/records/document';
 import type {PreparedCopies} from '../../store/send/prepareCopies';
 import {prepareToSend} from '../../store/send/send';
-import {shareFiles} from '../../store/share';
+import {sharePdfs} from '../../store/share';
 import {messages} from './messages';
 import {Prepared} from './Prepared';
 import {Selection} from './Selection';
@@ -51,16 +51,8 @@ export const SendDocuments: FC = () => {
     return <Selection onPrepare={prepare} />;
   }
 
-  const share = (): Promise<void> => {
-    // The receiving app reads the files after this screen has closed.
-    workFolders.handOver(prepared.folder);
-    return dispatch(
-      shareFiles(
-        prepared.files.map(({path}) => path),
-        'application/pdf',
-      ),
-    );
-  };
+  const share = (): Promise<void> =>
+    dispatch(sharePdfs(prepared.files.map(({path}) => path)));
   const goBack = (): void => {
     workFolders.removeAll();
     setPrepared(undefined);
