@@ -30,8 +30,7 @@ export const combinedReading = (readings: Reading[]): Reading => {
       issueDate: firstWith('issueDate')?.ambiguous.issueDate,
       expiryDate: firstWith('expiryDate')?.ambiguous.expiryDate,
     },
-    validMonths: readings.find(each => each.validMonths)
-      ?.validMonths,
+    validMonths: readings.find(each => each.validMonths)?.validMonths,
   };
 };
 
