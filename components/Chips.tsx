@@ -13,6 +13,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {space, TOUCH_TARGET} from '../theme/sizes';
 import {Chip} from './Chip';
 
+// Counted from the selected one, which is scrolled to.
 const CHIPS_AT_FIRST_PAINT = 6;
 
 interface ChipsProps {
@@ -72,7 +73,7 @@ export const ChipChoice = <Value,>({
 
   const count = useDeferredValue(
     Infinity,
-    chips.scrolls ? CHIPS_AT_FIRST_PAINT : undefined,
+    chips.scrolls ? values.indexOf(selected) + CHIPS_AT_FIRST_PAINT : undefined,
   );
 
   const scrollToSelected = useCallback(() => {

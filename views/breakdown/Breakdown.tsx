@@ -56,8 +56,8 @@ export const Breakdown: FC = () => {
           onPick={countingMethod => dispatch(changeProfile({countingMethod}))}
         />
       </Section>
-      <ExperienceFigures />
       <AfterFirstPaint>
+        <ExperienceFigures />
         <Revalidation />
         <NotCounted />
         <Groupings />
