@@ -1,5 +1,5 @@
 import {aContract, aDocument, anAttachment, aRule, times} from '../builders';
-import {choose, launch, openTab, sees, shown, tap} from '../launch';
+import {choose, launch, openTab, sees, shown, tap, type} from '../launch';
 
 const passport = aDocument({category: 'passport', title: 'Polish passport'});
 const course = aDocument({title: 'ECDIS', expiryDate: '2027-01-20'});
@@ -68,4 +68,17 @@ it('leaves an unpaid amount of zero out of the totals', async () => {
   await openTab('SeaTime');
 
   expect([/^Paid: /, /^Unpaid: /].map(sees)).toEqual([true, false]);
+});
+
+it('lists every hit of a search, however far down they were', async () => {
+  await launch({
+    documents: [
+      ...times(40, () => aDocument({expiryDate: '2030-01-01'})),
+      ...times(5, () => aDocument({title: 'Permit'})),
+    ],
+  });
+
+  await type('Search', 'permit');
+
+  expect(shown().getAllByText('Permit')).toHaveLength(5);
 });

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {useMemo, useState} from 'react';
+import {startTransition, useEffect, useMemo, useState} from 'react';
 import {useLocale} from '../../helpers/locale';
 import {useSelect} from '../../helpers/store';
 import {currentDocuments} from '../../logbook/documents/current';
@@ -22,6 +22,20 @@ interface Groups {
   groups: Group[];
   toggleArchive(): void;
 }
+
+// About as many as the list keeps mounted, and as fit above a keyboard.
+const MOUNTED_ROWS = 30;
+const FIRST_HITS = 3;
+
+const upToRow = (groups: Group[], limit: number): Group[] => {
+  const [first, ...rest] = groups;
+  return first && limit > 0
+    ? [
+        {...first, data: first.data.slice(0, limit)},
+        ...upToRow(rest, limit - first.data.length),
+      ]
+    : [];
+};
 
 const selectAllGroups = createSelector(
   [selectDocuments, selectToday],
@@ -62,12 +76,22 @@ export const useGroups = (): Groups => {
     [allGroups, filter, locale, isArchiveOpen],
   );
 
+  // A longer query first shows the hits whose rows are there already. The rest follow.
+  const [rowLimit, setRowLimit] = useState(Infinity);
+  useEffect(() => startTransition(() => setRowLimit(Infinity)), [rowLimit]);
+
   return {
     setFilter: next => {
+      if (next.query.length > filter.query.length) {
+        const mounted = upToRow(groups, MOUNTED_ROWS).flatMap(({data}) => data);
+        setRowLimit(
+          Math.max(FIRST_HITS, filtered(mounted, next, locale).length),
+        );
+      }
       setFilter(next);
       setArchiveOpen({...archiveOpen, searching: true});
     },
-    groups,
+    groups: upToRow(groups, rowLimit),
     toggleArchive: () =>
       setArchiveOpen({...archiveOpen, [mode]: !isArchiveOpen}),
   };

@@ -1,12 +1,16 @@
-import {memo} from 'react';
+import {type FC, memo, useDeferredValue} from 'react';
 import {RowCard} from '../../components/Card';
 import {ButtonRow} from '../../components/Row';
 import {useLocale} from '../../helpers/locale';
 import {useSelect, useStoreDispatch} from '../../helpers/store';
 import {useNavigation} from '../../helpers/useNavigation';
+import type {Contract} from '../../logbook/records/contract';
 import {LICENCES} from '../../logbook/records/preferences';
+import {seaTimeOf} from '../../logbook/sea-time/breakdown';
 import {askToConfirm} from '../../store/dialogs/dialogs';
-import {selectGoalOutlook} from '../../store/seaTime';
+import {selectContracts} from '../../store/logbook';
+import {selectCountingMethod, selectGoalOutlook} from '../../store/seaTime';
+import {selectToday} from '../../store/session';
 import {shareSeaService} from '../../store/spreadsheets';
 import {messages} from './messages';
 
@@ -16,6 +20,28 @@ const WAGES_QUESTION = {
   confirm: messages.withWages,
   dismiss: messages.withoutWages,
   destructive: false,
+};
+
+const BreakdownLink: FC = () => {
+  const {t, duration} = useLocale();
+  const navigation = useNavigation();
+  const method = useSelect(selectCountingMethod);
+  const today = useSelect(selectToday);
+  // Counting calendar months is slow the first time, so it follows the first paint.
+  const contracts = useDeferredValue<Contract[] | null>(
+    useSelect(selectContracts),
+    null,
+  );
+  return (
+    <ButtonRow
+      icon="bar-chart"
+      title={t(messages.breakdown)}
+      detail={
+        contracts ? duration(seaTimeOf(contracts, method, today).length) : '…'
+      }
+      onPress={() => navigation.push({screen: 'Breakdown'})}
+    />
+  );
 };
 
 export const Links = memo<{year?: number}>(({year}) => {
@@ -41,11 +67,7 @@ export const Links = memo<{year?: number}>(({year}) => {
           }
         />
       )}
-      <ButtonRow
-        icon="bar-chart"
-        title={t(messages.breakdown)}
-        onPress={() => navigation.push({screen: 'Breakdown'})}
-      />
+      <BreakdownLink />
       <ButtonRow
         icon="bank"
         title={t(messages.earningsForTax)}
