@@ -12,7 +12,8 @@ import {
   pageKeyOf,
 } from '../../logbook/import/items';
 import {type Match, withAttachedValues} from '../../logbook/import/matches';
-import {contentOf} from '../../logbook/records/content';
+import {changedFields} from '../../logbook/records/content';
+import type {Document} from '../../logbook/records/document';
 import {
   type AnyRecord,
   type Logbook,
@@ -20,7 +21,7 @@ import {
   type Records,
 } from '../../logbook/records/logbook';
 import {mergeLogbooks} from '../../logbook/records/merge';
-import {edited, live} from '../../logbook/records/stamps';
+import {editsOnLatest, live} from '../../logbook/records/stamps';
 import {storeDrafts, storingFiles} from '../attachments/save';
 import {applyEdits} from '../edits';
 import {selectAttachmentsOf, selectLogbook} from '../logbook';
@@ -67,15 +68,21 @@ const recordsFor = (
   const existing =
     match && live(logbook.documents).find(({id}) => id === match.document.id);
   if (existing && match.action === 'attach') {
-    const filled = {...existing, ...withAttachedValues(existing, fields)};
+    const owner = {documentId: existing.id};
+    const changes = changedFields(
+      existing,
+      withAttachedValues(existing, fields),
+    );
     return {
-      documents:
-        contentOf(filled) === contentOf(existing)
-          ? []
-          : [edited(existing, filled, now)],
+      documents: editsOnLatest<Document>(
+        existing,
+        changes,
+        logbook.documents,
+        now,
+      ),
       attachments: appendedAttachments(
-        {documentId: existing.id},
-        selectAttachmentsOf({logbook}, {documentId: existing.id}),
+        owner,
+        selectAttachmentsOf({logbook}, owner),
         added,
         now,
       ),
