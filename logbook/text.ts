@@ -29,6 +29,10 @@ export const plainWords = (text: string): string =>
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
     .trim();
 
+/** Folded text with no spaces or punctuation: "PL-41400" and "pl 41400" are alike. */
+export const lettersAndDigits = (text: string = ''): string =>
+  plainWords(text).replaceAll(' ', '');
+
 /** Orders days, instants and ids alike on every device. */
 export const compareText = (a: string, b: string): number => {
   if (a === b) {

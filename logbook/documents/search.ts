@@ -1,7 +1,7 @@
 import type {Day} from '../days';
 import {memoised} from '../memoised';
 import type {Document} from '../records/document';
-import {plainWords} from '../text';
+import {lettersAndDigits, plainWords} from '../text';
 import {tradeNamesOf} from './tradeNames';
 
 export type DocumentSearch = (
@@ -44,7 +44,7 @@ export const createDocumentSearch = (
   return (documents, query) => {
     const words = query
       .split(' ')
-      .map(word => plainWords(word).replaceAll(' ', ''))
+      .map(word => lettersAndDigits(word))
       .filter(Boolean);
     const patterns = words.map(patternOf);
     return documents.filter(document =>

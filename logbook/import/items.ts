@@ -4,8 +4,8 @@ import {inOrder} from '../days';
 import type {DocumentFields} from '../documents/edits';
 import {titleFromFileName} from '../reader/fileTitle';
 import {MAX_TITLE_LENGTH} from '../records/document';
-import {tidy} from '../text';
-import {combinedReading, numberKeyOf, type Reading} from './reading';
+import {lettersAndDigits, tidy} from '../text';
+import {combinedReading, type Reading} from './reading';
 
 export interface ImportedFile extends DraftAttachment {
   /** As the user knows it. */
@@ -101,7 +101,7 @@ const isSameDocument = (
   !differ(a.title, b.title) &&
   !differ(a.issueDate, b.issueDate) &&
   !differ(a.expiryDate, b.expiryDate) &&
-  !differ(numberKeyOf(a.number), numberKeyOf(b.number));
+  !differ(lettersAndDigits(a.number), lettersAndDigits(b.number));
 
 /** An item for each file. Files with one number, such as a card's two sides, are joined. */
 export const itemsOf = (
@@ -112,7 +112,7 @@ export const itemsOf = (
   const placesByNumber = new Map<string, number>();
   for (const pages of filesPages) {
     const item = itemOf(pages, context);
-    const number = numberKeyOf(item.fields.number);
+    const number = lettersAndDigits(item.fields.number);
     const place = number ? placesByNumber.get(number) : undefined;
     if (
       place !== undefined &&

@@ -5,9 +5,8 @@ import {documentStatus} from '../documents/status';
 import {tradeNamesOf} from '../documents/tradeNames';
 import {groupBy} from '../groupBy';
 import {type Document, MAX_NOTES_LENGTH} from '../records/document';
-import {compareText, plainWords} from '../text';
+import {compareText, lettersAndDigits, plainWords} from '../text';
 import type {ImportItem, ItemContext} from './items';
-import {numberKeyOf} from './reading';
 
 /** What an item is to an existing document, or to a later edition in the same import. */
 export interface Match {
@@ -93,7 +92,7 @@ export const matchesFor = (
   context: ItemContext,
   today: Day,
 ): Map<string, Match> => {
-  const byNumber = groupBy(documents, ({number}) => numberKeyOf(number));
+  const byNumber = groupBy(documents, ({number}) => lettersAndDigits(number));
   byNumber.delete('');
   const currentByTitle = groupBy(currentDocuments(documents), each =>
     titleKeyOf(each, context),
@@ -118,7 +117,7 @@ export const matchesFor = (
     const match =
       matchByNumber(
         item,
-        stillOpen(byNumber.get(numberKeyOf(item.fields.number))),
+        stillOpen(byNumber.get(lettersAndDigits(item.fields.number))),
         context,
       ) ??
       matchByTitle(

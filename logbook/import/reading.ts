@@ -1,7 +1,6 @@
 import type {Day} from '../days';
 import {type DateChoices, dateChoices} from '../reader/dateChoices';
 import {suggestFields, type Suggestions} from '../reader/suggestFields';
-import {plainWords} from '../text';
 
 /** What the reader makes of one or more pages. */
 export interface Reading extends DateChoices {
@@ -33,7 +32,3 @@ export const combinedReading = (readings: Reading[]): Reading => {
     validMonths: readings.find(each => each.validMonths)?.validMonths,
   };
 };
-
-/** "PL-41400" and "pl 41400" are one number. */
-export const numberKeyOf = (number: string = ''): string =>
-  plainWords(number).replaceAll(' ', '');
