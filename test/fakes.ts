@@ -3,152 +3,25 @@ import {createCalendar} from '../dev/stand-ins/calendar';
 import {createClock} from '../dev/stand-ins/clock';
 import {createCloud} from '../dev/stand-ins/cloud';
 import {createFiles} from '../dev/stand-ins/files';
-import {
-  createIncomingFiles,
-  storeIncoming,
-} from '../dev/stand-ins/incomingFiles';
+import {createIncomingFiles} from '../dev/stand-ins/incomingFiles';
 import {createKeyValueStore} from '../dev/stand-ins/keyValueStore';
 import {createNotifier} from '../dev/stand-ins/notifier';
 import {createSystem} from '../dev/stand-ins/system';
-import {errorSummary} from '../logbook/errorSummary';
 import {live} from '../logbook/records/stamps';
 import {deviceSlice} from '../store/device';
 import {withVersion} from '../store/persistence/storedState';
 import {
-  aJpeg,
-  createPdfMaker,
-  createPdfRenderer,
-  createResizer,
-  textInJpeg,
-} from './files';
+  createAuthenticator,
+  createDialogs,
+  createFilePicker,
+  createImages,
+  createLogger,
+  createSharer,
+  createTextRecogniser,
+} from './fakeServices';
+import {aJpeg, createPdfMaker, createPdfRenderer} from './files';
 
 const NOW = '2027-01-07T12:00:00.000Z';
-
-const createDialogs = () => {
-  const state = {answer: true, shown: []};
-  return {
-    state,
-    tell: async notice => state.shown.push(notice),
-    ask: async question => {
-      state.shown.push(question);
-      return state.answer;
-    },
-  };
-};
-
-const createLogger = () => {
-  const lines = [];
-  return {
-    lines,
-    error: (source, error) => {
-      lines.push(`[${source}] ${errorSummary(error)}`);
-    },
-  };
-};
-
-const createAuthenticator = () => {
-  const state = {answer: 'passed', prompts: 0, hiddenFromSwitcher: false};
-  return {
-    state,
-    authenticate: async () => {
-      state.prompts += 1;
-      return state.answer;
-    },
-    hideFromSwitcher: hidden => (state.hiddenFromSwitcher = hidden),
-  };
-};
-
-/** Hands files, as bytes by their names, to the app the way the phone does. */
-export const incoming = (files, bytesByName) =>
-  Promise.all(
-    Object.entries(bytesByName).map(([name, bytes]) =>
-      storeIncoming(files, name, btoa(bytes)),
-    ),
-  );
-
-/** `file` is the bytes of the one file that was saved last and is picked next. `folder` is what picking many gives. */
-const createFilePicker = files => {
-  const state = {file: undefined, folder: {}, cancels: false};
-  return {
-    state,
-    pickMany: () => incoming(files, state.folder),
-    pickInto: async path => {
-      if (!state.cancels) {
-        await files.writeBase64(path, btoa(state.file));
-      }
-      return !state.cancels;
-    },
-    saveCopy: async path => {
-      if (!state.cancels) {
-        state.file = files.contents.get(path);
-      }
-      return !state.cancels;
-    },
-  };
-};
-
-const createSharer = files => {
-  const shared = [];
-  return {
-    shared,
-    share: async (paths, mime) => {
-      for (const path of paths) {
-        shared.push({
-          name: path.split('/').at(-1),
-          mime,
-          bytes: atob(await files.readBase64(path)),
-        });
-      }
-    },
-  };
-};
-
-const createImages = files => {
-  const {contents} = files;
-  const state = {camera: 'granted', cancelsCrop: false, library: []};
-  const store = (path, bytes) => {
-    contents.set(path, bytes);
-    return path;
-  };
-  return {
-    state,
-    takePhoto: async () => store('/cache/photo.jpg', 'photo'),
-    requestCamera: async () => state.camera,
-    isCameraGranted: () => state.camera === 'granted',
-    resize: createResizer(files),
-    pickManyFromLibrary: async () =>
-      state.library.map((bytes, index) =>
-        store(`/cache/picked ${index}`, bytes),
-      ),
-    pickFromLibrary: async () => store('/cache/picked.jpg', 'library picture'),
-    crop: async path =>
-      state.cancelsCrop
-        ? undefined
-        : {
-            path: store(
-              '/cache/cropped.jpg',
-              aJpeg() + `\0cropped ${contents.get(path)}`,
-            ),
-            width: 1800,
-            height: 2400,
-          },
-    cleanUp: async () => contents.delete('/cache/picked.jpg'),
-  };
-};
-
-/** Reads the text that an image carries, or else `lines`. */
-const createTextRecogniser = ({contents}) => {
-  const state = {lines: []};
-  return {
-    state,
-    recognise: async path => {
-      const carried = textInJpeg(contents.get(path));
-      return (carried ? carried.split('\n') : state.lines).map(text => ({
-        text,
-      }));
-    },
-  };
-};
 
 let deviceCount = 0;
 

@@ -1,5 +1,6 @@
 import {aLogbook} from '../builders';
-import {createFakes, incoming, storedLogbook} from '../fakes';
+import {createFakes, storedLogbook} from '../fakes';
+import {incoming} from '../fakeServices';
 import {aJpeg} from '../files';
 import {happen, launch, launchOn, sees, tap, type} from '../launch';
 import {MEDICAL} from '../pages';
